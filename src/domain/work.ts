@@ -1,0 +1,19 @@
+/** Long work that pauses every few milliseconds with its progress, from 0 to 1, so that a caller can draw or cancel. */
+export type Work<T> = Generator<number, T, void>;
+
+/** Runs work to its end without pausing. */
+export function finish<T>(work: Work<T>): T {
+  for (;;) {
+    const step = work.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** Runs work as the part of a larger job that lies between `from` and `to`. */
+export function* stage<T>(work: Work<T>, from: number, to: number): Work<T> {
+  for (;;) {
+    const step = work.next();
+    if (step.done) return step.value;
+    yield from + step.value * (to - from);
+  }
+}
