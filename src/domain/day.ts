@@ -21,6 +21,7 @@ const LAST_YEAR = 9999;
 
 export const FIRST_DAY: Day = Date.UTC(FIRST_YEAR, 0, 1) / MS_PER_DAY;
 export const LAST_DAY: Day = Date.UTC(LAST_YEAR, 11, 31) / MS_PER_DAY;
+export const ALL_TIME: DateRange = { start: FIRST_DAY, end: LAST_DAY };
 
 function daysInMonth(year: number, month: number): number {
   const leap = year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
@@ -101,4 +102,8 @@ export function uncovered(range: DateRange, others: readonly DateRange[]): DateR
   }
   if (start <= range.end) parts.push({ start, end: range.end });
   return parts;
+}
+
+export function earliest(...days: (Day | null)[]): Day | null {
+  return days.reduce((first, day) => (day !== null && (first === null || day < first) ? day : first), null);
 }

@@ -10,6 +10,8 @@ export type Hundredths = number;
 export type Dose = number;
 
 export const HOURS_IN_DAY: Hundredths = 2400;
+export const MAX_LUX: Hundredths = 100_000 * 100;
+export const MAX_ENTRY_DAYS = 3660;
 export const LUX_PER_FOOT_CANDLE = 10.7639;
 
 export type LightUnit = 'lux' | 'fc';
