@@ -17,3 +17,9 @@ export function* stage<T>(work: Work<T>, from: number, to: number): Work<T> {
     yield from + step.value * (to - from);
   }
 }
+
+export function chunks<T>(items: readonly T[], size: number): T[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+import { checkDateOrder, checkHours, day, id, optionalText, requiredText, roomShape, timestamp } from '../checks';
 import type { Day } from '../day';
 import type { Room } from '../light';
 import type { Id, Timestamp } from '../records';
@@ -13,3 +15,23 @@ export interface Exhibition extends Room {
   readonly createdAt: Timestamp;
   readonly updatedAt: Timestamp;
 }
+
+export type ExhibitionFields = Omit<Exhibition, 'id' | 'createdAt' | 'updatedAt'>;
+
+const shape = {
+  ...roomShape,
+  name: requiredText('Name'),
+  place: optionalText('Place'),
+  start: day,
+  end: day.nullable(),
+};
+
+function check(fields: ExhibitionFields, context: z.RefinementCtx): void {
+  checkDateOrder({ start: fields.start, end: fields.end ?? fields.start }, context);
+  checkHours(fields, context);
+}
+
+export const exhibitionFields = z.object(shape).superRefine(check);
+export const exhibitionRecord = z
+  .object({ ...shape, id, createdAt: timestamp, updatedAt: timestamp })
+  .superRefine(check);

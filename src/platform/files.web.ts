@@ -1,0 +1,48 @@
+import type { FileToShare, PickedFile, Report } from './fileTypes';
+
+const DOWNLOAD_MS = 60_000;
+
+export async function shareFile({ name, mimeType, write }: FileToShare): Promise<boolean> {
+  const parts: Blob[] = [];
+  await write(async chunk => void parts.push(new Blob([chunk as BlobPart])));
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
+  link.download = name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_MS);
+  return true;
+}
+
+/** The frame stays until the next report: some browsers return from `print` while their dialog is still open. */
+export async function printReport({ html }: Report): Promise<void> {
+  document.getElementById('report')?.remove();
+  const frame = Object.assign(document.createElement('iframe'), {
+    id: 'report',
+    title: 'Report',
+    srcdoc: html,
+    inert: true,
+  });
+  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
+  const loaded = new Promise(resolve => frame.addEventListener('load', resolve));
+  document.body.append(frame);
+  await loaded;
+  frame.contentWindow?.print();
+}
+
+export function pickFile(): Promise<PickedFile | null> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+  document.body.append(input);
+  return new Promise(resolve => {
+    const close = (): void => {
+      const file = input.files?.[0];
+      input.remove();
+      if (!file) return resolve(null);
+      const read: PickedFile['read'] = async (offset, length) =>
+        new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
+      resolve({ name: file.name, size: file.size, read });
+    };
+    input.addEventListener('change', close);
+    input.addEventListener('cancel', close);
+    input.click();
+  });
+}

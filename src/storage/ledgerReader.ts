@@ -1,0 +1,45 @@
+import { assembleLedgers } from '../domain/ledgers';
+import type { LoggerImport } from '../domain/readings/loggerImport';
+import type { Id, Ledger } from '../domain/records';
+import type { Sql } from './database';
+import { IN_LIST, select } from './tables';
+
+/** Objects in one read. Turning their rows into records takes a few milliseconds. */
+export const LEDGER_PAGE = 150;
+const KEPT_IMPORTS = 200;
+
+/** Reads whole ledgers. Logger imports are large and never change, so they are read once and keep their identity. */
+export class LedgerReader {
+  private readonly imports = new Map<Id, LoggerImport>();
+
+  /** In the order of `ids`, without those that do not exist. */
+  async read(sql: Sql, ids: readonly Id[]): Promise<Ledger[]> {
+    const list = JSON.stringify(ids);
+    const [found, periods, entries, policies] = await Promise.all([
+      select(sql, 'objects', `WHERE id ${IN_LIST}`, list),
+      select(sql, 'periods', `WHERE object_id ${IN_LIST}`, list),
+      select(sql, 'entries', `WHERE object_id ${IN_LIST}`, list),
+      select(sql, 'policies'),
+    ]);
+    if (this.imports.size > KEPT_IMPORTS) this.forget();
+    const loggerImports: LoggerImport[] = [];
+    for (const id of new Set(entries.flatMap(entry => entry.loggerImportIds))) {
+      const logger = this.imports.get(id) ?? (await select(sql, 'loggerImports', 'WHERE id = ?', id))[0];
+      if (!logger) continue;
+      this.imports.set(id, logger);
+      loggerImports.push(logger);
+    }
+    const byId = new Map(found.map(object => [object.id, object]));
+    return assembleLedgers({
+      objects: ids.flatMap(id => byId.get(id) ?? []),
+      periods,
+      entries,
+      policies,
+      loggerImports,
+    });
+  }
+
+  forget(): void {
+    this.imports.clear();
+  }
+}

@@ -1,0 +1,77 @@
+import { Refusal } from '../domain/changes';
+import type { Database } from './database';
+
+const WEEK = `open_weekdays INTEGER NOT NULL, display_hours INTEGER NOT NULL, hours_by_weekday JSON_TEXT NOT NULL, holidays JSON_TEXT NOT NULL`;
+const ROOM = `${WEEK}, background_lux INTEGER NOT NULL, service_lux INTEGER NOT NULL, service_hours JSON_TEXT NOT NULL,
+  daylight_lux INTEGER NOT NULL, daylight_hours INTEGER NOT NULL, extra_light JSON_TEXT NOT NULL`;
+
+/** Migration n takes the schema from version n − 1 to n. A released one never changes. Units are in docs/backup.md. */
+export const MIGRATIONS: readonly (readonly string[])[] = [
+  [
+    `CREATE TABLE settings (id TEXT PRIMARY KEY, date_format TEXT NOT NULL, light_unit TEXT NOT NULL, paper_size TEXT NOT NULL)`,
+    `CREATE TABLE policies (id TEXT PRIMARY KEY, name TEXT NOT NULL, approved_by TEXT, period_allowance INTEGER, period_months INTEGER,
+      max_lux INTEGER, rolling_years INTEGER, rolling_dose INTEGER, rolling_days INTEGER, rest_days INTEGER, lifetime_dose INTEGER)`,
+    `CREATE TABLE week_patterns (id TEXT PRIMARY KEY, name TEXT NOT NULL, ${WEEK})`,
+    `CREATE TABLE exhibitions (id TEXT PRIMARY KEY, name TEXT NOT NULL, place TEXT, start_date TEXT NOT NULL, end_date TEXT, ${ROOM},
+      created_at TEXT NOT NULL, updated_at TEXT NOT NULL)`,
+    `CREATE TABLE logger_imports (id TEXT PRIMARY KEY, file_name TEXT NOT NULL, light_column TEXT NOT NULL, imported_at TEXT NOT NULL,
+      readings TEXT NOT NULL)`,
+    `CREATE TABLE objects (id TEXT PRIMARY KEY, accession_no TEXT NOT NULL, title TEXT NOT NULL, location TEXT, notes TEXT,
+      policy_id TEXT REFERENCES policies, is_sample INTEGER NOT NULL, created_at TEXT NOT NULL, updated_at TEXT NOT NULL)`,
+    `CREATE INDEX objects_by_policy ON objects (policy_id)`,
+    `CREATE INDEX sample_objects ON objects (is_sample) WHERE is_sample = 1`,
+    `CREATE TABLE budget_periods (id TEXT PRIMARY KEY, object_id TEXT NOT NULL REFERENCES objects ON DELETE CASCADE, label TEXT NOT NULL,
+      start_date TEXT NOT NULL, end_date TEXT NOT NULL, allowance INTEGER NOT NULL, prior INTEGER NOT NULL,
+      prior_carried_over INTEGER NOT NULL, prior_entered_on TEXT NOT NULL, approved_by TEXT, created_at TEXT NOT NULL)`,
+    `CREATE INDEX periods_by_object ON budget_periods (object_id)`,
+    `CREATE TABLE exposure_entries (id TEXT PRIMARY KEY, object_id TEXT NOT NULL REFERENCES objects ON DELETE CASCADE,
+      period_id TEXT NOT NULL REFERENCES budget_periods ON DELETE CASCADE, sequence INTEGER NOT NULL, status TEXT NOT NULL,
+      start_date TEXT NOT NULL, end_date TEXT NOT NULL, display_lux INTEGER NOT NULL, ${ROOM}, measured_total INTEGER,
+      logger_import_ids JSON_TEXT NOT NULL, confirmed_low_days JSON_TEXT NOT NULL, imported_logger_days JSON_TEXT NOT NULL,
+      read_on TEXT, read_by TEXT, meter TEXT, note TEXT, exhibition_id TEXT REFERENCES exhibitions, spot TEXT, logged_at TEXT,
+      updated_at TEXT NOT NULL)`,
+    `CREATE INDEX entries_by_object ON exposure_entries (object_id)`,
+    `CREATE INDEX entries_by_period ON exposure_entries (period_id)`,
+    `CREATE INDEX entries_by_exhibition ON exposure_entries (exhibition_id, object_id) WHERE exhibition_id IS NOT NULL`,
+    `CREATE INDEX entries_by_update ON exposure_entries (updated_at) WHERE open_weekdays > 0`,
+    `CREATE INDEX entries_with_loggers ON exposure_entries (logger_import_ids, object_id) WHERE logger_import_ids <> '[]'`,
+    `CREATE TABLE history (object_id TEXT REFERENCES objects ON DELETE CASCADE, policy_id TEXT, at TEXT NOT NULL, undo INTEGER NOT NULL,
+      kind TEXT NOT NULL, subject TEXT NOT NULL, action TEXT NOT NULL, fields JSON_TEXT NOT NULL)`,
+    `CREATE INDEX history_by_object ON history (object_id)`,
+    `CREATE TRIGGER history_is_append_only BEFORE UPDATE ON history BEGIN SELECT RAISE(ABORT, 'history is append-only'); END`,
+    `CREATE TABLE object_index (object_id TEXT PRIMARY KEY REFERENCES objects ON DELETE CASCADE, accession_key TEXT NOT NULL UNIQUE,
+      sort_key TEXT NOT NULL, search_key TEXT NOT NULL, share_used REAL NOT NULL, flags INTEGER NOT NULL, valid_from INTEGER NOT NULL,
+      valid_until INTEGER NOT NULL)`,
+    `CREATE INDEX index_by_number ON object_index (sort_key, accession_key, flags, search_key)`,
+    `CREATE INDEX index_by_share ON object_index (share_used DESC, sort_key)`,
+    `CREATE INDEX index_by_flags ON object_index (flags)`,
+    `CREATE INDEX index_by_start ON object_index (valid_from)`,
+    `CREATE INDEX index_by_expiry ON object_index (valid_until)`,
+    `CREATE TABLE device_state (name TEXT PRIMARY KEY, value TEXT)`,
+  ],
+];
+
+/** What a backup leaves out: a cache that is worked out again from the records, and facts about this device. */
+export const UNSAVED_TABLES = ['object_index', 'device_state'];
+
+export function schemaVersion(database: Database): Promise<number> {
+  return database.read(sql => sql.value<number>('PRAGMA user_version'));
+}
+
+/** Each migration commits together with its version number. `keepCopy` runs first if there is anything to lose. */
+export async function migrate(
+  database: Database,
+  keepCopy: () => Promise<void>,
+  migrations = MIGRATIONS,
+): Promise<void> {
+  const version = await schemaVersion(database);
+  if (version > migrations.length)
+    throw new Refusal('These records were saved by a newer version of Museum Light. Update the app to open them.');
+  if (version > 0 && version < migrations.length) await keepCopy();
+  for (let next = version + 1; next <= migrations.length; next++) {
+    await database.transaction(async sql => {
+      for (const statement of migrations[next - 1]!) await sql.run(statement);
+      await sql.run(`PRAGMA user_version = ${next}`);
+    });
+  }
+}
