@@ -1,23 +1,48 @@
-import type { DateRange } from '../domain/day';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { Id } from '../domain/records';
 
-/** The screens that one feature opens in another. A feature adds its own by augmenting this interface. */
-export interface Routes {
-  Tabs: { screen: 'Objects' | 'Exhibitions' | 'Settings' } | undefined;
+/** Every screen of the stack. Parameters are text, since in a browser they are part of the address. */
+export type Routes = {
+  Tabs: undefined;
   ObjectDetail: { objectId: Id; periodId?: Id; page?: 'periods' | 'entries' | 'forecast' };
-  ObjectEditor: { objectId?: Id };
+  ObjectEditor: { objectId?: Id } | undefined;
   PeriodEditor: { objectId: Id; periodId?: Id };
-  /** Edits an entry, repeats one as a new plan, or starts a new one. `whatFits` opens with the answers shown. */
-  EntryEditor: { objectId: Id; periodId?: Id; entryId?: Id; repeatId?: Id; dates?: DateRange; whatFits?: boolean };
+  NextPeriods: undefined;
+  Lifetime: { objectId: Id };
+  History: { id: Id };
+  /** Edits an entry, repeats one as a new plan, or starts a new one. */
+  EntryEditor: { objectId: Id; periodId?: Id; entryId?: Id; repeatId?: Id; ask?: 'whatFits' };
+  DisplayStep: { objectId: Id; entryId: Id; step: 'reading' | 'extend' | 'takeDown' };
   ExhibitionDetail: { exhibitionId: Id };
+  ExhibitionEditor: { exhibitionId?: Id } | undefined;
+  AddObjects: { exhibitionId: Id };
+  ExhibitionStep: {
+    exhibitionId: Id;
+    step: 'extend' | 'closeEarly' | 'closure' | 'event' | 'log' | 'renew' | 'delete';
+  };
+  ReadingRound: { exhibitionId: Id };
+  Rotation: { exhibitionId: Id };
+  ChooseMembers: { exhibitionId: Id; purpose: 'report' | 'remove' };
   Policies: undefined;
-  PolicyEditor: { policyId?: Id };
+  PolicyEditor: { policyId?: Id } | undefined;
+  AssignPolicy: { policyId: Id };
   WeekPatterns: undefined;
-  /** Back up, restore and safety copies. */
+  WeekPatternEditor: { patternId?: Id } | undefined;
   Backup: undefined;
   ImportTable: undefined;
-  /** Imports a logger file for these entries. */
-  ImportLogger: { entryIds: Id[] };
-  /** An entry's logger imports: what they measured, low days to confirm, removal. */
+  ImportLogger: { objectId: Id; entryId: Id } | { exhibitionId: Id };
   EntryLoggers: { objectId: Id; entryId: Id };
+};
+
+export interface RouteProps<Name extends keyof Routes> {
+  readonly route: { readonly params: Routes[Name] };
+}
+
+export type Navigator = NavigationProp<Routes> & {
+  readonly replace: <Name extends keyof Routes>(name: Name, params: Routes[Name]) => void;
+  readonly popTo: <Name extends keyof Routes>(name: Name, params?: Routes[Name], options?: { merge: boolean }) => void;
+};
+
+export function useNavigator(): Navigator {
+  return useNavigation() as unknown as Navigator;
 }

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { MuseumObject } from '../../domain/records';
+import { Text } from '../../ui/Text';
+
+/** As on a gallery label: the number small above the title. */
+export function ObjectLabel({ object }: { object: MuseumObject }): ReactElement {
+  return (
+    <View>
+      <Text kind="label" colour="muted" numberOfLines={1}>
+        {[object.accessionNo, object.location].filter(Boolean).join('  ·  ')}
+      </Text>
+      <Text kind="title" numberOfLines={2}>
+        {object.title}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement, ReactNode } from 'react';
+import type { Id, Ledger } from '../../domain/records';
+import { Button } from '../../ui/Button';
+import { Empty, Loading } from '../../ui/notices';
+import { Screen, type ScreenProps } from '../../ui/Screen';
+import { useNavigator } from '../routes';
+import { type Query, useQuery } from './useQuery';
+
+/** A screen of the stack, with its way back. */
+export function Page(props: ScreenProps): ReactElement {
+  return <Screen onBack={useNavigator().goBack} {...props} />;
+}
+
+/** What to show while a query has no answer. */
+export function Pending({ query }: { query: Query<unknown> }): ReactElement {
+  if (query.error === null) return <Loading />;
+  return (
+    <Empty icon="warning" title="Could not read the records" text={`Nothing has been changed. (${query.error})`}>
+      <Button label="Try again" onPress={query.retry} />
+    </Empty>
+  );
+}
+
+export function Gone(): ReactElement {
+  return (
+    <Page title="Not found">
+      <Empty icon="info" title="This record has been deleted" text="Go back to see what is there now." />
+    </Page>
+  );
+}
+
+/** A whole page that needs an answer first. A null answer means that the record no longer exists. */
+export const Loaded = observer(function Loaded<T>({
+  query,
+  children,
+}: {
+  query: Query<T | null>;
+  children: (value: T) => ReactNode;
+}): ReactNode {
+  if (!query.answer)
+    return (
+      <Page title="Loading">
+        <Pending query={query} />
+      </Page>
+    );
+  return query.answer.value === null ? <Gone /> : children(query.answer.value);
+});
+
+export function WithLedger({ id, children }: { id: Id; children: (ledger: Ledger) => ReactNode }): ReactElement {
+  return <Loaded query={useQuery(queries => queries.ledger(id), id)}>{children}</Loaded>;
+}

@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { tidyAccessionNo } from '../../domain/accession';
+import type { Day } from '../../domain/day';
+import {
+  type Dose,
+  fromHundredths,
+  type Hundredths,
+  levelToLux,
+  luxToLevel,
+  toDose,
+  toHundredths,
+  toLuxHours,
+} from '../../domain/quantities';
+import type { Show } from '../../formats/show';
+import { numberForField, type Typed, typedDate, typedHours, typedNumber } from '../../formats/typed';
+
+/** A light level keeps its exact lux until it is edited, so foot-candles are never converted back. */
+export interface LevelText {
+  readonly text: string;
+  readonly lux?: Hundredths;
+}
+
+/** Reads one field's text. `orNull` lets it be left empty. */
+interface Reader<T, In = string> {
+  readonly required: z.ZodType<T, In>;
+  readonly orNull: z.ZodType<T | null, In>;
+}
+
+function reader<T, In extends string | LevelText = string>(
+  missing: string,
+  read: (text: string, input: In) => Typed<T>,
+): Reader<T, In> {
+  const schema = (optional: boolean): z.ZodType<T | null, In> =>
+    z.custom<In>().transform((input, context) => {
+      const text = (typeof input === 'string' ? input : input.text).trim();
+      const result: Typed<T | null> = text ? read(text, input) : optional ? { value: null } : { error: missing };
+      if (result.error === undefined) return result.value;
+      context.addIssue({ code: 'custom', message: result.error });
+      return z.NEVER;
+    });
+  return { required: schema(false) as z.ZodType<T, In>, orNull: schema(true) };
+}
+
+function mapped(typed: Typed<number>, convert: (value: number) => number): Typed<number> {
+  return typed.error === undefined ? { value: convert(typed.value) } : typed;
+}
+
+/** Text as typed into values in the records' units. The domain's schemas then check their ranges. */
+export class FormReaders {
+  readonly text = z.string().transform(text => text.trim());
+  readonly accessionNo = z.string().transform(tidyAccessionNo);
+  readonly note = z.string().transform(text => text.trim() || null);
+  readonly date: Reader<Day>;
+  readonly hours: Reader<Hundredths>;
+  readonly level: Reader<Hundredths, LevelText>;
+  readonly dose: Reader<Dose>;
+  readonly exactDose: Reader<Dose>;
+  readonly count: Reader<number>;
+
+  constructor(show: Show, today: Day) {
+    const { options } = show;
+    this.date = reader('Enter a date', text => typedDate(text, show, today));
+    this.hours = reader('Enter the hours', text => mapped(typedHours(text, options), toHundredths));
+    this.level = reader('Enter the light level', (text, { lux }: LevelText) =>
+      lux === undefined
+        ? mapped(typedNumber(text, options), level => levelToLux(level, options.lightUnit))
+        : { value: lux },
+    );
+    this.dose = reader('Enter the lux-hours', text => mapped(typedNumber(text, options), toDose));
+    this.exactDose = reader('Enter the lux-hours', text => mapped(typedNumber(text, options, 4), toDose));
+    this.count = reader('Enter a number', text => typedNumber(text, options, 0));
+  }
+}
+
+type Blank = null | undefined;
+
+/** Values as a field shows them for editing. */
+export class FormTexts {
+  private readonly show: Show;
+
+  constructor(show: Show) {
+    this.show = show;
+  }
+
+  readonly count = (value: number | Blank): string =>
+    typeof value === 'number' ? numberForField(value, this.show.options) : '';
+  readonly date = (day: Day | Blank): string => (typeof day === 'number' ? this.show.date(day) : '');
+  readonly hours = (hours: Hundredths | Blank): string => this.count(hours && fromHundredths(hours));
+  readonly dose = (dose: Dose | Blank): string => this.count(dose && toLuxHours(dose));
+  readonly level = (lux: Hundredths | Blank): LevelText =>
+    typeof lux === 'number' ? { text: this.count(luxToLevel(lux, this.show.options.lightUnit)), lux } : { text: '' };
+}
