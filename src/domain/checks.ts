@@ -3,7 +3,7 @@ import { Refusal } from './changes';
 import { type DateRange, dayCount, FIRST_DAY, LAST_DAY } from './day';
 import { displayHoursOn, EVERY_WEEKDAY, type Room, WEEKDAY_NAMES, WEEKDAYS } from './light';
 import { HOURS_IN_DAY, MAX_ENTRY_DAYS, MAX_LUX, toDose } from './quantities';
-import { DATE_FORMATS, type Policy } from './records';
+import { DATE_FORMATS, type Display, type Policy } from './records';
 
 /** The rules for single records. Forms, exhibitions, imports and restores all pass through them. */
 
@@ -172,4 +172,11 @@ export function checked<T>(schema: z.ZodType<T>, value: unknown): T {
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   throw new Refusal(issue!.message, issue!.path.length ? String(issue!.path[0]) : null);
+}
+
+const entryFields = displayFields.superRefine(checkLength);
+
+/** For an entry that comes whole from a file, and is not to be split. */
+export function checkEntry(entry: Display): void {
+  checked(entryFields, entry);
 }

@@ -20,20 +20,7 @@ export interface ShowOptions extends NumberMarks {
   readonly lightUnit: LightUnit;
 }
 
-export const MONTH_NAMES = [
-  'January',
-  'February',
-  'March',
-  'April',
-  'May',
-  'June',
-  'July',
-  'August',
-  'September',
-  'October',
-  'November',
-  'December',
-] as const;
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 /** For the command line, and for messages about files. */
 export const PLAIN_OPTIONS: ShowOptions = {
@@ -60,7 +47,7 @@ export class Show {
     const { year, month, dayOfMonth } = calendarDate(day);
     const parts: Record<string, string> = {
       YYYY: String(year),
-      MMM: MONTH_NAMES[month - 1]!.slice(0, 3),
+      MMM: MONTHS[month - 1]!,
       MM: String(month).padStart(2, '0'),
       DD: String(dayOfMonth).padStart(2, '0'),
       D: String(dayOfMonth),

@@ -1,5 +1,6 @@
-import { calendarDate, type Day, dayFrom } from '../domain/day';
-import { MONTH_NAMES, type NumberMarks, type Show } from './show';
+import type { Day } from '../domain/day';
+import { readDate } from './dateSpelling';
+import type { NumberMarks, Show } from './show';
 
 /** Numbers and dates as people type them into a form. */
 
@@ -34,49 +35,28 @@ export function typedNumber(input: string, { groupMark }: NumberMarks, mostDecim
   return signed(Number(`${whole.replace(/\D/g, '') || 0}.${tail || 0}`));
 }
 
-/** Also takes `7:30`. */
+/** `7:30` as 7.5, or null for any other spelling. */
+export function clockHours(text: string): number | null {
+  const clock = /^(\d{1,2})[:h]([0-5]\d)(?::00)?$/.exec(text.trim());
+  return clock && Number(clock[1]) + Number(clock[2]) / 60;
+}
+
 export function typedHours(input: string, marks: NumberMarks): Typed<number> {
-  const clock = /^(\d{1,2}):([0-5]\d)$/.exec(input.trim());
-  if (clock) return { value: Number(clock[1]) + Math.round(Number(clock[2]) / 0.6) / 100 };
+  const value = clockHours(input);
+  if (value !== null) return { value };
   return input.includes(':') ? { error: 'Enter hours as 7.5 or 7:30' } : typedNumber(input, marks);
 }
 
 /** A number as a field shows it for editing. `typedNumber` reads it back unchanged. */
-export function numberForField(value: number, { decimalMark }: NumberMarks): string {
+export function numberForField(value: number, { decimalMark }: Pick<NumberMarks, 'decimalMark'>): string {
   return String(value)
     .replace(/\.\d{3}$/, '$&0')
     .replace('.', decimalMark);
 }
 
-/** Two-digit years fall in the hundred years that end twenty years from now. */
-export function fullYear(twoDigits: number, today: Day): number {
-  const last = calendarDate(today).year + 20;
-  return last - ((last - twoDigits) % 100);
-}
-
 /** Takes the user's date format with any separator, and also `2027-03-01` and month names. */
 export function typedDate(input: string, show: Show, today: Day): Typed<Day> {
-  const words =
-    input
-      .toLowerCase()
-      .replace(/(\d)(?:st|nd|rd|th)\b/, '$1')
-      .match(/\d+|[a-z]+/g) ?? [];
-  const name = words.find(word => /\D/.test(word));
-  const numbers = words.filter(word => word !== name);
   const { dateFormat } = show.options;
-  const yearFirst = numbers[0]?.length === 4;
-
-  let [year, month, dayOfMonth] = ['', '', ''] as (string | undefined)[];
-  if (name) {
-    month = String(MONTH_NAMES.findIndex(each => name.length >= 3 && each.toLowerCase().startsWith(name)) + 1);
-    [dayOfMonth, year] = yearFirst ? numbers.reverse() : numbers;
-  } else if (yearFirst) [year, month, dayOfMonth] = numbers;
-  else if (dateFormat.startsWith('M')) [month, dayOfMonth, year] = numbers;
-  else if (dateFormat.startsWith('D')) [dayOfMonth, month, year] = numbers;
-
-  const whole = words.length === 3 && (year?.length === 2 || year?.length === 4);
-  const day = whole
-    ? dayFrom(year!.length === 2 ? fullYear(Number(year), today) : Number(year), Number(month), Number(dayOfMonth))
-    : null;
+  const day = readDate(input, dateFormat.startsWith('D') ? 'dmy' : dateFormat.startsWith('M') ? 'mdy' : 'ymd', today);
   return day === null ? { error: `Enter a date such as ${show.date(today)}` } : { value: day };
 }

@@ -1,13 +1,19 @@
 import { type ActionContext, Refusal } from '../changes';
 import { checked, periodFields } from '../checks';
-import { overlaps } from '../day';
+import { type Day, overlaps } from '../day';
 import type { Id, Ledger, Period } from '../records';
 import { found, nameEntry, showRange, withPeriods } from './ledgerEdit';
 
 export type PeriodFields = Omit<Period, 'id' | 'objectId' | 'priorEnteredOn' | 'createdAt'>;
 
 /** Adds a period, or changes the one with this id. */
-export function savePeriod(ledger: Ledger, id: Id | null, input: PeriodFields, context: ActionContext): Ledger {
+export function savePeriod(
+  ledger: Ledger,
+  id: Id | null,
+  input: PeriodFields,
+  context: ActionContext,
+  priorEnteredOn?: Day,
+): Ledger {
   const fields = checked(periodFields, input);
   const old = id === null ? null : found(ledger.periods, id);
   const others = ledger.periods.filter(period => period !== old);
@@ -32,7 +38,7 @@ export function savePeriod(ledger: Ledger, id: Id | null, input: PeriodFields, c
     ...fields,
     id: old?.id ?? context.newId(),
     objectId: ledger.object.id,
-    priorEnteredOn: old?.prior === fields.prior ? old.priorEnteredOn : context.today,
+    priorEnteredOn: priorEnteredOn ?? (old?.prior === fields.prior ? old.priorEnteredOn : context.today),
     createdAt: old?.createdAt ?? context.now,
   };
   return withPeriods(ledger, [...others, period]);

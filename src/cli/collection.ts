@@ -1,0 +1,80 @@
+import { closeSync, openSync, readSync } from 'node:fs';
+import { Refusal } from '../domain/changes';
+import { toIso } from '../domain/day';
+import type { Id, Ledger, Policy } from '../domain/records';
+import { finish } from '../domain/work';
+import { isBackup, LineSplitter } from '../formats/backup/backupFile';
+import { type Backup, BackupReader } from '../formats/backup/backupReader';
+import { isKnownHeading } from '../formats/import/columns';
+import { recogniseTables, unusedHeadings } from '../formats/import/mapping';
+import { mappingProblems, mergeTables, surveyTables } from '../formats/import/mergeTables';
+import { checkFileSize, openTables } from '../formats/table/openTables';
+import { type FileProblem, type Options, problemOf, readFile } from './output';
+
+/** Null for any other file. A backup has no limit on its size, so it is read in pieces. */
+function readBackup(file: string): Backup | null {
+  const handle = openSync(file, 'r');
+  try {
+    const buffer = new Uint8Array(1 << 20);
+    let length = readSync(handle, buffer);
+    if (!isBackup(buffer.subarray(0, length))) return null;
+    const reader = new BackupReader();
+    const splitter = new LineSplitter();
+    for (; length > 0; length = readSync(handle, buffer))
+      splitter.add(buffer.subarray(0, length)).forEach(line => reader.add(line));
+    splitter.add(null).forEach(line => reader.add(line));
+    return finish(reader.finish());
+  } finally {
+    closeSync(handle);
+  }
+}
+
+/** The records of several files, merged in memory by the app's own import. */
+export class FileCollection {
+  readonly problems: FileProblem[] = [];
+  readonly unusedColumns = new Set<string>();
+  private readonly byId = new Map<Id, Ledger>();
+  private policies: readonly Policy[] = [];
+  private ids = 0;
+
+  /** Each with its policy as the last file left it. */
+  get ledgers(): Ledger[] {
+    return Array.from(this.byId.values(), ledger => ({
+      ...ledger,
+      policy: this.policies.find(({ id }) => id === ledger.object.policyId) ?? null,
+    }));
+  }
+
+  async add(file: string, options: Options): Promise<void> {
+    try {
+      const backup = readBackup(file);
+      if (!backup) return await this.addTables(file, options);
+      if (this.byId.size || this.policies.length)
+        throw new Refusal('A backup replaces everything, so give it as the first file.');
+      this.policies = backup.records.policies;
+      for (const ledger of backup.ledgers) this.byId.set(ledger.object.id, ledger);
+    } catch (error) {
+      this.problems.push(problemOf(error, file));
+    }
+  }
+
+  private async addTables(file: string, options: Options): Promise<void> {
+    const mappings = recogniseTables(await openTables(readFile(file, checkFileSize), isKnownHeading));
+    let problems = mappings.flatMap(mappingProblems);
+    if (!problems.length) {
+      const context = {
+        today: options.today,
+        now: new Date().toISOString(),
+        newId: () => String(++this.ids),
+        showDate: toIso,
+      };
+      const tables = finish(surveyTables(mappings, options, options.today));
+      const merge = finish(mergeTables(tables, { ledgers: this.ledgers, policies: this.policies }, false, context));
+      for (const { ledger } of merge.drafts) this.byId.set(ledger!.object.id, ledger!);
+      for (const heading of mappings.flatMap(unusedHeadings)) this.unusedColumns.add(heading);
+      this.policies = merge.policies;
+      problems = [...merge.problems];
+    }
+    for (const problem of problems) this.problems.push({ file, ...problem });
+  }
+}

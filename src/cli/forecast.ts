@@ -1,0 +1,91 @@
+import { type Day, toIso } from '../domain/day';
+import { forecast } from '../domain/forecast';
+import { lifetimeOf } from '../domain/lifetime';
+import { breachesOf, LIMIT_NAMES } from '../domain/limits';
+import { outlook } from '../domain/outlook';
+import { toLuxHours } from '../domain/quantities';
+import type { Ledger } from '../domain/records';
+import { chunks } from '../domain/work';
+import { verdictOf } from '../formats/verdict';
+import { FileCollection } from './collection';
+import { type Options, printProblems, show, tableText } from './output';
+
+const TITLE_WIDTH = 32;
+
+function iso(day: Day | null): string | null {
+  return day === null ? null : toIso(day);
+}
+
+function figuresOf(ledger: Ledger, today: Day): object {
+  const breaches = breachesOf(ledger);
+  return {
+    accessionNo: ledger.object.accessionNo,
+    title: ledger.object.title,
+    policy: ledger.policy?.name ?? null,
+    lifetime: toLuxHours(lifetimeOf(ledger, today).total),
+    breaches: Object.fromEntries(
+      LIMIT_NAMES.map(name => [name, { logged: iso(breaches[name].logged), planned: iso(breaches[name].planned) }]),
+    ),
+    periods: ledger.periods.map(period => {
+      const figures = forecast(ledger, period, today);
+      return {
+        label: period.label,
+        start: iso(period.start),
+        end: iso(period.end),
+        allowance: toLuxHours(period.allowance),
+        prior: toLuxHours(period.prior),
+        logged: toLuxHours(figures.logged),
+        remaining: toLuxHours(figures.remaining),
+        planned: toLuxHours(figures.planned),
+        plannedOpenDays: figures.plannedOpenDays,
+        daysThatFit: figures.daysThatFit,
+        reachDate: iso(figures.reachDate),
+        alreadyReached: figures.alreadyReached,
+        planFits: figures.planFits,
+        lastSafeDate: iso(figures.lastSafeDate),
+        notYetLogged: toLuxHours(figures.notYetLogged),
+      };
+    }),
+  };
+}
+
+function rowsOf(ledger: Ledger, today: Day): string[][] {
+  const { accessionNo, title } = ledger.object;
+  const object = [accessionNo, title.length > TITLE_WIDTH ? `${title.slice(0, TITLE_WIDTH - 1)}…` : title];
+  if (!ledger.periods.length) return [[...object, '', '', '', '', 'No budget period.']];
+  return ledger.periods.map(period => {
+    const ahead = outlook(ledger, period, today);
+    const { remaining, planned } = ahead.forecast;
+    return [
+      ...object,
+      period.label,
+      ...[period.allowance, remaining, planned].map(show.dose),
+      verdictOf(ahead, ledger.policy, today, show).headline,
+    ];
+  });
+}
+
+/** Each object is worked out on a copy of its ledger, so that its timeline can be dropped as soon as it is printed. */
+export async function forecastCommand(files: readonly string[], options: Options): Promise<void> {
+  const collection = new FileCollection();
+  for (const file of files) await collection.add(file, options);
+  const { ledgers, problems } = collection;
+  const unusedColumns = [...collection.unusedColumns];
+
+  if (options.json) {
+    process.stdout.write('{"objects":[');
+    for (const [index, page] of chunks(ledgers, 200).entries()) {
+      process.stdout.write(
+        (index ? ',' : '') + JSON.stringify(page.map(ledger => figuresOf({ ...ledger }, options.today))).slice(1, -1),
+      );
+    }
+    process.stdout.write(`],${JSON.stringify({ unusedColumns, problems }).slice(1)}\n`);
+  } else {
+    const header = ['Number', 'Title', 'Period', 'Allowance', 'Remaining', 'Planned', 'Verdict'];
+    if (ledgers.length)
+      console.log(`${tableText([header, ...ledgers.flatMap(ledger => rowsOf({ ...ledger }, options.today))], 3)}\n`);
+    console.log(`${show.count(ledgers.length, 'object')}, as of ${toIso(options.today)}. Figures are lux-hours.`);
+    if (unusedColumns.length) console.log(tableText([['Columns not used:', unusedColumns.join(', ')]]));
+  }
+  printProblems(problems, options.json);
+}

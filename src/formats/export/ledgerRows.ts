@@ -1,0 +1,129 @@
+import { type Day, toIso } from '../../domain/day';
+import { DOSE_PARTS } from '../../domain/dayDose';
+import { type ByWeekday, type ExtraLight, opensOn, WEEKDAYS } from '../../domain/light';
+import { fromHundredths, toLuxHours } from '../../domain/quantities';
+import type { DayDose, Entry, Id, Ledger, Period, Policy } from '../../domain/records';
+import { timelineOf } from '../../domain/timeline';
+import { LEDGER_COLUMNS, type LedgerColumn, POLICY_COLUMNS } from '../import/columns';
+import { shortWeekday } from '../show';
+import { numberForField } from '../typed';
+import { PART_LABELS } from '../verdict';
+
+export type ExportCell = string | number | { readonly day: Day } | null;
+export type ExportRow = readonly ExportCell[];
+
+const BASES = { estimate: 'Estimate', logger: 'Measured by logger', measuredTotal: 'Measured total' };
+const COMPUTED = [
+  'Exhibition',
+  'Open days',
+  'Closed days',
+  ...DOSE_PARTS.map(part => `${PART_LABELS[part]} dose (lux-hours)`),
+  'Total (lux-hours)',
+  'Basis',
+];
+
+export const LEDGER_TEMPLATE = LEDGER_COLUMNS.map(({ heading }) => heading);
+export const LEDGER_HEADER = [...LEDGER_TEMPLATE, ...COMPUTED];
+export const POLICY_HEADER = POLICY_COLUMNS.map(({ heading }) => heading);
+
+/** Never with exactly three decimals, which could be taken for thousands. */
+export function plainNumber(value: number): string {
+  return numberForField(value, { decimalMark: '.' });
+}
+
+const hundredths = (value: number): string => plainNumber(fromHundredths(value));
+
+function cellOf({ kind }: LedgerColumn, value: unknown): ExportCell {
+  if (value === null || value === undefined) return null;
+  switch (kind) {
+    case 'date':
+      return { day: value as Day };
+    case 'dates':
+      return (value as Day[]).map(toIso).join(' ');
+    case 'lux':
+    case 'hours':
+      return fromHundredths(value as number);
+    case 'dose':
+    case 'exactDose':
+      return toLuxHours(value as number);
+    case 'flag':
+      return value ? 'yes' : 'no';
+    case 'weekdays':
+      return (
+        WEEKDAYS.filter(weekday => opensOn({ openWeekdays: value as number }, weekday))
+          .map(shortWeekday)
+          .join(' ') || 'none'
+      );
+    case 'ownHours':
+    case 'serviceHours':
+      return (value as ByWeekday<number | null>)
+        .flatMap((hours, weekday) => (hours === null ? [] : `${shortWeekday(weekday)}=${hundredths(hours)}`))
+        .join(' ');
+    case 'extras':
+      return (value as ExtraLight[])
+        .map(({ day, lux, hours }) => `${toIso(day)}=${hundredths(lux)}x${hundredths(hours)}`)
+        .join(' ');
+    case 'dayDoses':
+      return (value as DayDose[])
+        .map(
+          ({ day, dose }, index, all) =>
+            `${all[index - 1]?.day === day - 1 ? '/' : ` ${toIso(day)}=`}${plainNumber(toLuxHours(dose))}`,
+        )
+        .join('')
+        .trim();
+    default:
+      return value as string | number;
+  }
+}
+
+/** Additions that an entry does not use are left blank. */
+function unusedOf(entry: Entry): object {
+  return {
+    ...(!entry.serviceLux && !entry.serviceHours.some(Boolean) && { serviceLux: null, serviceHours: null }),
+    ...(!entry.daylightLux && !entry.daylightHours && { daylightLux: null, daylightHours: null }),
+  };
+}
+
+/**
+ * One row for each entry, in order of creation, and one for each period or object that has none. With `onlyExhibition`,
+ * just that exhibition's entries.
+ */
+export function ledgerRows(ledger: Ledger, exhibitionName: (id: Id) => string, onlyExhibition?: Id): ExportRow[] {
+  const object = { ...ledger.object, policy: ledger.policy?.name };
+  const cells = (period?: Period, entry?: object): ExportCell[] => {
+    const records: Record<string, object | undefined> = {
+      object,
+      entry,
+      period: period && (period.prior ? period : { ...period, priorEnteredOn: null }),
+    };
+    return LEDGER_COLUMNS.map(column =>
+      cellOf(column, (records[column.group] as Record<string, unknown> | undefined)?.[column.field]),
+    );
+  };
+  const rows = timelineOf(ledger)
+    .entries.filter(({ entry }) => !onlyExhibition || entry.exhibitionId === onlyExhibition)
+    .map(doses => {
+      const { entry } = doses;
+      const totals = doses.totals();
+      return [
+        ...cells(
+          ledger.periods.find(({ id }) => id === entry.periodId),
+          { ...entry, ...unusedOf(entry), importedLoggerDays: doses.measuredDays },
+        ),
+        entry.exhibitionId && exhibitionName(entry.exhibitionId),
+        totals.openDays,
+        totals.closedDays,
+        ...[...DOSE_PARTS, 'total' as const].map(part => toLuxHours(totals[part])),
+        BASES[totals.basis],
+      ];
+    });
+  if (onlyExhibition) return rows;
+  const bare = ledger.periods.length
+    ? ledger.periods.filter(({ id }) => !ledger.entries.some(entry => entry.periodId === id))
+    : [undefined];
+  return [...rows, ...bare.map(period => [...cells(period), ...COMPUTED.map(() => null)])];
+}
+
+export function policyRows(policies: readonly Policy[]): ExportRow[] {
+  return policies.map(policy => POLICY_COLUMNS.map(column => cellOf(column, policy[column.field as keyof Policy])));
+}

@@ -1,0 +1,196 @@
+import { uniqueKey } from '../../domain/accession';
+import { checkHasEnded } from '../../domain/actions/entries';
+import { byCreation, nextSequence, showRange } from '../../domain/actions/ledgerEdit';
+import { editObject, newLedger, type ObjectFields } from '../../domain/actions/objects';
+import { type PeriodFields, savePeriod } from '../../domain/actions/periods';
+import { type ActionContext, sameValue } from '../../domain/changes';
+import { checkEntry } from '../../domain/checks';
+import { plannedDisplay } from '../../domain/display';
+import { NO_MORE_LIGHT } from '../../domain/light';
+import { periodLabel } from '../../domain/periodDrafts';
+import type { Display, Entry, Id, Ledger, Period, Policy } from '../../domain/records';
+import { dosesOf } from '../../domain/timeline';
+import { quoted } from '../table/table';
+import { checkAgrees, disagreement, inGroup, RowRefusal } from './mergeFields';
+import type { RowValues } from './rows';
+
+const NO_TITLE = '(no title)';
+const BLANK_DISPLAY = plannedDisplay(
+  { start: 0, end: 0 },
+  { ...NO_MORE_LIGHT, displayLux: 0, displayHours: 0, openWeekdays: 0, holidays: [], backgroundLux: 0 },
+);
+const PAIRS = [
+  ['serviceLux', 'serviceHours'],
+  ['daylightLux', 'daylightHours'],
+] as const;
+
+export interface MergeContext extends ActionContext {
+  readonly policies: ReadonlyMap<string, Policy>;
+  readonly replace: boolean;
+}
+
+type GivenObject = Partial<ObjectFields> & { accessionNo: string; policy?: string };
+type GivenPeriod = Partial<Period> & Pick<Period, 'start' | 'end' | 'allowance'>;
+type GivenEntry = Partial<Display> & Pick<Display, 'start' | 'end'>;
+
+/** One object as the rows read so far leave it. A row that throws changes nothing. */
+export class ObjectDraft {
+  readonly held: Ledger | null;
+  ledger: Ledger | null;
+  private named: { title?: string; policy?: string } | undefined;
+  private readonly givenPeriods: GivenPeriod[] = [];
+  private readonly matchedIds: Id[] = [];
+
+  constructor(held: Ledger | null) {
+    this.held = this.ledger = held;
+  }
+
+  add(values: RowValues, context: MergeContext): void {
+    const object = values.object as GivenObject;
+    const named = {
+      ...(object.title && object.title !== NO_TITLE && { title: object.title.normalize() }),
+      ...(object.policy && { policy: uniqueKey(object.policy) }),
+    };
+    const period = values.period as GivenPeriod | undefined;
+    let ledger = this.withObject(object, named, context);
+    if (period) ledger = this.withPeriod(ledger, period, context);
+    if (values.entry) ledger = this.withEntry(ledger, values.entry as GivenEntry, period, context);
+    this.ledger = ledger;
+    this.named = { ...named, ...this.named };
+    if (period) this.givenPeriods.push(period);
+  }
+
+  private withObject(given: GivenObject, named: NonNullable<ObjectDraft['named']>, context: MergeContext): Ledger {
+    const { held, ledger } = this;
+    const policy = named.policy ? context.policies.get(named.policy) : (ledger?.policy ?? null);
+    if (policy === undefined)
+      throw new RowRefusal(
+        `There is no policy called ${quoted(given.policy!)}. Add or import it first.`,
+        'object',
+        'policy',
+      );
+    const before =
+      held && !context.replace
+        ? {
+            title: held.object.title === NO_TITLE ? null : held.object.title.normalize(),
+            policy: held.policy && uniqueKey(held.policy.name),
+          }
+        : undefined;
+    checkAgrees('object', given.accessionNo, named, this.named, before);
+
+    const old = ledger?.object;
+    const title = !named.title || named.title === old?.title.normalize() ? (old?.title ?? NO_TITLE) : given.title!;
+    const fields = {
+      accessionNo: old?.accessionNo ?? given.accessionNo,
+      title,
+      location: given.location ?? old?.location ?? null,
+      notes: given.notes ?? old?.notes ?? null,
+    };
+    if (
+      ledger &&
+      policy === ledger.policy &&
+      title === old!.title &&
+      fields.location === old!.location &&
+      fields.notes === old!.notes
+    )
+      return ledger;
+    return inGroup('object', () =>
+      ledger ? editObject(ledger, fields, policy, context) : newLedger(fields, policy, context),
+    );
+  }
+
+  private withPeriod(ledger: Ledger, given: GivenPeriod, context: MergeContext): Ledger {
+    const sameDates = (period: GivenPeriod): boolean => period.start === given.start && period.end === given.end;
+    const old = ledger.periods.find(sameDates);
+    if (old) {
+      const earlier = this.givenPeriods.find(period => sameDates(period) && disagreement(given, period));
+      checkAgrees(
+        'period',
+        `the period ${old.label}`,
+        given,
+        earlier,
+        context.replace ? undefined : this.held?.periods.find(sameDates),
+      );
+      if (!disagreement(given, old) && (old.approvedBy !== null || !given.approvedBy)) return ledger;
+    }
+    const fields: PeriodFields = {
+      label: given.label ?? old?.label ?? periodLabel(given),
+      prior: 0,
+      priorCarriedOver: false,
+      approvedBy: null,
+      ...old,
+      ...given,
+    };
+    return inGroup('period', () => savePeriod(ledger, old?.id ?? null, fields, context, given.priorEnteredOn));
+  }
+
+  private withEntry(
+    ledger: Ledger,
+    row: GivenEntry,
+    givenPeriod: GivenPeriod | undefined,
+    context: MergeContext,
+  ): Ledger {
+    for (const [lux, hours] of PAIRS) {
+      const lacking =
+        row[lux] && row[hours] === undefined
+          ? hours
+          : row[lux] === undefined && [row[hours]].flat().some(Boolean)
+            ? lux
+            : null;
+      if (lacking) throw new RowRefusal('This light needs both its lux and its hours.', 'entry', lacking);
+    }
+    const candidates =
+      this.held?.entries.filter(
+        ({ id, start, end }) => start === row.start && end === row.end && !this.matchedIds.includes(id),
+      ) ?? [];
+    const old = candidates.find(entry => !disagreement(this.withoutOwnLoggerDays(row, entry), entry)) ?? candidates[0];
+    const given = old ? this.withoutOwnLoggerDays(row, old) : row;
+    const period = ledger.periods.find(({ start, end }) => start <= row.start && row.start <= end);
+
+    const entry: Entry = old
+      ? { ...old, ...given }
+      : {
+          ...BLANK_DISPLAY,
+          ...given,
+          id: context.newId(),
+          objectId: ledger.object.id,
+          periodId: period?.id ?? '',
+          sequence: nextSequence(ledger),
+          loggedAt: null,
+          updatedAt: context.now,
+        };
+    inGroup('entry', () => {
+      checkEntry(entry);
+      checkHasEnded(entry, context.today);
+    });
+    if (!period || entry.end > period.end || (givenPeriod && givenPeriod.start !== period.start)) {
+      throw new RowRefusal(
+        `The dates ${showRange(entry, context)} do not lie within ${givenPeriod ? 'their' : 'one'} budget period.`,
+        'entry',
+        period ? 'end' : 'start',
+      );
+    }
+    if (old) {
+      const unchanged = sameValue(entry, old);
+      // A measured total that was not there before changes the figures, so it is no mere filling of a blank.
+      const before = { ...old, measuredTotal: old.measuredTotal ?? -1 };
+      if (!context.replace) checkAgrees('entry', `the entry ${showRange(old, context)}`, given, undefined, before);
+      this.matchedIds.push(old.id);
+      if (unchanged) return ledger;
+    }
+    const loggedAt = entry.status === 'logged' ? (entry.loggedAt ?? context.now) : null;
+    const saved = !old && !loggedAt ? entry : Object.assign(entry, { loggedAt, updatedAt: context.now });
+    return {
+      ...ledger,
+      entries: old
+        ? ledger.entries.map(each => (each.id === old.id ? saved : each)).sort(byCreation)
+        : [...ledger.entries, saved],
+    };
+  }
+
+  /** An export lists what an entry's own loggers measured. Coming back, that is not news. */
+  private withoutOwnLoggerDays(row: GivenEntry, entry: Entry): GivenEntry {
+    const { importedLoggerDays, ...others } = row;
+    return importedLoggerDays && sameValue(importedLoggerDays, dosesOf(this.held!, entry).measuredDays) ? others : row;
+  }
+}

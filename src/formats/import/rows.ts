@@ -1,0 +1,112 @@
+import { Refusal } from '../../domain/changes';
+import type { Day } from '../../domain/day';
+import { type Work } from '../../domain/work';
+import { type DateReading, settleDates } from '../table/dates';
+import { readNumber, settleDecimal } from '../table/numbers';
+import { type Answers, type Cell, isBlank, overrun, type Problem, textOf } from '../table/table';
+import { type Group, inFootCandles, type LedgerColumn } from './columns';
+import { columnsFor, type Mapping } from './mapping';
+import { readValue, type Scalars } from './values';
+
+/** The fields that one row gives for each record. A blank cell gives none. */
+export type RowValues = Partial<Record<Group, Record<string, unknown>>>;
+
+export interface Survey {
+  readonly scalars: Scalars;
+  readonly dates: DateReading;
+  readonly accessionNos: readonly string[];
+}
+
+const TOTAL_ROW = /^(grand |sub)?totals?:?$/i;
+
+/** The rows under the header, without empty ones, repeats of the header and a line of totals. */
+export function dataRows(
+  { table, headerRow, headings }: Mapping,
+  onRow: (cells: readonly Cell[], row: number, fault: string | null) => void,
+): Work<void> {
+  return table.rows((cells, row, fault) => {
+    if (row <= headerRow || isBlank(cells) || TOTAL_ROW.test(textOf(cells[0]))) return;
+    if (headings.every((heading, index) => textOf(cells[index]) === heading)) return;
+    onRow(cells, row, fault ?? (table.separator && overrun(cells, headings.length)));
+  });
+}
+
+/** Reads one column's cells. Dates, levels and weekdays repeat, so each spelling is read once and its value shared. */
+function cellReader(mapping: Mapping, column: LedgerColumn, scalars: Scalars): (cell: Cell) => unknown {
+  const source = mapping.sources.get(column);
+  const options = {
+    footCandles: typeof source === 'number' && inFootCandles(mapping.headings[source]!),
+    escaped: mapping.table.separator !== null,
+  };
+  const known = new Map<Cell, unknown>();
+  return cell => {
+    if (column.field === 'accessionNo' && typeof cell === 'object' && cell.number === null) {
+      throw new Refusal(
+        `the spreadsheet has turned this number into the date ${cell.text}. Format the column as text and type it again`,
+      );
+    }
+    if (column.kind === 'text' || typeof cell !== 'string') return readValue(column.kind, cell, scalars, options);
+    let value = known.get(cell);
+    if (value === undefined) known.set(cell, (value = readValue(column.kind, cell, scalars, options)));
+    return value;
+  };
+}
+
+export function rowReader(
+  mapping: Mapping,
+  scalars: Scalars,
+): (cells: readonly Cell[], problems: Problem[]) => RowValues {
+  const columns = columnsFor(mapping).flatMap(column => {
+    const source = mapping.sources.get(column);
+    return source === undefined ? [] : { column, source, read: cellReader(mapping, column, scalars) };
+  });
+  const groups = [...new Set(columns.map(({ column }) => column.group))].map(group => {
+    const own = columns.filter(({ column }) => column.group === group);
+    return { group, own, places: own.map(({ source }) => source).filter(source => typeof source === 'number') };
+  });
+  return (cells, problems) => {
+    const values: RowValues = {};
+    for (const { group, own, places } of groups) {
+      // A row may stop after its object or its period.
+      if ((group === 'period' || group === 'entry') && places.length && places.every(place => !textOf(cells[place])))
+        continue;
+      const fields: Record<string, unknown> = (values[group] = {});
+      for (const { column, source, read } of own) {
+        const cell = (typeof source === 'number' ? cells[source] : source) ?? '';
+        try {
+          if (textOf(cell)) fields[column.field] = read(cell);
+          else if (column.required) throw new Refusal('this cell is empty');
+        } catch (error) {
+          if (!(error instanceof Refusal)) throw error;
+          problems.push({
+            column: typeof source === 'number' ? mapping.headings[source] : column.heading,
+            message: `${column.heading}: ${error.message}.`,
+          });
+        }
+      }
+    }
+    return values;
+  };
+}
+
+/** A first pass, which settles the date order and decimal mark by all the rows. It throws a question if they cannot. */
+export function* survey(mapping: Mapping, answers: Answers, today: Day): Work<Survey> {
+  const dateTexts = new Set<string>();
+  const numberTexts = new Set<string>();
+  const accessionNos = new Set<string>();
+  const read = rowReader(mapping, {
+    date: text => dateTexts.add(text).size,
+    number: text => numberTexts.add(text).size,
+  });
+  yield* dataRows(mapping, (cells, _, fault) => {
+    const accessionNo = fault ? undefined : read(cells, []).object?.accessionNo;
+    if (accessionNo) accessionNos.add(accessionNo as string);
+  });
+  const dates = settleDates(dateTexts, today, answers.dateOrder);
+  const mark = settleDecimal(numberTexts, mapping.table.separator, answers.decimal, true);
+  return {
+    dates,
+    accessionNos: [...accessionNos],
+    scalars: { date: text => dates.get(text) ?? null, number: text => readNumber(text, mark) },
+  };
+}
