@@ -76,3 +76,13 @@ export function changedRows<T extends TableName>(
   for (const row of left.values()) changes.push(change(table, row, null));
   return changes;
 }
+
+/** For previews, which show a refusal instead of stopping at it. */
+export function attempt<T>(action: () => T): T | Refusal {
+  try {
+    return action();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}

@@ -1,4 +1,5 @@
 import type { PeriodFields } from './actions/periods';
+import { Refusal } from './changes';
 import { addMonths, calendarDate, type DateRange, type Day, dayCount, toIso, uncovered, yearRange } from './day';
 import type { Dose } from './quantities';
 import type { Ledger, Period } from './records';
@@ -7,6 +8,9 @@ import type { Ledger, Period } from './records';
 export interface PeriodDraft extends Omit<PeriodFields, 'allowance'> {
   readonly allowance: Dose | null;
 }
+
+/** A mistyped year must not make thousands of periods. */
+const MOST_DAYS = 200 * 366;
 
 interface Pattern {
   /** The first day of the nth period after, or before, the one that starts on `anchor`. */
@@ -79,6 +83,7 @@ function draftsForGap(ledger: Ledger, gap: DateRange): PeriodDraft[] {
 
 /** The periods that the object lacks for these dates, in date order, in step with those that it has. */
 export function periodsNeeded(ledger: Ledger, range: DateRange): PeriodDraft[] {
+  if (dayCount(range) > MOST_DAYS) throw new Refusal('These dates are more than 200 years apart', 'end');
   return uncovered(range, ledger.periods).flatMap(gap => draftsForGap(ledger, gap));
 }
 
@@ -91,5 +96,9 @@ export function nextPeriod(ledger: Ledger, today: Day): PeriodDraft {
 
 /** Drafts as confirmed: `typedAllowance` fills those that have none. */
 export function confirmDrafts(drafts: readonly PeriodDraft[], typedAllowance: Dose | null): PeriodFields[] {
-  return drafts.map(draft => ({ ...draft, allowance: draft.allowance ?? typedAllowance ?? 0 }));
+  return drafts.map(draft => {
+    const allowance = draft.allowance ?? typedAllowance;
+    if (allowance === null) throw new Refusal(`The new period ${draft.label} needs an allowance`, 'allowance');
+    return { ...draft, allowance };
+  });
 }

@@ -14,24 +14,27 @@ function varied(display: Display, changes: Partial<Display>): Display {
   return { ...display, measuredTotal: null, ...changes };
 }
 
-/** The day before the first end date that fails. */
-export function latestEnd(check: FitCheck, display: Display): Day | null {
-  const { start } = display;
-  const ending = (end: Day): Display => varied(display, { end });
-  if (!check.fits(ending(start))) return null;
+/** The day before the first end date that fails, for a display in one part or several. */
+export function latestEnd(check: FitCheck, ...parts: Display[]): Day | null {
+  const { start } = parts[0]!;
+  const ending = (end: Day): Display[] =>
+    parts
+      .filter(part => part.start <= end)
+      .map(part => (part.end > end || part === parts[parts.length - 1] ? varied(part, { end }) : part));
+  if (!check.fits(...ending(start))) return null;
 
   // Within one period a later end only adds light. Entering the next can move its prior exposure, so each is searched alone.
   let failure = start;
   for (const part of within(check.ledger.periods, { start, end: LAST_DAY })) {
     if (part.start > failure) break;
-    const fails = (end: Day): boolean => !check.fitsApartFromRest(ending(end));
+    const fails = (end: Day): boolean => !check.fitsApartFromRest(...ending(end));
     failure = fails(part.end) ? firstPassing(part.start, part.end, fails) : part.end + 1;
     if (failure <= part.end) break;
   }
 
   const next = check.displays.find(other => other.start > start);
   const shortRest = next ? Math.max(start, next.start - (check.ledger.policy?.restDays ?? 0)) : failure;
-  return (shortRest < failure && !check.fits(ending(shortRest)) ? shortRest : failure) - 1;
+  return (shortRest < failure && !check.fits(...ending(shortRest)) ? shortRest : failure) - 1;
 }
 
 /** The highest whole lux that fits, for all the parts of a display at once. */

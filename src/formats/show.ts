@@ -55,6 +55,9 @@ export class Show {
     return this.options.dateFormat.replace(/Y+|M+|D+/g, token => parts[token]!);
   };
 
+  /** With the month's name, whatever the user's format, so that it can be read only one way. */
+  readonly spelledDate = (day: Day): string => new Show({ ...this.options, dateFormat: 'D MMM YYYY' }).date(day);
+
   readonly range = ({ start, end }: DateRange): string =>
     start === end ? this.date(start) : `${this.date(start)} – ${this.date(end)}`;
 

@@ -89,13 +89,13 @@ export function obstacleSentence(obstacle: Obstacle, policy: Policy | null, toda
 }
 
 /** "24 of 26 days fit" */
-export function daysThatFitText({ daysThatFit, plannedOpenDays }: Forecast, show: Show): string {
+function daysThatFitText({ daysThatFit, plannedOpenDays }: Forecast, show: Show): string {
   return plannedOpenDays
     ? `${show.number(daysThatFit)} of ${show.count(plannedOpenDays, 'day fits', 'days fit')}`
     : 'No display days planned';
 }
 
-export function reachDateText({ reachDate, alreadyReached }: Forecast, show: Show): string {
+function reachDateText({ reachDate, alreadyReached }: Forecast, show: Show): string {
   if (reachDate !== null) return show.date(reachDate);
   return alreadyReached ? 'Reached by prior exposure' : 'Allowance not reached';
 }
@@ -149,4 +149,31 @@ export function verdictOf(outlook: Outlook, policy: Policy | null, today: Day, s
       ...brighterSentences(outlook.brighter, policy, show),
     ].filter(Boolean),
   };
+}
+
+/** The forecast's figures, in the order in which the screen and the report list them. */
+export function forecastFigures(forecast: Forecast, show: Show): { label: string; value: string; over?: boolean }[] {
+  const { period, logged, remaining, planned, notYetLogged, lastSafeDate } = forecast;
+  return [
+    { label: 'Allowance', value: show.luxHours(period.allowance) },
+    {
+      label: period.priorCarriedOver ? 'Prior exposure, carried over' : 'Prior exposure',
+      value: show.luxHours(period.prior),
+    },
+    { label: 'Logged exposure', value: show.luxHours(logged) },
+    {
+      label: 'Remaining allowance',
+      value: remaining < 0 ? show.remaining(remaining) : show.luxHours(remaining),
+      over: remaining < 0,
+    },
+    { label: 'Planned exposure', value: show.luxHours(planned) },
+    ...(notYetLogged ? [{ label: 'Of that, received and not yet logged', value: show.luxHours(notYetLogged) }] : []),
+    { label: 'Planned display days', value: daysThatFitText(forecast, show) },
+    { label: 'Allowance reached', value: reachDateText(forecast, show) },
+    ...(lastSafeDate === null ? [] : [{ label: 'Last safe date', value: show.date(lastSafeDate) }]),
+  ];
+}
+
+export function approvalText(approvedBy: string | null): string {
+  return approvedBy ? `Approved by ${approvedBy}` : 'No approval is recorded';
 }

@@ -8,7 +8,6 @@ export type Routes = {
   ObjectEditor: { objectId?: Id } | undefined;
   PeriodEditor: { objectId: Id; periodId?: Id };
   NextPeriods: undefined;
-  Lifetime: { objectId: Id };
   History: { id: Id };
   /** Edits an entry, repeats one as a new plan, or starts a new one. */
   EntryEditor: { objectId: Id; periodId?: Id; entryId?: Id; repeatId?: Id; ask?: 'whatFits' };

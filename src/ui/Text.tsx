@@ -16,6 +16,6 @@ export function Text({ kind = 'body', colour = 'ink', level, style, ...props }: 
   );
 }
 
-export function Hint(props: TextProps): ReactElement {
+export function Hint(props: Props): ReactElement {
   return <Text kind="small" colour="muted" {...props} />;
 }

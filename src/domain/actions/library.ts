@@ -25,27 +25,17 @@ export function savePolicy(
   return { summary: 'Policy saved', changes: changedRows('policies', id ? [found(policies, id)] : [], [policy]) };
 }
 
-function policyChanges(objects: readonly MuseumObject[], policyId: Id | null, { now }: ActionContext): Change[] {
+export function assignPolicy(objects: readonly MuseumObject[], policyId: Id | null, { now }: ActionContext): Change[] {
   return objects
     .filter(object => object.policyId !== policyId)
     .map(object => change('objects', object, { ...object, policyId, updatedAt: now }));
-}
-
-export function assignPolicy(
-  objects: readonly MuseumObject[],
-  policy: Policy | null,
-  context: ActionContext,
-): ChangeSet {
-  const changes = policyChanges(objects, policy?.id ?? null, context);
-  const count = changes.length === 1 ? '1 object' : `${changes.length} objects`;
-  return { summary: policy ? `Policy assigned to ${count}` : `Policy removed from ${count}`, changes };
 }
 
 /** `holders` are all the objects that have the policy. */
 export function deletePolicy(policy: Policy, holders: readonly MuseumObject[], context: ActionContext): ChangeSet {
   return {
     summary: 'Policy deleted',
-    changes: [...policyChanges(holders, null, context), change('policies', policy, null)],
+    changes: [...assignPolicy(holders, null, context), change('policies', policy, null)],
   };
 }
 

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
-import type { Id, Ledger } from '../../domain/records';
+import type { Entry, Id, Ledger } from '../../domain/records';
 import { Button } from '../../ui/Button';
 import { Empty, Loading } from '../../ui/notices';
 import { Screen, type ScreenProps } from '../../ui/Screen';
@@ -49,4 +49,23 @@ export const Loaded = observer(function Loaded<T>({
 
 export function WithLedger({ id, children }: { id: Id; children: (ledger: Ledger) => ReactNode }): ReactElement {
   return <Loaded query={useQuery(queries => queries.ledger(id), id)}>{children}</Loaded>;
+}
+
+export function WithEntry({
+  objectId,
+  entryId,
+  children,
+}: {
+  objectId: Id;
+  entryId: Id;
+  children: (ledger: Ledger, entry: Entry) => ReactNode;
+}): ReactElement {
+  return (
+    <WithLedger id={objectId}>
+      {ledger => {
+        const entry = ledger.entries.find(({ id }) => id === entryId);
+        return entry ? children(ledger, entry) : <Gone />;
+      }}
+    </WithLedger>
+  );
 }

@@ -97,7 +97,7 @@ export function DateField({ onPick, ...props }: TextFieldProps & { onPick: (text
   );
 }
 
-export function FormDate({ name, ...props }: Props): ReactElement {
+export function FormDate({ name, ...props }: Props & { onPick?: (text: string) => void }): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,

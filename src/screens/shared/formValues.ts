@@ -90,3 +90,13 @@ export class FormTexts {
   readonly level = (lux: Hundredths | Blank): LevelText =>
     typeof lux === 'number' ? { text: this.count(luxToLevel(lux, this.show.options.lightUnit)), lux } : { text: '' };
 }
+
+/** Puts what a form has read through one of the domain's schemas, and shows its complaints on the fields. */
+export function alsoCheck<Out, In>(form: z.ZodType<Out, In>, rules: z.ZodType): z.ZodType<Out, In> {
+  return form.transform((values, context) => {
+    for (const { path, message } of rules.safeParse(values).error?.issues ?? []) {
+      context.addIssue({ code: 'custom', message, path: path[0] === 'serviceHours' ? ['serviceHours'] : path });
+    }
+    return values;
+  });
+}

@@ -1,0 +1,125 @@
+import { curvesOf } from '../../domain/curve';
+import { overlapping } from '../../domain/display';
+import { lifetimeOf } from '../../domain/lifetime';
+import { limitUses } from '../../domain/limitUse';
+import { outlook } from '../../domain/outlook';
+import type { Ledger, Period } from '../../domain/records';
+import { timelineOf } from '../../domain/timeline';
+import {
+  basisText,
+  breachText,
+  lightDetails,
+  lightSummary,
+  limitUseText,
+  partFigures,
+  readingText,
+  STATUS_LABELS,
+} from '../entryText';
+import { type HistoryEvent, historyText } from '../history';
+import type { Show } from '../show';
+import { approvalText, describeLimit, forecastFigures, verdictOf } from '../verdict';
+import { cumulativeChart } from './chart';
+import { type Content, lines, markup, table } from './html';
+import { type ReportContext, reportPage, verdictBox } from './page';
+
+function entriesTable(ledger: Ledger, period: Period, show: Show): Content {
+  const rows = timelineOf(ledger)
+    .entries.filter(({ entry }) => entry.periodId === period.id)
+    .sort((a, b) => a.entry.start - b.entry.start)
+    .map(doses => {
+      const { entry } = doses;
+      const totals = doses.totals();
+      const overlap = overlapping(ledger, entry).length > 0 && 'Overlaps another entry; shared days count once';
+      return [
+        [
+          show.range(entry),
+          lines([
+            `${STATUS_LABELS[entry.status]} · ${show.number(totals.openDays)} open, ${show.number(totals.closedDays)} closed`,
+          ]),
+          lines([overlap], 'note red'),
+        ],
+        [lightSummary(entry, show), lines([...lightDetails(entry, show), readingText(entry, show), entry.note])],
+        partFigures(totals, show).map(
+          ([label, figure]) => markup`<div class="pair note"><span>${label}</span><span>${figure}</span></div>`,
+        ),
+        [markup`<b>${show.dose(totals.total)}</b>`, lines([basisText(totals, show)])],
+      ];
+    });
+  const columns = [
+    { heading: 'Dates', width: 28 },
+    { heading: 'Light', width: 34 },
+    { heading: 'Estimate', width: 23 },
+    { heading: 'Lux-hours', width: 15, figure: true },
+  ];
+  return rows.length ? table(columns, rows) : lines(['This period has no entries.']);
+}
+
+function limitsSection(ledger: Ledger, { show, today }: ReportContext): Content {
+  const { policy } = ledger;
+  if (!policy) return null;
+  const rows = limitUses(ledger, today).map(use => [
+    describeLimit(use.name, policy, show),
+    limitUseText(use, show),
+    breachText(use, show) ? lines([breachText(use, show)], 'red') : 'Within the limit',
+  ]);
+  const columns = [
+    { heading: 'Limit', width: 33 },
+    { heading: 'Use', width: 40 },
+    { heading: 'State', width: 27 },
+  ];
+  return markup`<div class="together"><h2>Policy: ${policy.name}</h2>${lines([approvalText(policy.approvedBy)])}${rows.length > 0 && table(columns, rows)}</div>`;
+}
+
+function historySection(history: readonly HistoryEvent[], show: Show): Content {
+  const rows = history
+    .map(event => historyText(event, show))
+    .map(text => [text.when, [text.title, lines([text.lines.join('; ')])]]);
+  return markup`<h2>History of changes</h2>${table(
+    [
+      { heading: 'When', width: 20 },
+      { heading: 'Change', width: 80 },
+    ],
+    rows,
+  )}`;
+}
+
+export function objectReport(
+  ledger: Ledger,
+  period: Period,
+  history: readonly HistoryEvent[] | null,
+  context: ReportContext,
+): string {
+  const { show, today } = context;
+  const { object } = ledger;
+  const ahead = outlook(ledger, period, today);
+  const lifetime = lifetimeOf(ledger, today);
+  const figures = [
+    ...forecastFigures(ahead.forecast, show),
+    {
+      label: `Lifetime total, prior and logged, since ${show.date(lifetime.recordBegins ?? period.start)}`,
+      value: show.luxHours(lifetime.total),
+      over: false,
+    },
+  ].map(({ label, value, over }) => [label, lines([value], over ? 'red' : '')]);
+  const body = [
+    markup`<div><b>Budget period ${period.label}</b>, ${show.range(period)}. ${approvalText(period.approvedBy)}.</div>`,
+    verdictBox(verdictOf(ahead, ledger.policy, today, show)),
+    cumulativeChart(curvesOf(ledger, ahead.forecast), period, show),
+    table(
+      [
+        { heading: 'Forecast', width: 60 },
+        { heading: '', width: 40, figure: true },
+      ],
+      figures,
+    ),
+    markup`<h2>Entries</h2>`,
+    entriesTable(ledger, period, show),
+    limitsSection(ledger, context),
+    history && historySection(history, show),
+  ];
+  const facts = [object.location && `Location: ${object.location}`, object.notes];
+  return reportPage(
+    { kind: 'Light exposure report', overline: object.accessionNo, title: object.title, facts, body },
+    context,
+  );
+}

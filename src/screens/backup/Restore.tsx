@@ -1,0 +1,89 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import type { Refusal } from '../../domain/changes';
+import type { Backup } from '../../formats/backup/backupReader';
+import { showMoment } from '../../formats/history';
+import type { Show } from '../../formats/show';
+import { pickFile } from '../../platform/files';
+import { readBackupFile, readSafetyCopy, type SafetyCopy } from '../../state/backups';
+import type { Task } from '../../state/task';
+import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs';
+import { Row, Section } from '../../ui/layout';
+import { Notice } from '../../ui/notices';
+import { Hint } from '../../ui/Text';
+import { useSession } from '../shared/session';
+import { useTask } from '../shared/useTask';
+
+const REASONS = { daily: 'Daily copy', restore: 'Before a restore', migration: 'Before an upgrade' };
+
+/** Restoring from a file or a safety copy. `replaces` says what is there now. */
+export function Restore({ show, replaces }: { show: Show; replaces: string }): ReactElement {
+  const session = useSession();
+  const start = useTask();
+  const { confirm, toast } = useDialogs();
+  const [copies, setCopies] = useState<SafetyCopy[]>([]);
+  const [restores, setRestores] = useState(0);
+  const [refusal, setRefusal] = useState<string | null>(null);
+  useEffect(() => void session.copies?.list().then(setCopies, () => setCopies([])), [session, restores]);
+
+  const restore = async (read: (task: Task) => Promise<Backup>, fromFile: boolean): Promise<void> => {
+    const onRefusal = ({ message }: Refusal): boolean => {
+      setRefusal(message);
+      return true;
+    };
+    setRefusal(null);
+    const checked: Backup[] = [];
+    await start(async task => checked.push(await read(task)), {
+      message: 'Could not read the file – try again',
+      onRefusal,
+    });
+    const [backup] = checked;
+    if (!backup) return;
+    const { objects, periods, entries, exhibitions } = backup.records;
+    const holds = [
+      show.count(objects.length, 'object'),
+      show.count(periods.length, 'period'),
+      show.count(entries.length, 'entry', 'entries'),
+      show.count(exhibitions.length, 'exhibition'),
+    ];
+    const text = `Made on ${showMoment(backup.createdAt, show)}, it holds ${holds.join(', ')} and its settings. ${replaces}`;
+    if (!(await confirm({ title: 'Replace everything?', text, confirm: 'Restore', destructive: true }))) return;
+    if (
+      await start(task => session.restore(backup, fromFile, task), {
+        message: 'Could not restore. Nothing was changed.',
+        onRefusal,
+      })
+    )
+      toast({ text: 'Restored' });
+    setRestores(restores + 1);
+  };
+  const fromFile = async (): Promise<void> => {
+    const file = await pickFile().catch(() => toast({ text: 'Could not open the file – try again' }));
+    if (file) await restore(task => readBackupFile(file, task), true);
+  };
+
+  return (
+    <>
+      <Section title="Restore" gap="m">
+        <Hint>The whole file is checked first, and you see what it holds before anything is replaced.</Hint>
+        <Button icon="upload" label="Restore from a file" onPress={fromFile} />
+        {refusal ? <Notice tone="plum" text={refusal} details={['Nothing was changed.']} /> : null}
+      </Section>
+      <Section title="Safety copies">
+        <Hint>
+          {copies.length ? '' : 'None yet. '}The app keeps a few on this device. They go with the device, so they are no
+          backup.
+        </Hint>
+        {copies.map(copy => (
+          <Row
+            key={copy.id}
+            icon="history"
+            label={showMoment(copy.madeAt, show)}
+            detail={REASONS[copy.reason]}
+            onPress={() => void restore(task => readSafetyCopy(session.copies!, copy, task), false)}
+          />
+        ))}
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,144 @@
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, useMemo, useState } from 'react';
+import { inHangingOrder, spanOf, worstFirst } from '../../domain/exhibition/checklist';
+import { needsNextPeriod } from '../../domain/exhibition/stay';
+import { checklistVerdict } from '../../formats/entryText';
+import { exhibitionDates, exhibitionReport } from '../../formats/report/exhibitionReport';
+import { Button, IconButton } from '../../ui/Button';
+import { Ends } from '../../ui/charts';
+import { PageTabs } from '../../ui/choices';
+import { useDialogs } from '../../ui/dialogs';
+import { Empty, Notice } from '../../ui/notices';
+import { List } from '../../ui/Screen';
+import { Hint } from '../../ui/Text';
+import { type RouteProps, type Routes, useNavigator } from '../routes';
+import { Page } from '../shared/Page';
+import { useCollection } from '../shared/session';
+import { exportChoices } from '../sharing/exportChoices';
+import { useSharing } from '../sharing/useSharing';
+import { ChecklistRow, TimelineRow } from './memberRows';
+import { type Hung, WithMembers } from './WithMembers';
+
+const TABS = ['Checklist', 'Timeline'].map(label => ({ label, value: label }));
+
+const Detail = observer(function Detail({ exhibition, members }: Hung): ReactElement {
+  const collection = useCollection();
+  const { show, today } = collection;
+  const { navigate } = useNavigator();
+  const { menu } = useDialogs();
+  const sharing = useSharing();
+  const [tab, setTab] = useState('Checklist');
+  const items = useMemo(
+    () => (tab === 'Checklist' ? worstFirst(members, today) : inHangingOrder(members)),
+    [tab, members, today],
+  );
+  const target = { exhibitionId: exhibition.id };
+  const step = (name: Routes['ExhibitionStep']['step']) => (): void =>
+    navigate('ExhibitionStep', { ...target, step: name });
+  const any = members.length > 0;
+
+  const openActions = (): void =>
+    menu(exhibition.name, [
+      any && { label: 'Reading round', icon: 'reading', onPress: () => navigate('ReadingRound', target) },
+      any && { label: 'Log up to a date', icon: 'check', onPress: step('log') },
+      exhibition.end !== null && { label: 'Extend', icon: 'extend', onPress: step('extend') },
+      { label: exhibition.end === null ? 'Close the room' : 'Close early', icon: 'down', onPress: step('closeEarly') },
+      { label: 'Add a closure day', icon: 'calendar', onPress: step('closure') },
+      { label: 'Add an evening event', icon: 'add', onPress: step('event') },
+      { label: 'Plan a rotation', icon: 'rotate', onPress: () => navigate('Rotation', target) },
+      any && { label: 'Import a logger file', icon: 'upload', onPress: () => navigate('ImportLogger', target) },
+      any && {
+        label: 'Remove objects',
+        icon: 'close',
+        onPress: () => navigate('ChooseMembers', { ...target, purpose: 'remove' }),
+      },
+      { label: 'Delete exhibition', icon: 'trash', colour: 'plum', onPress: step('delete') },
+    ]);
+  const calendar = async (): Promise<string> =>
+    (await import('../../formats/calendar')).calendarFile(exhibition, members, collection.context().now);
+  const openExport = (): void =>
+    menu('Export', [
+      {
+        label: 'Exhibition report',
+        detail: 'A PDF with the checklist, timeline and readings',
+        icon: 'file',
+        onPress: () =>
+          sharing.report(exhibition.name, (context, task) => task.run(exhibitionReport(exhibition, members, context))),
+      },
+      {
+        label: 'Report on chosen objects',
+        detail: 'So that a lender sees just their own',
+        icon: 'file',
+        onPress: () => navigate('ChooseMembers', { ...target, purpose: 'report' }),
+      },
+      ...exportChoices(sharing, {
+        ...target,
+        name: exhibition.name,
+        ids: async () => members.map(({ ledger }) => ledger.object.id),
+      }),
+      {
+        label: 'Calendar file',
+        detail: 'Installs, changeovers and take-downs',
+        icon: 'calendar',
+        onPress: () => sharing.calendar(exhibition.name, calendar),
+      },
+    ]);
+
+  const verdict = checklistVerdict(members, show);
+  const span = spanOf(exhibition, members);
+  const due = members.filter(({ ledger }) => needsNextPeriod(ledger, exhibition, today));
+  const header = (
+    <>
+      <Hint>
+        {[exhibition.place, exhibitionDates(exhibition, show), show.week(exhibition)].filter(Boolean).join(' · ')}
+      </Hint>
+      {any ? (
+        <Notice verdict tone={verdict.state} text={verdict.headline} />
+      ) : (
+        <Empty icon="objects" title="No objects yet" text="Add objects to see whether this show can open." />
+      )}
+      {due.length > 0 && (
+        <Notice
+          text={`${show.count(due.length, 'object needs its', 'objects need their')} next period. Light after ${show.date(Math.min(...due.map(({ dates }) => dates.end)))} is not counted until then.`}
+        >
+          <Button kind="quiet" label="Add the next periods" onPress={step('renew')} />
+        </Notice>
+      )}
+      {any && tab === 'Timeline' && <Ends first={show.date(span.start)} last={show.date(span.end)} />}
+    </>
+  );
+  return (
+    <Page
+      title={exhibition.name}
+      scrollsItself
+      actions={
+        <>
+          {any && <IconButton icon="share" label="Export" onPress={openExport} />}
+          <IconButton icon="edit" label="Edit exhibition" onPress={() => navigate('ExhibitionEditor', target)} />
+        </>
+      }
+      top={any && <PageTabs label="Pages" options={TABS} value={tab} onChange={setTab} />}
+      footer={
+        <>
+          <Button grow label="Actions" onPress={openActions} />
+          <Button grow kind="primary" label="Add objects" onPress={() => navigate('AddObjects', target)} />
+        </>
+      }
+    >
+      <List
+        key={tab}
+        items={items}
+        keyOf={({ ledger }) => ledger.object.id}
+        header={header}
+        version={members}
+        render={member =>
+          tab === 'Checklist' ? <ChecklistRow member={member} /> : <TimelineRow member={member} span={span} />
+        }
+      />
+    </Page>
+  );
+});
+
+export function ExhibitionDetail({ route: { params } }: RouteProps<'ExhibitionDetail'>): ReactElement {
+  return <WithMembers id={params.exhibitionId}>{hung => <Detail {...hung} />}</WithMembers>;
+}

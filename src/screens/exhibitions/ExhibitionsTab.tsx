@@ -1,0 +1,74 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import type { Exhibition } from '../../domain/exhibition/exhibition';
+import { needsNextPeriod } from '../../domain/exhibition/stay';
+import { checklistVerdict } from '../../formats/entryText';
+import { exhibitionDates } from '../../formats/report/exhibitionReport';
+import { Button, IconButton } from '../../ui/Button';
+import { Ruled } from '../../ui/layout';
+import { Empty, Flag } from '../../ui/notices';
+import { List, Screen } from '../../ui/Screen';
+import { Hint, Text } from '../../ui/Text';
+import { useNavigator } from '../routes';
+import { useCollection } from '../shared/session';
+import { useQuery } from '../shared/useQuery';
+import { readMembers } from './WithMembers';
+
+const ExhibitionRow = observer(function ExhibitionRow({ exhibition }: { exhibition: Exhibition }): ReactElement {
+  const { show, today } = useCollection();
+  const { navigate } = useNavigator();
+  const members = useQuery((queries, task) => readMembers(exhibition, today, queries, task), exhibition.id).answer
+    ?.value;
+  const timing = exhibition.start > today ? 'Upcoming' : (exhibition.end ?? today) < today ? 'Closed' : 'Open now';
+  const verdict = members?.length ? checklistVerdict(members, show) : null;
+  return (
+    <Ruled onPress={() => navigate('ExhibitionDetail', { exhibitionId: exhibition.id })}>
+      <Text kind="label" colour="muted">
+        {[timing, exhibition.place].filter(Boolean).join('  ·  ')}
+      </Text>
+      <Text kind="title">{exhibition.name}</Text>
+      <Hint>{exhibitionDates(exhibition, show)}</Hint>
+      {verdict ? (
+        <Flag tone={verdict.state} text={verdict.headline} />
+      ) : (
+        <Hint>{members ? 'No objects yet' : 'Checking…'}</Hint>
+      )}
+      {members?.some(({ ledger }) => needsNextPeriod(ledger, exhibition, today)) && (
+        <Flag tone="accent" text="Needs its next periods" />
+      )}
+    </Ruled>
+  );
+});
+
+export const ExhibitionsTab = observer(function ExhibitionsTab(): ReactElement {
+  const { library, today } = useCollection();
+  const { navigate } = useNavigator();
+  const create = (): void => navigate('ExhibitionEditor');
+  const isClosed = ({ end }: Exhibition): number => Number(end !== null && end < today);
+  if (!library.exhibitions.length) {
+    return (
+      <Screen title="Exhibitions">
+        <Empty
+          icon="exhibitions"
+          title="No exhibitions yet"
+          text="Plan a show or a permanent room once, and check, extend and log all its objects together."
+        >
+          <Button kind="primary" label="New exhibition" onPress={create} />
+        </Empty>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Exhibitions"
+      actions={<IconButton icon="add" label="New exhibition" onPress={create} />}
+      scrollsItself
+    >
+      <List
+        items={[...library.exhibitions].sort((a, b) => isClosed(a) - isClosed(b))}
+        keyOf={({ id }) => id}
+        render={exhibition => <ExhibitionRow exhibition={exhibition} />}
+      />
+    </Screen>
+  );
+});

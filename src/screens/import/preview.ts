@@ -1,0 +1,80 @@
+import type { Change } from '../../domain/changes';
+import type { Day } from '../../domain/day';
+import type { Mapping } from '../../formats/import/mapping';
+import { changesOf, mappingProblems, type Merge, mergeTables, surveyTables } from '../../formats/import/mergeTables';
+import type { Answers } from '../../formats/table/table';
+import type { Collection } from '../../state/collection';
+import type { Task } from '../../state/task';
+
+export interface ImportChoices {
+  readonly mappings: readonly Mapping[];
+  readonly answers: Answers;
+  readonly replace: boolean;
+}
+
+export interface Tally {
+  readonly added: number;
+  readonly updated: number;
+  readonly left: number;
+}
+
+export interface Preview extends Pick<Merge, 'problems' | 'replaceable' | 'rejected'> {
+  /** The very changes that will be committed, and the state of the records that they were made for. */
+  readonly changes: readonly Change[];
+  readonly revision: number;
+  readonly tallies: Readonly<Record<string, Tally>>;
+  readonly dates: readonly (readonly [written: string, read: Day])[];
+}
+
+const LABELS = { policies: 'Policies', objects: 'Objects', periods: 'Periods', entries: 'Entries' } as const;
+const DATES_SHOWN = 4;
+
+export async function previewImport(
+  { mappings, answers, replace }: ImportChoices,
+  collection: Collection,
+  task: Task,
+): Promise<Preview> {
+  const {
+    revision,
+    today,
+    queries,
+    library: { policies },
+  } = collection;
+  const problems = mappings.flatMap(mappingProblems);
+  if (problems.length) return { problems, revision, replaceable: 0, rejected: [], changes: [], tallies: {}, dates: [] };
+
+  const tables = await task.run(surveyTables(mappings, answers, today));
+  const ledgers = await queries.ledgersByNumber(tables.flatMap(table => table.accessionNos));
+  const merge = await task
+    .begin('Checking the rows')
+    .run(mergeTables(tables, { ledgers, policies }, replace, collection.context()));
+  const changes = await task.run(changesOf(merge, policies));
+
+  const held = merge.drafts.flatMap(draft => draft.held ?? []);
+  const before = {
+    policies: mappings.some(({ holds }) => holds === 'policies') ? policies.length : 0,
+    objects: held.length,
+    periods: held.reduce((count, ledger) => count + ledger.periods.length, 0),
+    entries: held.reduce((count, ledger) => count + ledger.entries.length, 0),
+  };
+  const tallies = Object.entries(LABELS).flatMap(([table, label]) => {
+    const own = changes.filter(change => change.table === table);
+    const updated = own.filter(change => change.before).length;
+    const left = before[table as keyof typeof LABELS] - updated;
+    return own.length || left ? [[label, { added: own.length - updated, updated, left }] as const] : [];
+  });
+  // Dates whose day could be a month are the ones worth a look.
+  const dates = tables
+    .flatMap(table => [...table.dates])
+    .filter(([text]) => !/^(\d+)\D\1\D/.test(text))
+    .slice(0, DATES_SHOWN);
+  return {
+    problems: merge.problems,
+    replaceable: merge.replaceable,
+    rejected: merge.rejected,
+    changes,
+    revision,
+    dates,
+    tallies: Object.fromEntries(tallies),
+  };
+}

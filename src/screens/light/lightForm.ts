@@ -1,0 +1,116 @@
+import { z } from 'zod';
+import type { Day } from '../../domain/day';
+import { EVERY_WEEKDAY, type Room, type Week, WEEKDAYS } from '../../domain/light';
+import type { FormReaders, FormTexts, LevelText } from '../shared/formValues';
+
+/** The week and room fields that entries, week patterns and exhibitions share. */
+
+export interface WeekText {
+  openWeekdays: number;
+  displayHours: string;
+  hoursByWeekday: string[];
+  holidays: Day[];
+  /** A date that was typed and not yet added still counts. */
+  newHoliday: string;
+}
+
+export interface RoomText extends WeekText {
+  backgroundLux: LevelText;
+  serviceLux: LevelText;
+  serviceHours: string;
+  serviceByWeekday: string[];
+  daylightLux: LevelText;
+  daylightHours: string;
+  extraLight: { day: string; lux: LevelText; hours: string }[];
+}
+
+export const MORE_LIGHT_FIELDS = [
+  'hoursByWeekday',
+  'serviceLux',
+  'serviceHours',
+  'serviceByWeekday',
+  'daylightLux',
+  'daylightHours',
+  'extraLight',
+];
+
+export function withDay(days: readonly Day[], day: Day | null): Day[] {
+  return [...new Set(day === null ? days : [...days, day])].sort((a, b) => a - b);
+}
+
+export function weekSchema(read: FormReaders): z.ZodType<Week, WeekText> {
+  const fields = {
+    openWeekdays: z.number(),
+    displayHours: read.hours.orNull,
+    hoursByWeekday: z.array(read.hours.orNull),
+    holidays: z.array(z.number()),
+    newHoliday: read.date.orNull,
+  };
+  return z.object(fields).transform(({ newHoliday, ...week }, context) => {
+    if (week.displayHours === null && week.openWeekdays)
+      context.addIssue({ code: 'custom', path: ['displayHours'], message: 'Enter the hours' });
+    return { ...week, displayHours: week.displayHours ?? 0, holidays: withDay(week.holidays, newHoliday) };
+  });
+}
+
+export function roomSchema(read: FormReaders): z.ZodType<Room, RoomText> {
+  const fields = {
+    backgroundLux: read.level.required,
+    serviceLux: read.level.orNull,
+    serviceHours: read.hours.orNull,
+    serviceByWeekday: z.array(read.hours.orNull),
+    daylightLux: read.level.orNull,
+    daylightHours: read.hours.orNull,
+    extraLight: z.array(z.object({ day: read.date.required, lux: read.level.required, hours: read.hours.required })),
+  };
+  const others = z.object(fields).transform(({ serviceByWeekday, ...room }, context) => {
+    const serviceHours = serviceByWeekday.map(hours => hours ?? room.serviceHours ?? 0);
+    // Half of a pair would silently count as no light at all.
+    const lacking = (field: string, message: string): void =>
+      context.addIssue({ code: 'custom', path: [field], message });
+    if (room.serviceLux && !serviceHours.some(Boolean)) lacking('serviceHours', 'Enter the hours');
+    if (room.serviceLux === null && serviceHours.some(Boolean)) lacking('serviceLux', 'Enter the light level');
+    if (room.daylightLux && !room.daylightHours) lacking('daylightHours', 'Enter the hours');
+    if (room.daylightLux === null && room.daylightHours) lacking('daylightLux', 'Enter the light level');
+    return {
+      ...room,
+      serviceHours,
+      serviceLux: room.serviceLux ?? 0,
+      daylightLux: room.daylightLux ?? 0,
+      daylightHours: room.daylightHours ?? 0,
+    };
+  });
+  return z.intersection(weekSchema(read), others);
+}
+
+export function weekText(week: Week | null | undefined, text: FormTexts): WeekText {
+  return {
+    openWeekdays: week?.openWeekdays ?? EVERY_WEEKDAY,
+    displayHours: text.hours(week?.displayHours),
+    hoursByWeekday: WEEKDAYS.map(weekday => text.hours(week?.hoursByWeekday[weekday])),
+    holidays: [...(week?.holidays ?? [])],
+    newHoliday: '',
+  };
+}
+
+/** Without a room, the background is left for the user to give: nought is a reading, not a default. */
+export function roomText(room: Room | null | undefined, week: Week | null | undefined, text: FormTexts): RoomText {
+  const serviceHours = room?.serviceHours ?? [];
+  const service = serviceHours.some(Boolean) ? room : null;
+  const daylight = room?.daylightHours ? room : null;
+  const even = serviceHours.every(hours => hours === serviceHours[0]);
+  return {
+    ...weekText(room ?? week, text),
+    backgroundLux: text.level(room?.backgroundLux),
+    serviceLux: text.level(service?.serviceLux),
+    serviceHours: service && even ? text.hours(serviceHours[0]) : '',
+    serviceByWeekday: WEEKDAYS.map(weekday => (even ? '' : text.hours(serviceHours[weekday]))),
+    daylightLux: text.level(daylight?.daylightLux),
+    daylightHours: text.hours(daylight?.daylightHours),
+    extraLight: (room?.extraLight ?? []).map(({ day, lux, hours }) => ({
+      day: text.date(day),
+      lux: text.level(lux),
+      hours: text.hours(hours),
+    })),
+  };
+}

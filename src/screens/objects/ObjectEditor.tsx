@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { ledgerChanges } from '../../domain/actions/ledgerEdit';
+import { checkAccessionFree, editObject, newLedger } from '../../domain/actions/objects';
+import { objectFields } from '../../domain/checks';
+import type { Ledger } from '../../domain/records';
+import { Button } from '../../ui/Button';
+import { type RouteProps, useNavigator } from '../routes';
+import { FormPage, useAppForm } from '../shared/Form';
+import { FormChoice, FormText } from '../shared/formFields';
+import { alsoCheck } from '../shared/formValues';
+import { WithLedger } from '../shared/Page';
+import { useCollection } from '../shared/session';
+import { editAction } from '../shared/useAction';
+import { useDelete } from '../shared/useDelete';
+
+function ObjectForm({ ledger }: { ledger: Ledger | null }): ReactElement {
+  const { library, show } = useCollection();
+  const navigator = useNavigator();
+  const askToDelete = useDelete();
+  const object = ledger?.object ?? null;
+  const form = useAppForm(
+    read =>
+      alsoCheck(
+        z.object({
+          accessionNo: read.accessionNo,
+          title: read.text,
+          location: read.note,
+          notes: read.note,
+          policyId: z.string().nullable(),
+        }),
+        objectFields,
+      ),
+    () => ({
+      accessionNo: object?.accessionNo ?? '',
+      title: object?.title ?? '',
+      location: object?.location ?? '',
+      notes: object?.notes ?? '',
+      policyId: object?.policyId ?? null,
+    }),
+  );
+  const policies = [
+    { value: null, label: 'No policy' },
+    ...library.policies.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+
+  return (
+    <FormPage
+      title={object ? 'Edit object' : 'New object'}
+      form={form}
+      onSave={(fields, { finish }) => {
+        let objectId = '';
+        return finish(
+          async (queries, context) => {
+            const [holder] = await queries.ledgersByNumber([fields.accessionNo]);
+            checkAccessionFree(holder?.object, object);
+            const policy = library.policies.find(({ id }) => id === fields.policyId) ?? null;
+            const before = object && (await queries.ledger(object.id));
+            const after = before ? editObject(before, fields, policy, context) : newLedger(fields, policy, context);
+            objectId = after.object.id;
+            return { summary: 'Object saved', changes: ledgerChanges(before, after) };
+          },
+          () => (object ? navigator.goBack() : navigator.replace('ObjectDetail', { objectId })),
+        );
+      }}
+    >
+      {({ finish }) => (
+        <>
+          <FormText name="accessionNo" label="Accession number" autoCapitalize="characters" autoCorrect={false} />
+          <FormText name="title" label="Title" />
+          <FormText name="location" label="Location" hint="Optional" />
+          <FormText multiline name="notes" label="Notes" hint="Optional. They appear in the report." />
+          {library.policies.length > 0 && <FormChoice name="policyId" label="Policy" options={policies} />}
+          {ledger && (
+            <Button
+              kind="destructive"
+              label="Delete object"
+              onPress={askToDelete(
+                'object',
+                `Its ${show.count(ledger.periods.length, 'period')}, ${show.count(ledger.entries.length, 'entry', 'entries')} and history will be removed with it.`,
+                () =>
+                  finish(
+                    editAction('Object deleted', ledger.object.id, () => null),
+                    () => navigator.popTo('Tabs'),
+                  ),
+              )}
+            />
+          )}
+        </>
+      )}
+    </FormPage>
+  );
+}
+
+export function ObjectEditor({ route: { params } }: RouteProps<'ObjectEditor'>): ReactElement {
+  return params?.objectId ? (
+    <WithLedger id={params.objectId}>{ledger => <ObjectForm ledger={ledger} />}</WithLedger>
+  ) : (
+    <ObjectForm ledger={null} />
+  );
+}

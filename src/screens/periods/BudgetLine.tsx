@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { budgetOf } from '../../domain/budget';
+import type { Forecast } from '../../domain/forecast';
+import type { Show } from '../../formats/show';
+import { BudgetBar } from '../../ui/bars';
+import { Inline } from '../../ui/layout';
+import { Hint, Text } from '../../ui/Text';
+
+/** A period's bar with the same in words, so that colour never speaks alone. */
+export function BudgetLine({
+  forecast,
+  caption,
+  show,
+}: {
+  forecast: Forecast;
+  caption?: string;
+  show: Show;
+}): ReactElement {
+  const budget = budgetOf(forecast);
+  const { remaining, notYetLogged } = forecast;
+  return (
+    <>
+      <BudgetBar budget={budget} />
+      <Inline spread>
+        <Text kind="strong" colour={remaining < 0 ? 'red' : 'ink'}>
+          {show.remaining(remaining)}
+        </Text>
+        <Hint>{[`${show.percent(budget.used, budget.allowance)} used`, caption].filter(Boolean).join(' · ')}</Hint>
+      </Inline>
+      {notYetLogged > 0 && (
+        <Hint colour={budget.receivedState === 'green' ? 'muted' : budget.receivedState}>
+          {show.dose(notYetLogged)} more received and not yet logged, making{' '}
+          {show.percent(budget.received, budget.allowance)}
+        </Hint>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { forecast } from '../../domain/forecast';
+import { lifetimeOf, yearlyExposure } from '../../domain/lifetime';
+import type { Ledger, Period } from '../../domain/records';
+import { approvalText } from '../../formats/verdict';
+import { ColumnChart } from '../../ui/charts';
+import { Figure, Inline, Ruled, Section } from '../../ui/layout';
+import { Badge } from '../../ui/notices';
+import { Body } from '../../ui/Screen';
+import { Hint, Text } from '../../ui/Text';
+import { useNavigator } from '../routes';
+import { useCollection } from '../shared/session';
+import { BudgetLine } from './BudgetLine';
+
+const KEYS = [
+  { label: 'Prior', colour: 'border' },
+  { label: 'Logged', colour: 'ink' },
+  { label: 'Planned', colour: 'accent' },
+] as const;
+
+export const PeriodsPage = observer(function PeriodsPage({
+  ledger,
+  period: selected,
+}: {
+  ledger: Ledger;
+  period: Period;
+}): ReactElement {
+  const { show, today } = useCollection();
+  const { navigate } = useNavigator();
+  const { object, periods } = ledger;
+  const { total, notYetLogged, recordBegins } = lifetimeOf(ledger, today);
+  const years = yearlyExposure(ledger);
+  const spoken = years
+    .map(({ year, prior, logged, planned }) => `${year}: ${show.dose(prior + logged + planned)}`)
+    .join(', ');
+  return (
+    <Body>
+      <Section title="Budget periods">
+        {[...periods].reverse().map(period => (
+          <Ruled key={period.id} onPress={() => navigate('PeriodEditor', { objectId: object.id, periodId: period.id })}>
+            <Inline>
+              <Text kind="title">{period.label}</Text>
+              {period.id === selected.id && periods.length > 1 && <Badge label="Selected" />}
+            </Inline>
+            <Hint>
+              {show.range(period)} · {approvalText(period.approvedBy)}
+            </Hint>
+            <BudgetLine
+              forecast={forecast(ledger, period, today)}
+              caption={`allowance ${show.dose(period.allowance)}`}
+              show={show}
+            />
+          </Ruled>
+        ))}
+      </Section>
+      <Section title="Lifetime" gap="s">
+        <Figure strong label="Lifetime total" value={show.luxHours(total)} />
+        {notYetLogged > 0 && <Figure label="Received and not yet logged" value={show.luxHours(notYetLogged)} />}
+        <Hint>Prior and logged exposure since the record begins, on {show.date(recordBegins ?? selected.start)}.</Hint>
+        <ColumnChart
+          label={`Lux-hours year by year. ${spoken}`}
+          keys={KEYS}
+          columns={years.map(({ prior, logged, planned }) => [prior, logged, planned])}
+          first={String(years[0]!.year)}
+          last={String(years[years.length - 1]!.year)}
+          show={show}
+        />
+      </Section>
+      {object.location || object.notes ? (
+        <Section title="About this object" gap="xs">
+          {object.location ? <Text>{object.location}</Text> : null}
+          {object.notes ? <Hint>{object.notes}</Hint> : null}
+        </Section>
+      ) : null}
+    </Body>
+  );
+});

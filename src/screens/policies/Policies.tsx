@@ -1,0 +1,71 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { LIMIT_NAMES } from '../../domain/limits';
+import { POLICY_HEADER, policyRows } from '../../formats/export/ledgerRows';
+import { approvalText, describeLimit } from '../../formats/verdict';
+import { Button, IconButton } from '../../ui/Button';
+import { Inline, Ruled } from '../../ui/layout';
+import { Empty } from '../../ui/notices';
+import { Hint, Text } from '../../ui/Text';
+import { useNavigator } from '../routes';
+import { Page } from '../shared/Page';
+import { useCollection } from '../shared/session';
+import { useQuery } from '../shared/useQuery';
+import { useSharing } from '../sharing/useSharing';
+
+export const Policies = observer(function Policies(): ReactElement {
+  const {
+    library: { policies },
+    show,
+  } = useCollection();
+  const { navigate } = useNavigator();
+  const sharing = useSharing();
+  const holders = useQuery(queries => Promise.all(policies.map(({ id }) => queries.idsWithPolicy(id))), policies).answer
+    ?.value;
+  return (
+    <Page
+      title="Policies"
+      actions={
+        policies.length > 0 && (
+          <IconButton
+            icon="share"
+            label="Share as CSV"
+            onPress={() => sharing.rows('policies', [POLICY_HEADER, ...policyRows(policies)])}
+          />
+        )
+      }
+      footer={<Button grow kind="primary" label="New policy" onPress={() => navigate('PolicyEditor')} />}
+    >
+      {!policies.length && (
+        <Empty
+          icon="policy"
+          title="No policies yet"
+          text="A policy holds your collection’s approved limits, such as three months on display in any five years."
+        />
+      )}
+      {policies.map((policy, index) => (
+        <Ruled key={policy.id}>
+          <Text kind="title" level={2}>
+            {policy.name}
+          </Text>
+          <Hint>
+            {show.count(holders?.[index]?.length ?? 0, 'object')} · {approvalText(policy.approvedBy)}
+          </Hint>
+          {policy.periodAllowance !== null && <Text>{show.luxHours(policy.periodAllowance)} for each new period</Text>}
+          {LIMIT_NAMES.flatMap(name => describeLimit(name, policy, show) ?? []).map(limit => (
+            <Text key={limit}>{limit}</Text>
+          ))}
+          <Inline gap="xl">
+            <Button kind="quiet" label="Edit" onPress={() => navigate('PolicyEditor', { policyId: policy.id })} />
+            <Button
+              kind="quiet"
+              label="Assign to objects"
+              onPress={() => navigate('AssignPolicy', { policyId: policy.id })}
+            />
+            <Button kind="quiet" label="History" onPress={() => navigate('History', { id: policy.id })} />
+          </Inline>
+        </Ruled>
+      ))}
+    </Page>
+  );
+});

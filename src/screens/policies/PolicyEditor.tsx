@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { deletePolicy, savePolicy } from '../../domain/actions/library';
+import { policyFields } from '../../domain/checks';
+import { Button } from '../../ui/Button';
+import { Section } from '../../ui/layout';
+import { Hint } from '../../ui/Text';
+import type { RouteProps } from '../routes';
+import { AllowanceHelp } from '../shared/AllowanceHelp';
+import { FormPage, useAppForm } from '../shared/Form';
+import { FormDose, FormLevel, FormNumber, FormText } from '../shared/formFields';
+import { alsoCheck } from '../shared/formValues';
+import { useCollection } from '../shared/session';
+import { useDelete } from '../shared/useDelete';
+
+export function PolicyEditor({ route: { params } }: RouteProps<'PolicyEditor'>): ReactElement {
+  const { policies } = useCollection().library;
+  const askToDelete = useDelete();
+  const policy = policies.find(({ id }) => id === params?.policyId);
+  const form = useAppForm(
+    ({ text, note, dose: { orNull: dose }, count: { orNull: count }, level }) =>
+      alsoCheck(
+        z.object({
+          name: text,
+          approvedBy: note,
+          periodAllowance: dose,
+          periodMonths: count,
+          maxLux: level.orNull,
+          rollingYears: count,
+          rollingDose: dose,
+          rollingDays: count,
+          restDays: count,
+          lifetimeDose: dose,
+        }),
+        policyFields,
+      ),
+    ({ dose, count, level }) => ({
+      name: policy?.name ?? '',
+      approvedBy: policy?.approvedBy ?? '',
+      periodAllowance: dose(policy?.periodAllowance),
+      periodMonths: count(policy?.periodMonths),
+      maxLux: level(policy?.maxLux),
+      rollingYears: count(policy?.rollingYears),
+      rollingDose: dose(policy?.rollingDose),
+      rollingDays: count(policy?.rollingDays),
+      restDays: count(policy?.restDays),
+      lifetimeDose: dose(policy?.lifetimeDose),
+    }),
+  );
+  return (
+    <FormPage
+      title={policy ? 'Edit policy' : 'New policy'}
+      form={form}
+      onSave={(fields, { finish }) => finish((_, context) => savePolicy(policies, policy?.id ?? null, fields, context))}
+    >
+      {({ finish }) => (
+        <>
+          <FormText name="name" label="Name" />
+          <FormText name="approvedBy" label="Approved by" />
+          <Hint>Every limit is optional. Leave empty what this policy does not set.</Hint>
+          <Section title="Offered for new periods" gap="m">
+            <FormDose name="periodAllowance" label="Allowance" />
+            <FormNumber name="periodMonths" label="Length" unit="months" />
+            <AllowanceHelp />
+          </Section>
+          <Section title="In any run of years" gap="m">
+            <FormNumber name="rollingYears" label="Years" unit="years" />
+            <FormDose name="rollingDose" label="Most lux-hours" />
+            <FormNumber name="rollingDays" label="Most days on display" unit="days" hint="Open or closed." />
+          </Section>
+          <Section title="At all times" gap="m">
+            <FormLevel name="maxLux" label="Highest lux" />
+            <FormNumber name="restDays" label="Rest between displays" unit="days" />
+            <FormDose name="lifetimeDose" label="Lifetime limit" />
+          </Section>
+          {policy && (
+            <Button
+              kind="destructive"
+              label="Delete policy"
+              onPress={askToDelete(
+                'policy',
+                'Its objects keep their periods and entries, but its limits will no longer be checked.',
+                () =>
+                  finish(async (queries, context) =>
+                    deletePolicy(
+                      policy,
+                      (await queries.ledgers(await queries.idsWithPolicy(policy.id))).map(({ object }) => object),
+                      context,
+                    ),
+                  ),
+              )}
+            />
+          )}
+        </>
+      )}
+    </FormPage>
+  );
+}

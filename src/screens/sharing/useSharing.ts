@@ -1,0 +1,86 @@
+import { toIso } from '../../domain/day';
+import type { Id } from '../../domain/records';
+import { chunks } from '../../domain/work';
+import { BYTE_ORDER_MARK, CSV_TYPE, csvLines } from '../../formats/export/csv';
+import { type ExportRow, LEDGER_HEADER, ledgerRows, POLICY_HEADER, policyRows } from '../../formats/export/ledgerRows';
+import { fileName } from '../../formats/fileName';
+import type { ReportContext } from '../../formats/report/page';
+import { printReport, shareFile } from '../../platform/files';
+import type { Put } from '../../platform/fileTypes';
+import type { Task } from '../../state/task';
+import { useCollection } from '../shared/session';
+import { useTask } from '../shared/useTask';
+
+export interface LedgerExport {
+  readonly name: string;
+  readonly ids: () => Promise<readonly Id[]>;
+  /** Only this exhibition's entries. */
+  readonly exhibitionId?: Id;
+}
+
+export interface Sharing {
+  readonly csv: (what: LedgerExport) => void;
+  readonly workbook: (what: LedgerExport) => void;
+  readonly rows: (name: string, rows: readonly ExportRow[], separator?: string) => void;
+  readonly calendar: (name: string, text: () => Promise<string>) => void;
+  readonly report: (name: string, html: (context: ReportContext, task: Task) => Promise<string>) => void;
+}
+
+const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+const PAGE = 150;
+
+/** Builds a file and hands it to the share sheet, with progress and a message if it fails. */
+export function useSharing(): Sharing {
+  const collection = useCollection();
+  const start = useTask();
+  const named = (name: string): string => `${fileName(name)}-${toIso(collection.today)}`;
+  const run = (job: (task: Task) => Promise<unknown>): void =>
+    void start(task => job(task.begin('Preparing the file')), { message: 'Could not share the file – try again' });
+  const share = (
+    name: string,
+    extension: string,
+    mimeType: string,
+    write: (put: Put, task: Task) => Promise<void>,
+  ): void => run(task => shareFile({ name: `${named(name)}.${extension}`, mimeType, write: put => write(put, task) }));
+
+  const eachPage = async (
+    { ids, exhibitionId }: LedgerExport,
+    task: Task,
+    onRows: (rows: ExportRow[]) => unknown,
+  ): Promise<void> => {
+    const exhibitionName = (id: Id): string => collection.library.exhibitions.find(each => each.id === id)?.name ?? '';
+    const pages = chunks(await ids(), PAGE);
+    for (const [index, page] of pages.entries()) {
+      await onRows(
+        (await collection.queries.ledgers(page)).flatMap(ledger => ledgerRows(ledger, exhibitionName, exhibitionId)),
+      );
+      await task.step(index / pages.length);
+    }
+  };
+
+  return {
+    csv: what =>
+      share(what.name, 'csv', CSV_TYPE, async (put, task) => {
+        await put(BYTE_ORDER_MARK + csvLines([LEDGER_HEADER]));
+        await eachPage(what, task, rows => put(csvLines(rows)));
+      }),
+    workbook: what =>
+      share(what.name, 'xlsx', WORKBOOK_TYPE, async (put, task) => {
+        const ledger: ExportRow[] = [LEDGER_HEADER];
+        await eachPage(what, task, rows => ledger.push(...rows));
+        const { workbookBytes } = await import('../../formats/export/workbook');
+        await put(
+          workbookBytes({ Ledger: ledger, Policies: [POLICY_HEADER, ...policyRows(collection.library.policies)] }),
+        );
+      }),
+    rows: (name, rows, separator) =>
+      share(name, 'csv', CSV_TYPE, put => put(BYTE_ORDER_MARK + csvLines(rows, separator))),
+    calendar: (name, text) => share(name, 'ics', 'text/calendar', async put => put(await text())),
+    report: (name, html) =>
+      run(async task => {
+        const { show, today, library } = collection;
+        const { paperSize } = library.settings;
+        await printReport({ name: named(name), paperSize, html: await html({ show, today, paperSize }, task) });
+      }),
+  };
+}
