@@ -12,7 +12,10 @@
       content="default-src 'self' 'unsafe-inline' 'unsafe-eval' data: blob:; form-action 'none'"
     />
     <title>Museum Light</title>
-    <link rel="icon" href="/icon.svg" />
+    <link
+      rel="icon"
+      href="data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 108 108'%3E%3Crect width='108' height='108' fill='%23fff'/%3E%3Cpath d='M21 22h13v64H21z' fill='%231F4494'/%3E%3Cpath d='M38.7 22h13v64h-13z' fill='%234C6FB8'/%3E%3Cpath d='M56.3 22h13v64h-13z' fill='%2388A2D8'/%3E%3Cpath d='M74 22h13v64H74z' fill='%23C3D1EE'/%3E%3C/svg%3E"
+    />
     <style>
       html,
       body,

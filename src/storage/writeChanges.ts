@@ -1,4 +1,4 @@
-import { type Change, change } from '../domain/changes';
+import { type Change, change, Refusal, sameValue } from '../domain/changes';
 import type { Day } from '../domain/day';
 import { groupBy } from '../domain/ledgers';
 import type { Id, Policy, Timestamp } from '../domain/records';
@@ -63,6 +63,26 @@ async function writeRows(sql: Sql, changes: readonly Change[], onBatch: OnBatch)
   }
 }
 
+/** A preview can outlive the records that it was made from. Committing it would silently undo what happened since. */
+async function checkCurrent(sql: Sql, changes: readonly Change[], onBatch: OnBatch): Promise<void> {
+  for (const [table, own] of groupBy(changes, each => each.table)) {
+    for (const batch of chunks(
+      own.flatMap(({ before }) => before ?? []),
+      batchSize(table),
+    )) {
+      const held = new Map(
+        (await select(sql, table, `WHERE id ${IN_LIST}`, JSON.stringify(batch.map(({ id }) => id)))).map(row => [
+          row.id,
+          row,
+        ]),
+      );
+      if (!batch.every(row => sameValue(row, held.get(row.id))))
+        throw new Refusal('The records have changed. Check again before you save.');
+      await onBatch(0);
+    }
+  }
+}
+
 /** A logger import goes when the last entry that links to it does. */
 async function unlinkedImports(sql: Sql, changes: readonly Change[]): Promise<Change[]> {
   const ids = changes.flatMap(each =>
@@ -98,6 +118,7 @@ export async function writeChanges(
     if (each.table === 'policies' && each.after) policies.unshift(each.after);
   }
   const onBatch = progressOver(changes.length * 3, context);
+  if (!undoing) await checkCurrent(sql, changes, onBatch);
   const removedHistory: HistoryEvent[][] = [];
   for (const page of chunks([...deleted], LEDGER_PAGE))
     removedHistory.push(await selectHistory(sql, `object_id ${IN_LIST}`, JSON.stringify(page)));

@@ -67,6 +67,7 @@ const StepForm = observer(function StepForm({
       overline={ledger.object.accessionNo}
       saveLabel="Save"
       form={form}
+      basis={ledger}
       plan={async ({ day, lux, allowance, ...reading }, _, context) => {
         const lengthened =
           step === 'extend' || (step === 'takeDown' && day > last.end)

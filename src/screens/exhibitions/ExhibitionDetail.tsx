@@ -1,9 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useMemo, useState } from 'react';
-import { inHangingOrder, spanOf, worstFirst } from '../../domain/exhibition/checklist';
+import { inHangingOrder, type Member, spanOf, worstFirst } from '../../domain/exhibition/checklist';
 import { needsNextPeriod } from '../../domain/exhibition/stay';
 import { checklistVerdict } from '../../formats/entryText';
 import { exhibitionDates, exhibitionReport } from '../../formats/report/exhibitionReport';
+import type { Task } from '../../state/task';
 import { Button, IconButton } from '../../ui/Button';
 import { Ends } from '../../ui/charts';
 import { PageTabs } from '../../ui/choices';
@@ -17,7 +18,7 @@ import { useCollection } from '../shared/session';
 import { exportChoices } from '../sharing/exportChoices';
 import { useSharing } from '../sharing/useSharing';
 import { ChecklistRow, TimelineRow } from './memberRows';
-import { type Hung, WithMembers } from './WithMembers';
+import { type Hung, readMembers, WithMembers } from './WithMembers';
 
 const TABS = ['Checklist', 'Timeline'].map(label => ({ label, value: label }));
 
@@ -63,7 +64,9 @@ const Detail = observer(function Detail({ exhibition, members }: Hung): ReactEle
         detail: 'A PDF with the checklist, timeline and readings',
         icon: 'file',
         onPress: () =>
-          sharing.report(exhibition.name, (context, task) => task.run(exhibitionReport(exhibition, members, context))),
+          sharing.report(exhibition.name, async (context, task) =>
+            task.run(exhibitionReport(exhibition, await current(task), context)),
+          ),
       },
       {
         label: 'Report on chosen objects',

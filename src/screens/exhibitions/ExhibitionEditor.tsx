@@ -63,6 +63,7 @@ function ExhibitionForm({ hung }: { hung: Hung | null }): ReactElement {
       title={hung ? 'Edit exhibition' : 'New exhibition'}
       saveLabel="Save"
       form={form}
+      basis={hung}
       plan={async ({ allowance, ...fields }, _, context, task) => {
         if (hung) return revisionPlan('Exhibition saved', hung, fields, { ...context, allowance }, task);
         const created = {

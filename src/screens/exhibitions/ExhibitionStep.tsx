@@ -119,6 +119,7 @@ function StepForm({ hung, step }: { hung: Hung; step: Step }): ReactElement {
       overline={exhibition.name}
       saveLabel={words.save}
       form={form}
+      basis={hung}
       plan={({ allowance, ...values }, _, context, task) =>
         planStep(step, hung, values, { ...context, allowance }, task)
       }

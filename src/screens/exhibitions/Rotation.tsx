@@ -60,6 +60,7 @@ function Planner({
       overline={exhibition.name}
       saveLabel="Accept this plan"
       form={form}
+      basis={members}
       changed
       listAll
       onBack={onBack}

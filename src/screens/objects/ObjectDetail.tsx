@@ -45,7 +45,12 @@ const Detail = observer(function Detail({
 
   const report = (withHistory: boolean) => (): void =>
     sharing.report(accessionNo, async context =>
-      objectReport(ledger, period!, withHistory ? await queries.history(objectId) : null, context),
+      objectReport(
+        (await queries.ledger(objectId))!,
+        period!,
+        withHistory ? await queries.history(objectId) : null,
+        context,
+      ),
     );
   const openExport = (): void =>
     menu('Export', [

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { BulkPlan, BulkRow } from '../../domain/actions/bulk';
 import { type ActionContext, Refusal } from '../../domain/changes';
@@ -26,6 +26,8 @@ interface Props<In extends FieldValues, Out, Plan extends BulkPlan> {
   /** It has an `allowance` field, which is shown when a new period needs one. */
   readonly form: AppForm<In, Out>;
   readonly plan: (values: Out, queries: Queries, context: ActionContext, task: Task) => Promise<Plan>;
+  /** The records that `plan` closes over. The preview is made again when they change. */
+  readonly basis?: unknown;
   readonly changed?: boolean;
   readonly onBack?: () => void;
   readonly after?: () => void;
@@ -81,10 +83,11 @@ function tally({ rows }: BulkPlan, show: Show): string {
 export function BulkPage<In extends FieldValues, Out, Plan extends BulkPlan>(
   props: Props<In, Out, Plan>,
 ): ReactElement {
-  const { form, plan, after, summary, rowDetail, listAll, children, ...page } = props;
+  const { form, plan, basis, after, summary, rowDetail, listAll, children, ...page } = props;
   const collection = useCollection();
   const { show } = collection;
   const values = useLiveValues(form);
+  const inputs = useMemo(() => [values, basis], [values, basis]);
   const query = useQuery(async (queries, task) => {
     try {
       return values && (await plan(values, queries, collection.context(), task));
@@ -92,7 +95,7 @@ export function BulkPage<In extends FieldValues, Out, Plan extends BulkPlan>(
       if (error instanceof Refusal) return error;
       throw error;
     }
-  }, values);
+  }, inputs);
   const answer = query.answer?.value ?? null;
   const current = answer instanceof Refusal ? null : answer;
   // Rows may hold fields, so they stay while one of those is half typed.

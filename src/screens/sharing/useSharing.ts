@@ -22,7 +22,7 @@ export interface Sharing {
   readonly csv: (what: LedgerExport) => void;
   readonly workbook: (what: LedgerExport) => void;
   readonly rows: (name: string, rows: readonly ExportRow[], separator?: string) => void;
-  readonly calendar: (name: string, text: () => Promise<string>) => void;
+  readonly calendar: (name: string, text: (task: Task) => Promise<string>) => void;
   readonly report: (name: string, html: (context: ReportContext, task: Task) => Promise<string>) => void;
 }
 
@@ -75,7 +75,7 @@ export function useSharing(): Sharing {
       }),
     rows: (name, rows, separator) =>
       share(name, 'csv', CSV_TYPE, put => put(BYTE_ORDER_MARK + csvLines(rows, separator))),
-    calendar: (name, text) => share(name, 'ics', 'text/calendar', async put => put(await text())),
+    calendar: (name, text) => share(name, 'ics', 'text/calendar', async (put, task) => put(await text(task))),
     report: (name, html) =>
       run(async task => {
         const { show, today, library } = collection;

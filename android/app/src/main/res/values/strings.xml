@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">MuseumLight</string>
+    <string name="app_name">Museum Light</string>
 </resources>

@@ -1,0 +1,72 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { tour } from './tour';
+import { test } from './user';
+
+const LOOKS = {
+  light: { viewport: { width: 390, height: 844 } },
+  dark: { viewport: { width: 390, height: 844 }, colorScheme: 'dark' },
+  narrow: { viewport: { width: 320, height: 640 } },
+  'large-text': { viewport: { width: 390, height: 844 } },
+  tablet: { viewport: { width: 1024, height: 768 } },
+};
+
+/** Text or controls that reach past the side of the window. */
+function sticksOut() {
+  return [...document.querySelectorAll('button, input, [dir="auto"]')]
+    .filter(element => element.checkVisibility() && element.getBoundingClientRect().right > window.innerWidth + 1)
+    .map(element => element.textContent || element.ariaLabel);
+}
+
+for (const [look, options] of Object.entries(LOOKS)) {
+  test.describe(look, () => {
+    test.use(options);
+    test('every screen holds together', async ({ page, user }) => {
+      if (look === 'large-text') await page.addStyleTag({ content: 'html { font-size: 200% }' });
+      await tour(user, async name => {
+        await page.screenshot({ path: `test-results/screens/${look}/${name}.png` });
+        expect.soft(await page.evaluate(sticksOut), name).toEqual([]);
+        if (look !== 'light' && look !== 'dark') return;
+        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+        expect
+          .soft(
+            violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`),
+            name,
+          )
+          .toEqual([]);
+      });
+    });
+  });
+}
+
+test('an object, its period and an entry are made by keyboard alone', async ({ page, user }) => {
+  const reach = async name => {
+    await expect(page.getByLabel(name, { exact: true }).filter({ visible: true }).last()).toBeVisible();
+    for (let presses = 0; (await page.evaluate(() => document.activeElement.ariaLabel)) !== name; presses++) {
+      expect(presses, `Tab does not reach ${name}`).toBeLessThan(60);
+      await page.keyboard.press('Tab');
+    }
+  };
+  const steps = [
+    ['Add object', '\n'],
+    ['Accession number', 'K.1'],
+    ['Title', 'Key'],
+    ['Save', '\n'],
+    ['Add a budget period', '\n'],
+    ['Allowance', '15000'],
+    ['Save', '\n'],
+    ['Add entry', '\n'],
+    ['Start date', '7 Jun 2027'],
+    ['End date', '13 Jun 2027'],
+    ['Display lux', '50'],
+    ['Display hours per open day', '8'],
+    ['Monday', ' '],
+    ['Background lux', '0'],
+    ['Save', '\n'],
+  ];
+  for (const [name, keys] of steps) {
+    await reach(name);
+    await page.keyboard.type(keys);
+  }
+  await user.see('2,400 lux-hours');
+});

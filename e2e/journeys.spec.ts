@@ -1,0 +1,9 @@
+import { acceptance, published } from '../test/journeys/acceptance';
+import { exhibitions } from '../test/journeys/exhibitions';
+import { files } from '../test/journeys/files';
+import { galleries } from '../test/journeys/galleries';
+import { test } from './user';
+
+for (const [name, journey] of Object.entries({ ...acceptance, ...published, ...galleries, ...exhibitions, ...files })) {
+  test(name, ({ user }) => journey(user));
+}

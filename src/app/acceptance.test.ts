@@ -1,0 +1,4 @@
+import { acceptance, published } from '../../test/journeys/acceptance';
+import { runJourneys } from '../../test/phone/user';
+
+runJourneys({ ...acceptance, ...published });

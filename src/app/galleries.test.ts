@@ -1,0 +1,4 @@
+import { galleries } from '../../test/journeys/galleries';
+import { runJourneys } from '../../test/phone/user';
+
+runJourneys(galleries);

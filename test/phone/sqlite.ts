@@ -1,0 +1,68 @@
+import { mkdtempSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+
+// What op-sqlite's phone code calls, backed by real SQLite files.
+
+export const storage = { folder: '', connections: new Map() };
+
+export function useNewFolder() {
+  return (storage.folder = mkdtempSync(join(tmpdir(), 'museum-light-test-')));
+}
+
+export const mainDatabase = () => storage.connections.get('museum-light.db');
+
+/** Leaves no free page and forbids growth, so that a write that needs room gets SQLite's own "database or disk is full". */
+export function fillDisk() {
+  const database = mainDatabase();
+  database.exec('CREATE TABLE ballast (filler BLOB); VACUUM');
+  // Small rows could still fit into a page that is half empty, so each write is made to need a page more.
+  for (const event of ['INSERT', 'UPDATE']) {
+    database.exec(
+      `CREATE TEMP TRIGGER needs_room_${event} AFTER ${event} ON device_state BEGIN INSERT INTO ballast VALUES (zeroblob(4000000)); END`,
+    );
+  }
+  database.pragma(`max_page_count = ${database.pragma('page_count', { simple: true })}`);
+}
+
+export function freeDisk() {
+  mainDatabase().exec(
+    'PRAGMA max_page_count = 1000000; DROP TRIGGER needs_room_INSERT; DROP TRIGGER needs_room_UPDATE; DROP TABLE ballast',
+  );
+}
+
+/** Every row of every table. */
+export function dump(...without) {
+  const database = mainDatabase();
+  const tables = database.prepare(`SELECT name FROM sqlite_master WHERE type = 'table'`).pluck().all();
+  return Object.fromEntries(
+    tables
+      .filter(name => !without.includes(name))
+      .map(name => [
+        name,
+        database.prepare(`SELECT * FROM ${name} ORDER BY ${name === 'history' ? 'object_id, rowid' : 1}`).all(),
+      ]),
+  );
+}
+
+globalThis.__OPSQLiteProxy = {
+  open({ name }) {
+    const database = new Sqlite(join(storage.folder, name));
+    database.pragma('foreign_keys = OFF');
+    storage.connections.set(name, database);
+    return {
+      close: () => database.close(),
+      async execute(sql, values = []) {
+        try {
+          const statement = database.prepare(sql);
+          return statement.reader
+            ? { rows: statement.all(values) }
+            : { rows: [], rowsAffected: statement.run(values).changes };
+        } catch (error) {
+          throw new Error(`[op-sqlite] ${error.message}`, { cause: error });
+        }
+      },
+    };
+  },
+};
