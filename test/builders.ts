@@ -98,3 +98,19 @@ export function aLedger({ object = {}, policy = null, periods = [aPeriod()], dis
 
 /** Adds a display as the entry form does. */
 export const withDisplay = (ledger, display, today = TODAY) => saveDisplay(ledger, null, display, aContext(today));
+
+/** Every day for 8 hours, with no background. */
+export const anExhibition = (fields = {}) => ({
+  id: newId(),
+  name: 'Prints',
+  place: null,
+  ...range('2027-06-01', '2027-08-31'),
+  ...NO_MORE_LIGHT,
+  displayHours: 800,
+  openWeekdays: EVERY_WEEKDAY,
+  holidays: [],
+  backgroundLux: 0,
+  createdAt: NOW,
+  updatedAt: NOW,
+  ...fields,
+});

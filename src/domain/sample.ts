@@ -41,7 +41,7 @@ export function sampleCollection(context: ActionContext): ChangeSet {
   const { today } = context;
   const start = addMonths(today - calendarDate(today).dayOfMonth + 1, -4);
   const dates = { start, end: addMonths(start, 12) - 1 };
-  const room = { ...NO_MORE_LIGHT, openWeekdays: 0b1111110, displayHours: 700, holidays: [], backgroundLux: 50 };
+  const room = { ...NO_MORE_LIGHT, openWeekdays: 0b1111110, displayHours: 700, holidays: [], backgroundLux: 100 };
   const changes = OBJECTS.flatMap(([title, location, allowance, displays], index) => {
     const notes = 'Sample object. Its allowance is an illustration, not advice.';
     const bare = newLedger({ accessionNo: `SAMPLE.${index + 1}`, title, location, notes }, null, context);

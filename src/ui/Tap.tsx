@@ -9,18 +9,9 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** All that can be tapped: large enough for a thumb, and visibly pressed. */
 export function Tap({ role = 'button', style, onPress, disabled, ...props }: Props): ReactElement {
-  // In a browser, only a button answers the space bar by itself.
-  const keyboard = role !== 'button' && {
-    onKeyDown: (event: { key?: string; preventDefault: () => void }): void => {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      onPress();
-    },
-  };
   return (
     <Pressable
       {...props}
-      {...keyboard}
       role={role}
       disabled={disabled}
       onPress={() => onPress()}

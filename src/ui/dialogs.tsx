@@ -19,7 +19,7 @@ export interface Dialogs {
   readonly confirm: (question: Question) => Promise<boolean>;
   readonly menu: (title: string, items: readonly (RowProps | false | null)[]) => void;
   readonly choose: <T>(choice: ChoiceProps<T>) => void;
-  readonly toast: (message: ToastMessage) => void;
+  readonly toast: (message: ToastMessage | null) => void;
   /** Covers the app until it is called again with null. It is no modal, so the share sheet can open over it. */
   readonly cover: (content: ReactNode) => void;
 }

@@ -33,7 +33,7 @@ export const galleries = {
     await user.see('25 Nov 2027 – 31 Dec 2027');
     await user.tap('Forecast', 'tab');
     await user.see('The plan fits, with 200 lux-hours to spare.');
-    await user.tap('Budget period: 2027');
+    await user.tap(/^Budget period: 2027/);
     await user.tap(/^2028/);
     await user.see('37 of 37 days fit');
     await user.see('The plan fits, with 200 lux-hours to spare.');
@@ -105,14 +105,14 @@ export const galleries = {
       user,
       `${LEDGER_HEADER}\nA.1,Map,2026-06-01,2027-05-31,150000,planned,2026-06-01,2027-05-31,50,8,Mon-Sun,0`,
     );
-    await user.see('134,000 more received and not yet logged, making 89%');
+    await user.see('134,000 received, not yet logged: 89% in all');
     await user.tap('More');
     await user.tap(/^Next periods/);
     await user.see('New period 2027–28: 150,000 lux-hours · 146,400 lux-hours more');
     await user.tap('Add periods');
     await user.see('Next periods added');
     await user.setToday('2027-06-10');
-    await user.see('4,000 more received and not yet logged, making 2%');
+    await user.see('4,000 received, not yet logged: 2% in all');
   },
   async 'a week pattern is copied, and foot-candles are never converted back'(user) {
     await importTable(user, printList([15000]));

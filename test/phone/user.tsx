@@ -3,7 +3,7 @@ import { basename, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { pick } from '@react-native-documents/picker';
 import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 import Share from 'react-native-share';
 import { App } from '../../src/app/App';
 import { mainDatabase, storage, useNewFolder } from './sqlite';
@@ -26,26 +26,35 @@ const REAL = [
 ];
 const laidOut = new WeakSet();
 
-async function settle() {
-  await act(() => new Promise(resolve => setTimeout(resolve, 5)));
-  // A list draws its rows only once it knows its size.
-  for (const list of screen.queryAllByTestId('list').filter(each => !laidOut.has(each))) {
-    laidOut.add(list);
-    await fireEvent(list, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 4000 } } });
-  }
-}
-
-async function eventually(check) {
-  for (let tries = 0; ; tries++) {
-    await settle();
-    try {
-      return check();
-    } catch (error) {
-      if (tries > 150) throw error;
+async function settle(ms = 5) {
+  await act(() => new Promise(resolve => setTimeout(resolve, ms)));
+  // A list draws its rows only once it knows its size, and lets them be tapped only once it knows theirs.
+  for (const list of screen.queryAllByTestId('list')) {
+    for (const view of [list, ...list.queryAll(({ props }) => props.onLayout)].filter(each => !laidOut.has(each))) {
+      laidOut.add(view);
+      await act(async () =>
+        view.props.onLayout?.({
+          nativeEvent: { layout: { x: 0, y: 0, width: 390, height: view === list ? 1500 : 96 } },
+        }),
+      );
     }
   }
 }
 
+async function eventually(check) {
+  for (const deadline = performance.now() + 6000; ;) {
+    await settle();
+    try {
+      expect(screen.queryAllByTestId('refreshing')).toHaveLength(0);
+      return check();
+    } catch (error) {
+      if (performance.now() > deadline) throw error;
+    }
+  }
+}
+
+const ancestorsOf = element => (element ? [element, ...ancestorsOf(element.parent)] : []);
+const ignoresTaps = ({ props }) => (props.pointerEvents ?? StyleSheet.flatten(props.style)?.pointerEvents) === 'none';
 const last = elements => elements[elements.length - 1];
 
 async function start() {
@@ -69,8 +78,15 @@ export const user = {
     await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
   },
   async tap(name, role = 'button') {
-    await fireEvent.press(await eventually(() => last(screen.getAllByRole(role, { name, disabled: false }))));
-    await settle();
+    const target = await eventually(() => {
+      const found = last(screen.getAllByRole(role, { name, disabled: false }));
+      expect(ancestorsOf(found).some(ignoresTaps)).toBe(false);
+      return found;
+    });
+    const inSheet = ancestorsOf(target).some(({ type }) => type === 'Modal');
+    await fireEvent.press(target);
+    // A sheet acts once it has closed.
+    await settle(inSheet ? 130 : 5);
   },
   async fill(label, text) {
     await fireEvent.changeText(
@@ -101,6 +117,7 @@ export const user = {
     writeFileSync(join(storage.folder, name), content);
     pick.mockResolvedValueOnce([{ name, uri: pathToFileURL(join(storage.folder, name)).href }]);
     await user.tap(button);
+    await settle(50);
   },
   async goOffline() {
     for (const name of ['fetch', 'XMLHttpRequest', 'WebSocket']) {
@@ -118,6 +135,8 @@ export function withFreshInstall() {
     jest.useFakeTimers({ now: new Date('2027-05-01T10:00:00'), doNotFake: REAL });
     // Otherwise the testing library takes the timers for fake, and tries to advance them.
     process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
+    // The app reads and writes by itself between steps, as it does on a phone.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     useNewFolder();
     await start();
   });

@@ -14,7 +14,8 @@ function cellOf(cell: ExportCell): CellObject | undefined {
   if (typeof cell === 'string') {
     if (cell.length > LONGEST_CELL)
       throw new Refusal('One cell would be longer than a workbook allows. Export as CSV instead.');
-    return { t: 's', v: cell, z: '@' };
+    // In a workbook `_x0041_` stands for a character, unless its first underscore is written that way itself.
+    return { t: 's', v: cell.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'), z: '@' };
   }
   const serial = cell.day + SERIAL_OF_1970;
   return serial < FIRST_SOUND_SERIAL ? cellOf(toIso(cell.day)) : { t: 'n', v: serial, z: 'yyyy-mm-dd' };

@@ -2,7 +2,7 @@ import { Refusal } from '../../domain/changes';
 import type { Day } from '../../domain/day';
 import { type Work } from '../../domain/work';
 import { type DateReading, settleDates } from '../table/dates';
-import { readNumber, settleDecimal } from '../table/numbers';
+import { looksLikeNumber, readNumber, settleDecimal } from '../table/numbers';
 import { type Answers, type Cell, isBlank, overrun, type Problem, textOf } from '../table/table';
 import { type Group, inFootCandles, type LedgerColumn } from './columns';
 import { columnsFor, type Mapping } from './mapping';
@@ -19,13 +19,19 @@ export interface Survey {
 
 const TOTAL_ROW = /^(grand |sub)?totals?:?$/i;
 
+function isTotals(cells: readonly Cell[]): boolean {
+  return (
+    TOTAL_ROW.test(textOf(cells[0])) && cells.slice(1).every(cell => !textOf(cell) || looksLikeNumber(textOf(cell)))
+  );
+}
+
 /** The rows under the header, without empty ones, repeats of the header and a line of totals. */
 export function dataRows(
   { table, headerRow, headings }: Mapping,
   onRow: (cells: readonly Cell[], row: number, fault: string | null) => void,
 ): Work<void> {
   return table.rows((cells, row, fault) => {
-    if (row <= headerRow || isBlank(cells) || TOTAL_ROW.test(textOf(cells[0]))) return;
+    if (row <= headerRow || isBlank(cells) || isTotals(cells)) return;
     if (headings.every((heading, index) => textOf(cells[index]) === heading)) return;
     onRow(cells, row, fault ?? (table.separator && overrun(cells, headings.length)));
   });

@@ -1,5 +1,5 @@
 import { type CellObject, read, SSF } from '@e965/xlsx';
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { Refusal } from '../../domain/changes';
 import { MAX_ROWS, type Cell, NOT_A_TABLE, type Table, TOO_MANY_ROWS, TOP_ROWS } from './table';
 
@@ -38,7 +38,9 @@ function cellOf(cell: CellObject | undefined, date1904: boolean): Cell {
 
 export function workbookTables(bytes: Uint8Array, zipped: boolean): Table[] {
   if (zipped) checkUnpackedSize(bytes);
-  const book = read(bytes, {
+  // SheetJS's own unpacking never ends on some damaged archives, and does not stop at the sizes that they declare.
+  const unpacked = zipped ? zipSync(unzipSync(bytes), { level: 0 }) : bytes;
+  const book = read(unpacked, {
     type: 'array',
     dense: true,
     cellNF: true,

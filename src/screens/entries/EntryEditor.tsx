@@ -13,6 +13,7 @@ import { Button } from '../../ui/Button';
 import { type Question, useDialogs } from '../../ui/dialogs';
 import { Columns, Section } from '../../ui/layout';
 import { Notice } from '../../ui/notices';
+import { Text } from '../../ui/Text';
 import { RoomFields } from '../light/RoomFields';
 import { DisplayHoursField } from '../light/WeekFields';
 import { type RouteProps, type Routes, useNavigator } from '../routes';
@@ -148,15 +149,18 @@ const EntryForm = observer(function EntryForm({
       overline={ledger.object.accessionNo}
       form={form}
       onSave={save}
-      besideSave={tools =>
-        canLog && (
-          <Button
-            grow
-            label="Mark as logged"
-            onPress={form.handleSubmit(typed => save({ ...typed, status: 'logged' }, tools, true))}
-          />
-        )
-      }
+      besideSave={tools => (
+        <>
+          {values && <Text kind="strong">Total {show.dose(new EntryDoses(values, ledger.loggerImports).total)}</Text>}
+          {canLog && (
+            <Button
+              grow
+              label="Mark as logged"
+              onPress={form.handleSubmit(typed => save({ ...typed, status: 'logged' }, tools, true))}
+            />
+          )}
+        </>
+      )}
     >
       {({ finish }) => (
         <>

@@ -55,8 +55,9 @@ const Detail = observer(function Detail({ exhibition, members }: Hung): ReactEle
       },
       { label: 'Delete exhibition', icon: 'trash', colour: 'plum', onPress: step('delete') },
     ]);
-  const calendar = async (): Promise<string> =>
-    (await import('../../formats/calendar')).calendarFile(exhibition, members, collection.context().now);
+  const current = (task: Task): Promise<Member[]> => readMembers(exhibition, today, collection.queries, task);
+  const calendar = async (task: Task): Promise<string> =>
+    (await import('../../formats/calendar')).calendarFile(exhibition, await current(task), collection.context().now);
   const openExport = (): void =>
     menu('Export', [
       {

@@ -96,7 +96,7 @@ const Detail = observer(function Detail({
   const top = (
     <>
       <Tap
-        aria-label={`Budget period: ${period.label}`}
+        aria-label={`Budget period: ${period.label} ${show.range(period)}`}
         onPress={() =>
           choose({
             label: 'Budget period',

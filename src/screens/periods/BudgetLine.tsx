@@ -29,8 +29,7 @@ export function BudgetLine({
       </Inline>
       {notYetLogged > 0 && (
         <Hint colour={budget.receivedState === 'green' ? 'muted' : budget.receivedState}>
-          {show.dose(notYetLogged)} more received and not yet logged, making{' '}
-          {show.percent(budget.received, budget.allowance)}
+          {show.dose(notYetLogged)} received, not yet logged: {show.percent(budget.received, budget.allowance)} in all
         </Hint>
       )}
     </>

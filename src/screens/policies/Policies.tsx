@@ -52,7 +52,9 @@ export const Policies = observer(function Policies(): ReactElement {
             {show.count(holders?.[index]?.length ?? 0, 'object')} · {approvalText(policy.approvedBy)}
           </Hint>
           {policy.periodAllowance !== null && <Text>{show.luxHours(policy.periodAllowance)} for each new period</Text>}
-          {LIMIT_NAMES.flatMap(name => describeLimit(name, policy, show) ?? []).map(limit => (
+          {LIMIT_NAMES.flatMap(
+            name => describeLimit(name, policy, show)?.replace(/^/, name === 'rest' ? 'At least ' : 'At most ') ?? [],
+          ).map(limit => (
             <Text key={limit}>{limit}</Text>
           ))}
           <Inline gap="xl">

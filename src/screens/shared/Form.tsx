@@ -101,6 +101,9 @@ export function FormPage<In extends FieldValues, Out>({
   const run = useAction();
   const leave = useLeaveGuard(form.formState.isDirty || Boolean(changed));
   const finished = useRef(false);
+  const { toast } = useDialogs();
+  // The last action's toast would cover fields. Its undo is still in Settings.
+  useEffect(() => toast(null), [toast]);
 
   const showOnField = ({ field, message }: Refusal): boolean => {
     if (field === null || !(field in form.getValues())) return false;

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Entry, Id, Ledger } from '../../domain/records';
 import { Button } from '../../ui/Button';
 import { Empty, Loading } from '../../ui/notices';
@@ -44,7 +45,15 @@ export const Loaded = observer(function Loaded<T>({
         <Pending query={query} />
       </Page>
     );
-  return query.answer.value === null ? <Gone /> : children(query.answer.value);
+  return (
+    // For the moment that it takes to read a change, no tap can act on the old records.
+    <View
+      testID={query.current ? undefined : 'refreshing'}
+      style={{ flex: 1, pointerEvents: query.current ? 'auto' : 'none' }}
+    >
+      {query.answer.value === null ? <Gone /> : children(query.answer.value)}
+    </View>
+  );
 });
 
 export function WithLedger({ id, children }: { id: Id; children: (ledger: Ledger) => ReactNode }): ReactElement {
