@@ -14,7 +14,7 @@ export function Tap({ role = 'button', style, onPress, disabled, ...props }: Pro
       {...props}
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={({ pressed }) => [
         { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center', opacity: disabled ? 0.45 : pressed ? 0.6 : 1 },
         style,
