@@ -7,6 +7,7 @@ import { mkdtempSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { utils, write } from '@e965/xlsx';
 
 const folder = mkdtempSync(join(tmpdir(), 'museum-light-package-'));
 const run = (command, args, cwd = folder) => execFileSync(command, args, { cwd, encoding: 'utf8' });
@@ -22,8 +23,13 @@ assert.ok(megabytes < 25, `${megabytes} MB`);
 assert.ok(!installed.includes('react-native'));
 
 const command = join(folder, 'node_modules/.bin/museum-light');
-writeFileSync(join(folder, 'logger.csv'), 'Time,Lux\n2027-01-05 10:00,20\n2027-01-05 11:00,40\n');
-assert.equal(JSON.parse(run(command, ['dose', 'logger.csv', '--json'])).luxHours, 60);
+const sheet = utils.aoa_to_sheet([
+  ['Time', 'Lux'],
+  ['2027-01-05 10:00', 20],
+  ['2027-01-05 11:00', 40],
+]);
+writeFileSync(join(folder, 'logger.xlsx'), write(utils.book_new(sheet), { type: 'buffer' }));
+assert.equal(JSON.parse(run(command, ['dose', 'logger.xlsx', '--json'])).luxHours, 60);
 assert.match(
   run(command, ['forecast', resolve('test/fixtures/edges.csv'), '--today', '2027-05-01']),
   /E-02 .* Take it down by 2027-06-24/,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { type Colour, TYPE, useColours } from './theme';
+import { capped, type Colour, TYPE, useColours } from './theme';
 
 interface Props extends TextProps {
   readonly kind?: keyof typeof TYPE;
@@ -12,7 +12,16 @@ interface Props extends TextProps {
 export function Text({ kind = 'body', colour = 'ink', level, style, ...props }: Props): ReactElement {
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
   return (
-    <NativeText {...heading} {...props} style={[TYPE[kind], { color: useColours()[colour], flexShrink: 1 }, style]} />
+    <NativeText
+      {...heading}
+      {...props}
+      style={[
+        TYPE[kind],
+        capped(TYPE[kind], props.maxFontSizeMultiplier),
+        { color: useColours()[colour], flexShrink: 1 },
+        style,
+      ]}
+    />
   );
 }
 

@@ -29,7 +29,11 @@ export function Toast({ message, onDone }: { message: ToastMessage; onDone: (non
     <View style={[styles.place, { bottom: bottom + ABOVE_FOOTER }]}>
       <View role="status" style={[styles.toast, { backgroundColor: ink }]}>
         <Fill>
-          <Text colour="ground">{text}</Text>
+          <Tap accessibilityHint="Dismisses this message" onPress={() => onDone(null)}>
+            <Text colour="ground" maxFontSizeMultiplier={1.5}>
+              {text}
+            </Text>
+          </Tap>
         </Fill>
         {action && (
           <Tap
@@ -38,7 +42,7 @@ export function Toast({ message, onDone }: { message: ToastMessage; onDone: (non
               action.onPress();
             }}
           >
-            <Text kind="strong" colour="accentTint">
+            <Text kind="strong" colour="accentTint" maxFontSizeMultiplier={1.5}>
               {action.label}
             </Text>
           </Tap>
@@ -58,7 +62,6 @@ const styles = StyleSheet.create({
     maxWidth: 480,
     minHeight: TOUCH,
     paddingHorizontal: SPACE.l,
-    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
   },
 });

@@ -38,7 +38,7 @@ export function Chip({ label, name, selected, onPress, role = 'checkbox', grow }
       aria-label={name ?? label}
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.chip, look, grow && styles.grow]}
+      style={[styles.chip, look, grow && styles.grow, name ? styles.short : null]}
     >
       <Text kind="small" colour={selected ? 'onAccent' : 'ink'} style={selected && styles.bold}>
         {label}
@@ -94,7 +94,7 @@ export function PageTabs<T>({ label, options, value, onChange }: ChoiceProps<T>)
             onPress={() => onChange(option.value)}
             style={[styles.tab, { borderColor: selected ? accent : 'transparent' }]}
           >
-            <Text kind="strong" colour={selected ? 'accent' : 'muted'}>
+            <Text kind="strong" colour={selected ? 'accent' : 'muted'} maxFontSizeMultiplier={1.5}>
               {option.label}
             </Text>
           </Tap>
@@ -131,6 +131,7 @@ export function Checkbox({
 const styles = StyleSheet.create({
   chip: { paddingHorizontal: SPACE.m, borderWidth: 1, borderRadius: RADIUS.control, alignItems: 'center' },
   grow: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  short: { maxWidth: 96 },
   bold: { fontWeight: '600' },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
   tabs: { flexDirection: 'row', flexWrap: 'wrap' },

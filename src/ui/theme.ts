@@ -72,6 +72,12 @@ function sized(size: number, line: number, style: TextStyle = {}): TextStyle {
   };
 }
 
+/** A browser has no `maxFontSizeMultiplier`, which keeps titles and tabs from crowding out the page. */
+export function capped({ fontSize, lineHeight }: TextStyle, most: number | null | undefined): TextStyle | null {
+  const cap = (rem: unknown): number => `min(${rem}, ${parseFloat(String(rem)) * 16 * most!}px)` as unknown as number;
+  return Platform.OS === 'web' && most ? { fontSize: cap(fontSize), lineHeight: cap(lineHeight) } : null;
+}
+
 export const TYPE = {
   verdict: sized(20, 27, { fontFamily: SERIF }),
   title: sized(18, 24, { fontFamily: SERIF }),

@@ -33,6 +33,11 @@ type GivenObject = Partial<ObjectFields> & { accessionNo: string; policy?: strin
 type GivenPeriod = Partial<Period> & Pick<Period, 'start' | 'end' | 'allowance'>;
 type GivenEntry = Partial<Display> & Pick<Display, 'start' | 'end'>;
 
+/** A line break or a no-break space does not make another title. */
+function titleKey(title: string): string {
+  return /[^ -~]| {2}/.test(title) ? title.normalize().replace(/\s+/g, ' ') : title;
+}
+
 /** One object as the rows read so far leave it. A row that throws changes nothing. */
 export class ObjectDraft {
   readonly held: Ledger | null;
@@ -48,7 +53,7 @@ export class ObjectDraft {
   add(values: RowValues, context: MergeContext): void {
     const object = values.object as GivenObject;
     const named = {
-      ...(object.title && object.title !== NO_TITLE && { title: object.title.normalize() }),
+      ...(object.title && object.title !== NO_TITLE && { title: titleKey(object.title) }),
       ...(object.policy && { policy: uniqueKey(object.policy) }),
     };
     const period = values.period as GivenPeriod | undefined;
@@ -72,14 +77,14 @@ export class ObjectDraft {
     const before =
       held && !context.replace
         ? {
-            title: held.object.title === NO_TITLE ? null : held.object.title.normalize(),
+            title: held.object.title === NO_TITLE ? null : titleKey(held.object.title),
             policy: held.policy && uniqueKey(held.policy.name),
           }
         : undefined;
     checkAgrees('object', given.accessionNo, named, this.named, before);
 
     const old = ledger?.object;
-    const title = !named.title || named.title === old?.title.normalize() ? (old?.title ?? NO_TITLE) : given.title!;
+    const title = !named.title || named.title === titleKey(old?.title ?? '') ? (old?.title ?? NO_TITLE) : given.title!;
     const fields = {
       accessionNo: old?.accessionNo ?? given.accessionNo,
       title,

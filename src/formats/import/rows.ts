@@ -3,7 +3,7 @@ import type { Day } from '../../domain/day';
 import { type Work } from '../../domain/work';
 import { type DateReading, settleDates } from '../table/dates';
 import { looksLikeNumber, readNumber, settleDecimal } from '../table/numbers';
-import { type Answers, type Cell, isBlank, overrun, type Problem, textOf } from '../table/table';
+import { type Answers, type Cell, overrun, type Problem, textOf } from '../table/table';
 import { type Group, inFootCandles, type LedgerColumn } from './columns';
 import { columnsFor, type Mapping } from './mapping';
 import { readValue, type Scalars } from './values';
@@ -19,6 +19,11 @@ export interface Survey {
 
 const TOTAL_ROW = /^(grand |sub)?totals?:?$/i;
 
+/** Empty, or only a rule of dashes or the like. */
+function isDecoration(cells: readonly Cell[]): boolean {
+  return cells.every(cell => /^[-=_*`~—]*$/.test(textOf(cell)));
+}
+
 function isTotals(cells: readonly Cell[]): boolean {
   return (
     TOTAL_ROW.test(textOf(cells[0])) && cells.slice(1).every(cell => !textOf(cell) || looksLikeNumber(textOf(cell)))
@@ -31,7 +36,7 @@ export function dataRows(
   onRow: (cells: readonly Cell[], row: number, fault: string | null) => void,
 ): Work<void> {
   return table.rows((cells, row, fault) => {
-    if (row <= headerRow || isBlank(cells) || isTotals(cells)) return;
+    if (row <= headerRow || isDecoration(cells) || isTotals(cells)) return;
     if (headings.every((heading, index) => textOf(cells[index]) === heading)) return;
     onRow(cells, row, fault ?? (table.separator && overrun(cells, headings.length)));
   });

@@ -96,22 +96,19 @@ export function objectReport(
   const figures = [
     ...forecastFigures(ahead.forecast, show),
     {
-      label: `Lifetime total, prior and logged, since ${show.date(lifetime.recordBegins ?? period.start)}`,
+      label: `Lifetime total since ${show.date(lifetime.recordBegins ?? period.start)}`,
       value: show.luxHours(lifetime.total),
       over: false,
     },
-  ].map(({ label, value, over }) => [label, lines([value], over ? 'red' : '')]);
+  ].map(
+    ({ label, value, over }) =>
+      markup`<div class="pair"><span>${label}</span><b class="${over && 'red'}">${value}</b></div>`,
+  );
   const body = [
     markup`<div><b>Budget period ${period.label}</b>, ${show.range(period)}. ${approvalText(period.approvedBy)}.</div>`,
     verdictBox(verdictOf(ahead, ledger.policy, today, show)),
     cumulativeChart(curvesOf(ledger, ahead.forecast), period, show),
-    table(
-      [
-        { heading: 'Forecast', width: 60 },
-        { heading: '', width: 40, figure: true },
-      ],
-      figures,
-    ),
+    markup`<div class="figures">${figures}</div>`,
     markup`<h2>Entries</h2>`,
     entriesTable(ledger, period, show),
     limitsSection(ledger, context),

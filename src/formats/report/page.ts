@@ -41,6 +41,9 @@ th { font-size: 8pt; color: ${INK.muted}; border-bottom-color: ${INK.text} }
 th:last-child, td:last-child { padding-right: 0 }
 .figure { text-align: right }
 .pair { display: flex; justify-content: space-between }
+.figures { columns: 2; column-gap: 18pt; margin-top: 6pt }
+.figures div { break-inside: avoid; padding: 3pt 0; border-bottom: 0.5pt solid ${INK.rule} }
+.figures b { font-weight: 500; text-align: right }
 .track { position: relative; height: 7pt; margin-top: 3pt; background: #E9ECF1 }
 .track i { position: absolute; height: 100%; min-width: 1pt; background: currentColor }
 .sign { display: flex; margin-top: 34pt }

@@ -27,9 +27,9 @@ function decode(bytes: Uint8Array): string {
 export async function openTables(bytes: Uint8Array, isKnown: (text: string) => boolean): Promise<Table[]> {
   checkFileSize(bytes.length);
   const startsWith = (magic: number[]): boolean => magic.every((byte, index) => bytes[index] === byte);
+  const workbooks = startsWith(ZIP) || startsWith(OLD_EXCEL) ? await import('./workbook') : null;
   try {
-    if (startsWith(ZIP) || startsWith(OLD_EXCEL))
-      return (await import('./workbook')).workbookTables(bytes, startsWith(ZIP));
+    if (workbooks) return workbooks.workbookTables(bytes, startsWith(ZIP));
     const text = decode(bytes);
     // eslint-disable-next-line no-control-regex -- control characters are what mark a binary file
     if (/^\s*(%PDF|<[!?a-z]|\{\s*"|\[\s*[{[])|[\0-\x08]/i.test(text.slice(0, SAMPLE_BYTES)))

@@ -7,7 +7,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { PageTabs } from '../../ui/choices';
 import { useDialogs } from '../../ui/dialogs';
 import { Icon } from '../../ui/Icon';
-import { Beside } from '../../ui/layout';
+import { Beside, Fill } from '../../ui/layout';
 import { Empty } from '../../ui/notices';
 import { Tap } from '../../ui/Tap';
 import { Hint, Text } from '../../ui/Text';
@@ -111,7 +111,9 @@ const Detail = observer(function Detail({
             {period.label}
           </Text>
           <Icon name="expand" colour="accent" />
-          <Hint numberOfLines={1}>{show.range(period)}</Hint>
+          <Fill>
+            <Hint numberOfLines={1}>{show.range(period)}</Hint>
+          </Fill>
         </Beside>
       </Tap>
       <PageTabs label="Pages" options={TABS} value={page} onChange={chosen => navigator.setParams({ page: chosen })} />
