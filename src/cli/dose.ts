@@ -4,7 +4,7 @@ import { measure } from '../domain/readings/loggerDays';
 import { finish } from '../domain/work';
 import { type LoggerFile, openLoggerTables, readLogger } from '../formats/logger/readLogger';
 import { checkFileSize } from '../formats/table/openTables';
-import { type FileProblem, type Options, printProblems, problemOf, readFile, show, tableText } from './output';
+import { type FileProblem, type Options, printProblems, problemOf, readFile, show, printTable } from './output';
 
 function printedTime(seconds: number | undefined): string | null {
   return seconds === undefined ? null : new Date(seconds * 1000).toISOString().slice(0, 19);
@@ -48,18 +48,17 @@ function print(
     show.number(fromHundredths(peak)),
     '',
   ]);
-  console.log(`${tableText([['Date', 'Lux-hours', 'Hours covered', 'Peak lux', ''], ...daily], 1)}\n`);
-  console.log(
-    tableText([
-      ['Column', `${heading} (read as ${unit})`],
-      ['Readings', `${show.number(count)}, with ${show.count(skipped, 'blank row')} skipped`],
-      ['From', first?.replace('T', ' ') ?? '–'],
-      ['To', last?.replace('T', ' ') ?? '–'],
-      ['Gaps', show.count(gapHours, 'hour')],
-      ['Peak', `${show.number(peakLux)} lux`],
-      ['Dose', show.count(luxHours, 'lux-hour')],
-    ]),
-  );
+  printTable([['Date', 'Lux-hours', 'Hours covered', 'Peak lux', ''], ...daily], 1);
+  console.log();
+  printTable([
+    ['Column', `${heading} (read as ${unit})`],
+    ['Readings', `${show.number(count)}, with ${show.count(skipped, 'blank row')} skipped`],
+    ['From', first?.replace('T', ' ') ?? '–'],
+    ['To', last?.replace('T', ' ') ?? '–'],
+    ['Gaps', show.count(gapHours, 'hour')],
+    ['Peak', `${show.number(peakLux)} lux`],
+    ['Dose', show.count(luxHours, 'lux-hour')],
+  ]);
 }
 
 export async function doseCommand(file: string, options: Options): Promise<void> {

@@ -8,7 +8,7 @@ import type { Ledger } from '../domain/records';
 import { chunks } from '../domain/work';
 import { verdictOf } from '../formats/verdict';
 import { FileCollection } from './collection';
-import { type Options, printProblems, show, tableText } from './output';
+import { type Options, printProblems, show, printTable } from './output';
 
 const TITLE_WIDTH = 32;
 
@@ -51,21 +51,23 @@ function figuresOf(ledger: Ledger, today: Day): object {
 
 function rowsOf(ledger: Ledger, today: Day): string[][] {
   const { accessionNo, title } = ledger.object;
-  const object = [accessionNo, title.length > TITLE_WIDTH ? `${title.slice(0, TITLE_WIDTH - 1)}…` : title];
-  if (!ledger.periods.length) return [[...object, '', '', '', '', 'No budget period.']];
+  const short = title.length > TITLE_WIDTH ? `${title.slice(0, TITLE_WIDTH - 1)}…` : title;
+  if (!ledger.periods.length) return [[accessionNo, short, '', '', '', '', 'No budget period.']];
   return ledger.periods.map(period => {
     const ahead = outlook(ledger, period, today);
     const { remaining, planned } = ahead.forecast;
     return [
-      ...object,
+      accessionNo,
+      short,
       period.label,
-      ...[period.allowance, remaining, planned].map(show.dose),
+      show.dose(period.allowance),
+      show.dose(remaining),
+      show.dose(planned),
       verdictOf(ahead, ledger.policy, today, show).headline,
     ];
   });
 }
 
-/** Each object is worked out on a copy of its ledger, so that its timeline can be dropped as soon as it is printed. */
 export async function forecastCommand(files: readonly string[], options: Options): Promise<void> {
   const collection = new FileCollection();
   for (const file of files) await collection.add(file, options);
@@ -76,16 +78,15 @@ export async function forecastCommand(files: readonly string[], options: Options
     process.stdout.write('{"objects":[');
     for (const [index, page] of chunks(ledgers, 200).entries()) {
       process.stdout.write(
-        (index ? ',' : '') + JSON.stringify(page.map(ledger => figuresOf({ ...ledger }, options.today))).slice(1, -1),
+        (index ? ',' : '') + JSON.stringify(page.map(ledger => figuresOf(ledger, options.today))).slice(1, -1),
       );
     }
     process.stdout.write(`],${JSON.stringify({ unusedColumns, problems }).slice(1)}\n`);
   } else {
     const header = ['Number', 'Title', 'Period', 'Allowance', 'Remaining', 'Planned', 'Verdict'];
-    if (ledgers.length)
-      console.log(`${tableText([header, ...ledgers.flatMap(ledger => rowsOf({ ...ledger }, options.today))], 3)}\n`);
-    console.log(`${show.count(ledgers.length, 'object')}, as of ${toIso(options.today)}. Figures are lux-hours.`);
-    if (unusedColumns.length) console.log(tableText([['Columns not used:', unusedColumns.join(', ')]]));
+    if (ledgers.length) printTable([header, ...ledgers.flatMap(ledger => rowsOf(ledger, options.today))], 3);
+    console.log(`\n${show.count(ledgers.length, 'object')}, as of ${toIso(options.today)}. Figures are lux-hours.`);
+    if (unusedColumns.length) printTable([['Columns not used:', unusedColumns.join(', ')]]);
   }
   printProblems(problems, options.json);
 }

@@ -1,6 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { Refusal } from '../domain/changes';
 import type { Day } from '../domain/day';
+import { chunks } from '../domain/work';
 import { PLAIN_OPTIONS, Show } from '../formats/show';
 import { type Answers, type Problem, Question } from '../formats/table/table';
 
@@ -49,11 +50,11 @@ export function problemOf(error: unknown, file: string): FileProblem {
 
 /** A file's text must not be able to move the cursor or recolour the terminal. */
 function printable(text: string): string {
-  return text.replace(/\p{Cc}+/gu, ' ');
+  return text.replace(/[^ -~\xa0-\uffff]+/g, ' ');
 }
 
 /** Columns from `firstFigure` to the last but one are set to the right. */
-export function tableText(rows: readonly (readonly string[])[], firstFigure = Infinity): string {
+export function printTable(rows: readonly (readonly string[])[], firstFigure = Infinity): void {
   const widths = rows[0]!.map((_, column) => rows.reduce((width, row) => Math.max(width, row[column]!.length), 0));
   const padded = (cell: string, column: number): string =>
     column === widths.length - 1
@@ -61,7 +62,8 @@ export function tableText(rows: readonly (readonly string[])[], firstFigure = In
       : column >= firstFigure
         ? cell.padStart(widths[column]!)
         : cell.padEnd(widths[column]!);
-  return rows.map(row => printable(row.map(padded).join('  ')).trimEnd()).join('\n');
+  for (const page of chunks(rows, 500))
+    console.log(page.map(row => printable(row.map(padded).join('  ')).trimEnd()).join('\n'));
 }
 
 export function printProblems(problems: readonly FileProblem[], json: boolean | undefined): void {

@@ -166,9 +166,13 @@ export const settingsRecord = z.object({
   paperSize: z.enum(['A4', 'Letter']),
 });
 
+/** Imports and restores check 100,000 records with one schema, and compiled it is several times as quick. */
+const compiled = new WeakMap<z.ZodType, z.ZodType>();
+
 /** The value with only the schema's fields, or a refusal that names the first field at fault. */
 export function checked<T>(schema: z.ZodType<T>, value: unknown): T {
-  const result = schema.safeParse(value);
+  if (!compiled.has(schema)) compiled.set(schema, z.compile(schema));
+  const result = (compiled.get(schema) as z.ZodType<T>).safeParse(value);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   throw new Refusal(issue!.message, issue!.path.length ? String(issue!.path[0]) : null);

@@ -81,6 +81,7 @@ export function breachesOf(ledger: Ledger, bounds: DateRange = ALL_TIME): Breach
 }
 
 export function firstBreach(breaches: Breaches, status: keyof FirstBreaches): Breach | null {
+  if (breaches === NO_BREACHES) return null;
   let first: Breach | null = null;
   for (const limit of LIMIT_NAMES) {
     const day = breaches[limit][status];
@@ -91,7 +92,8 @@ export function firstBreach(breaches: Breaches, status: keyof FirstBreaches): Br
 
 /** Light above the policy's highest lux that does not break that limit, but is flagged beside the verdict. */
 export function brighterSources(entries: readonly EntryDoses[], policy: Policy | null): BrighterSource[] {
-  const maxLux = policy?.maxLux ?? Infinity;
+  const maxLux = policy?.maxLux ?? null;
+  if (maxLux === null) return [];
   const tests: [BrighterSource, (doses: EntryDoses) => boolean][] = [
     ['service', doses => doses.entry.serviceLux > maxLux && doses.totals().service > 0],
     ['extra', doses => doses.entry.extraLight.some(({ day, lux }) => lux > maxLux && doses.owns(day))],

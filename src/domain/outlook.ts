@@ -21,8 +21,8 @@ export interface Outlook {
 
 export function outlook(ledger: Ledger, period: Period, today: Day): Outlook {
   const { entries, stretches } = timelineOf(ledger);
-  const displays = displaysOf(stretches);
   const figures = forecast(ledger, period, today);
+  const displays = ledger.policy || figures.overDate !== null ? displaysOf(stretches) : [];
   const end = displays.find(display => contains(display, period.end))?.end ?? period.end;
   const breaches = breachesOf(ledger, { start: period.start, end });
   const loggedBreach = firstBreach(breaches, 'logged');

@@ -16,13 +16,12 @@ export interface Timeline {
   readonly stretches: readonly Stretch<Entry>[];
 }
 
-/** Ledgers never change, so every figure of one ledger can share its timeline. */
-const timelines = new WeakMap<Ledger, Timeline>();
+/** Ledgers never change, and their figures are asked for in runs, so the last timeline is kept. */
+let latest: { readonly ledger: Ledger; readonly timeline: Timeline } | null = null;
 
 /** Gives each day to the first-created entry that covers it. */
 export function timelineOf(ledger: Ledger): Timeline {
-  const known = timelines.get(ledger);
-  if (known) return known;
+  if (latest?.ledger === ledger) return latest.timeline;
   const stretches: Stretch<Entry>[] = [];
   let lastEnd = -Infinity;
   const entries = ledger.entries.map(entry => {
@@ -33,7 +32,7 @@ export function timelineOf(ledger: Ledger): Timeline {
     return doses;
   });
   const timeline = { entries, stretches: stretches.sort(byStart) };
-  timelines.set(ledger, timeline);
+  latest = { ledger, timeline };
   return timeline;
 }
 

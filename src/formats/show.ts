@@ -63,10 +63,20 @@ export class Show {
 
   /** "12,450.5" */
   readonly number = (value: number, mostDecimals = 2): string => {
-    const [whole = '', decimals = ''] = Math.abs(value).toFixed(mostDecimals).split('.');
-    const fraction = decimals.replace(/0+$/, '');
-    const grouped = whole.replace(/\B(?=(\d{3})+$)/g, this.options.groupMark);
-    return `${value < 0 ? '−' : ''}${grouped}${fraction && this.options.decimalMark}${fraction}`;
+    const scale = 10 ** mostDecimals;
+    const scaled = Math.round(Math.abs(value) * scale);
+    const whole = String(Math.floor(scaled / scale));
+    let text = whole.slice(0, whole.length % 3 || 3);
+    for (let at = whole.length % 3 || 3; at < whole.length; at += 3)
+      text += this.options.groupMark + whole.slice(at, at + 3);
+    const fraction = scaled % scale;
+    if (fraction)
+      text +=
+        this.options.decimalMark +
+        String(scale + fraction)
+          .slice(1)
+          .replace(/0+$/, '');
+    return value < 0 ? `−${text}` : text;
   };
 
   /** A dose without its unit. Under one lux-hour it is exact, so nothing is ever "over by 0". */

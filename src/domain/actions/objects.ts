@@ -7,7 +7,9 @@ export type ObjectFields = Pick<MuseumObject, 'accessionNo' | 'title' | 'locatio
 
 function tidied(fields: ObjectFields, policy: Policy | null): ObjectFields & Pick<MuseumObject, 'policyId'> {
   return checked(objectFields, {
-    ...fields,
+    title: fields.title,
+    location: fields.location,
+    notes: fields.notes,
     accessionNo: tidyAccessionNo(fields.accessionNo),
     policyId: policy?.id ?? null,
   });
@@ -19,7 +21,18 @@ export function checkAccessionFree(holder: MuseumObject | null | undefined, edit
 }
 
 export function newLedger(fields: ObjectFields, policy: Policy | null, { newId, now }: ActionContext): Ledger {
-  const object = { ...tidied(fields, policy), id: newId(), isSample: false, createdAt: now, updatedAt: now };
+  const { accessionNo, title, location, notes, policyId } = tidied(fields, policy);
+  const object = {
+    id: newId(),
+    accessionNo,
+    title,
+    location,
+    notes,
+    policyId,
+    isSample: false,
+    createdAt: now,
+    updatedAt: now,
+  };
   return { object, policy, periods: [], entries: [], loggerImports: [] };
 }
 

@@ -34,8 +34,15 @@ export function savePeriod(
       outside.start < fields.start ? 'start' : 'end',
     );
   }
+  const { label, start, end, allowance, prior, priorCarriedOver, approvedBy } = fields;
   const period: Period = {
-    ...fields,
+    label,
+    start,
+    end,
+    allowance,
+    prior,
+    priorCarriedOver,
+    approvedBy,
     id: old?.id ?? context.newId(),
     objectId: ledger.object.id,
     priorEnteredOn: priorEnteredOn ?? (old?.prior === fields.prior ? old.priorEnteredOn : context.today),

@@ -63,7 +63,7 @@ export function memberOf(ledger: Ledger, exhibition: Exhibition, today: Day): Me
   const [check, ...planned] = plannedCheck(ledger, entries);
   const doses = entries.map(entry => dosesOf(ledger, entry));
   const dates = { start: first.start, end: last.end };
-  const stays = displaysOf(timelineOf(ledger).stretches.filter(stretch => doses.includes(stretch.doses)));
+  const stays = displaysOf(timelineOf(ledger).stretches.filter(stretch => entries.includes(stretch.doses.entry)));
   return {
     ledger,
     entries,

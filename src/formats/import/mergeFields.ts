@@ -26,9 +26,10 @@ export function inGroup<T>(group: Group, check: () => T): T {
 /** The first field that both give, with different values. A blank agrees with anything. */
 export function disagreement(given: object, other: object | undefined): string | undefined {
   if (!other) return undefined;
-  const others = other as Record<string, unknown>;
+  const [ours, theirs] = [given, other] as Record<string, unknown>[];
   return Object.keys(given).find(
-    field => (others[field] ?? null) !== null && !sameValue((given as Record<string, unknown>)[field], others[field]),
+    field =>
+      ours![field] !== undefined && (theirs![field] ?? null) !== null && !sameValue(ours![field], theirs![field]),
   );
 }
 

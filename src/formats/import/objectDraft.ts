@@ -5,7 +5,6 @@ import { editObject, newLedger, type ObjectFields } from '../../domain/actions/o
 import { type PeriodFields, savePeriod } from '../../domain/actions/periods';
 import { type ActionContext, sameValue } from '../../domain/changes';
 import { checkEntry } from '../../domain/checks';
-import { plannedDisplay } from '../../domain/display';
 import { NO_MORE_LIGHT } from '../../domain/light';
 import { periodLabel } from '../../domain/periodDrafts';
 import type { Display, Entry, Id, Ledger, Period, Policy } from '../../domain/records';
@@ -15,10 +14,7 @@ import { checkAgrees, disagreement, inGroup, RowRefusal } from './mergeFields';
 import type { RowValues } from './rows';
 
 const NO_TITLE = '(no title)';
-const BLANK_DISPLAY = plannedDisplay(
-  { start: 0, end: 0 },
-  { ...NO_MORE_LIGHT, displayLux: 0, displayHours: 0, openWeekdays: 0, holidays: [], backgroundLux: 0 },
-);
+const NONE: readonly never[] = [];
 const PAIRS = [
   ['serviceLux', 'serviceHours'],
   ['daylightLux', 'daylightHours'],
@@ -38,6 +34,43 @@ function titleKey(title: string): string {
   return /[^ -~]| {2}/.test(title) ? title.normalize().replace(/\s+/g, ' ') : title;
 }
 
+/** Written out in full: on 100,000 rows, spreading one object into another takes several times as long. */
+function blankEntry(ledger: Ledger, periodId: Id, { newId, now }: ActionContext): Entry {
+  const { hoursByWeekday, serviceHours } = NO_MORE_LIGHT;
+  return {
+    id: newId(),
+    objectId: ledger.object.id,
+    periodId,
+    sequence: nextSequence(ledger),
+    status: 'planned',
+    start: 0,
+    end: 0,
+    displayLux: 0,
+    openWeekdays: 0,
+    displayHours: 0,
+    hoursByWeekday,
+    holidays: NONE,
+    backgroundLux: 0,
+    serviceLux: 0,
+    serviceHours,
+    daylightLux: 0,
+    daylightHours: 0,
+    extraLight: NONE,
+    measuredTotal: null,
+    loggerImportIds: NONE,
+    confirmedLowDays: NONE,
+    importedLoggerDays: NONE,
+    readOn: null,
+    readBy: null,
+    meter: null,
+    note: null,
+    exhibitionId: null,
+    spot: null,
+    loggedAt: null,
+    updatedAt: now,
+  };
+}
+
 /** One object as the rows read so far leave it. A row that throws changes nothing. */
 export class ObjectDraft {
   readonly held: Ledger | null;
@@ -53,15 +86,15 @@ export class ObjectDraft {
   add(values: RowValues, context: MergeContext): void {
     const object = values.object as GivenObject;
     const named = {
-      ...(object.title && object.title !== NO_TITLE && { title: titleKey(object.title) }),
-      ...(object.policy && { policy: uniqueKey(object.policy) }),
+      title: object.title && object.title !== NO_TITLE ? titleKey(object.title) : undefined,
+      policy: object.policy && uniqueKey(object.policy),
     };
     const period = values.period as GivenPeriod | undefined;
     let ledger = this.withObject(object, named, context);
     if (period) ledger = this.withPeriod(ledger, period, context);
     if (values.entry) ledger = this.withEntry(ledger, values.entry as GivenEntry, period, context);
     this.ledger = ledger;
-    this.named = { ...named, ...this.named };
+    this.named = { title: this.named?.title ?? named.title, policy: this.named?.policy ?? named.policy };
     if (period) this.givenPeriods.push(period);
   }
 
@@ -120,11 +153,12 @@ export class ObjectDraft {
     }
     const fields: PeriodFields = {
       label: given.label ?? old?.label ?? periodLabel(given),
-      prior: 0,
-      priorCarriedOver: false,
-      approvedBy: null,
-      ...old,
-      ...given,
+      start: given.start,
+      end: given.end,
+      allowance: given.allowance,
+      prior: given.prior ?? old?.prior ?? 0,
+      priorCarriedOver: given.priorCarriedOver ?? old?.priorCarriedOver ?? false,
+      approvedBy: given.approvedBy ?? old?.approvedBy ?? null,
     };
     return inGroup('period', () => savePeriod(ledger, old?.id ?? null, fields, context, given.priorEnteredOn));
   }
@@ -139,7 +173,7 @@ export class ObjectDraft {
       const lacking =
         row[lux] && row[hours] === undefined
           ? hours
-          : row[lux] === undefined && [row[hours]].flat().some(Boolean)
+          : row[lux] === undefined && row[hours] && [row[hours]].flat().some(Boolean)
             ? lux
             : null;
       if (lacking) throw new RowRefusal('This light needs both its lux and its hours.', 'entry', lacking);
@@ -152,18 +186,7 @@ export class ObjectDraft {
     const given = old ? this.withoutOwnLoggerDays(row, old) : row;
     const period = ledger.periods.find(({ start, end }) => start <= row.start && row.start <= end);
 
-    const entry: Entry = old
-      ? { ...old, ...given }
-      : {
-          ...BLANK_DISPLAY,
-          ...given,
-          id: context.newId(),
-          objectId: ledger.object.id,
-          periodId: period?.id ?? '',
-          sequence: nextSequence(ledger),
-          loggedAt: null,
-          updatedAt: context.now,
-        };
+    const entry: Entry = Object.assign(old ? { ...old } : blankEntry(ledger, period?.id ?? '', context), given);
     inGroup('entry', () => {
       checkEntry(entry);
       checkHasEnded(entry, context.today);
@@ -184,7 +207,7 @@ export class ObjectDraft {
       if (unchanged) return ledger;
     }
     const loggedAt = entry.status === 'logged' ? (entry.loggedAt ?? context.now) : null;
-    const saved = !old && !loggedAt ? entry : Object.assign(entry, { loggedAt, updatedAt: context.now });
+    const saved = Object.assign(entry, { loggedAt, updatedAt: context.now });
     return {
       ...ledger,
       entries: old

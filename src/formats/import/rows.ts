@@ -1,11 +1,11 @@
-import { Refusal } from '../../domain/changes';
+import { attempt, Refusal } from '../../domain/changes';
 import type { Day } from '../../domain/day';
-import { type Work } from '../../domain/work';
+import { chunks, type Work } from '../../domain/work';
 import { type DateReading, settleDates } from '../table/dates';
 import { looksLikeNumber, readNumber, settleDecimal } from '../table/numbers';
 import { type Answers, type Cell, overrun, type Problem, textOf } from '../table/table';
-import { type Group, inFootCandles, type LedgerColumn } from './columns';
-import { columnsFor, type Mapping } from './mapping';
+import { type Group, inFootCandles, type LedgerColumn, type ValueKind } from './columns';
+import { columnsFor, type Mapping, type Source } from './mapping';
 import { readValue, type Scalars } from './values';
 
 /** The fields that one row gives for each record. A blank cell gives none. */
@@ -17,11 +17,16 @@ export interface Survey {
   readonly accessionNos: readonly string[];
 }
 
+const WORDS_ONLY: readonly ValueKind[] = ['text', 'status', 'weekdays', 'flag'];
 const TOTAL_ROW = /^(grand |sub)?totals?:?$/i;
 
 /** Empty, or only a rule of dashes or the like. */
 function isDecoration(cells: readonly Cell[]): boolean {
   return cells.every(cell => /^[-=_*`~—]*$/.test(textOf(cell)));
+}
+
+function cellAt(cells: readonly Cell[], source: Source): Cell {
+  return typeof source === 'number' ? (cells[source] ?? '') : source;
 }
 
 function isTotals(cells: readonly Cell[]): boolean {
@@ -83,7 +88,7 @@ export function rowReader(
         continue;
       const fields: Record<string, unknown> = (values[group] = {});
       for (const { column, source, read } of own) {
-        const cell = (typeof source === 'number' ? cells[source] : source) ?? '';
+        const cell = cellAt(cells, source);
         try {
           if (textOf(cell)) fields[column.field] = read(cell);
           else if (column.required) throw new Refusal('this cell is empty');
@@ -105,14 +110,26 @@ export function* survey(mapping: Mapping, answers: Answers, today: Day): Work<Su
   const dateTexts = new Set<string>();
   const numberTexts = new Set<string>();
   const accessionNos = new Set<string>();
-  const read = rowReader(mapping, {
-    date: text => dateTexts.add(text).size,
-    number: text => numberTexts.add(text).size,
+  const collector = {
+    date: (text: string) => dateTexts.add(text).size,
+    number: (text: string) => numberTexts.add(text).size,
+  };
+  const columns = [...mapping.sources]
+    .filter(([{ kind, field }]) => field === 'accessionNo' || !WORDS_ONLY.includes(kind))
+    .map(([column, source]) => ({ column, source, cells: new Set<Cell>() }));
+  yield* dataRows(mapping, (row, _, fault) => {
+    if (!fault) for (const { source, cells } of columns) cells.add(cellAt(row, source));
   });
-  yield* dataRows(mapping, (cells, _, fault) => {
-    const accessionNo = fault ? undefined : read(cells, []).object?.accessionNo;
-    if (accessionNo) accessionNos.add(accessionNo as string);
-  });
+  for (const { column, cells } of columns) {
+    const read = cellReader(mapping, column, collector);
+    for (const page of chunks([...cells], 2000)) {
+      for (const cell of page) {
+        const value = textOf(cell) && attempt(() => read(cell));
+        if (column.field === 'accessionNo' && value && typeof value === 'string') accessionNos.add(value);
+      }
+      yield 1;
+    }
+  }
   const dates = settleDates(dateTexts, today, answers.dateOrder);
   const mark = settleDecimal(numberTexts, mapping.table.separator, answers.decimal, true);
   return {
