@@ -4,6 +4,7 @@ import { fromIso, toIso } from '../src/domain/day';
 import { plannedDisplay } from '../src/domain/display';
 import { EVERY_WEEKDAY, NO_MORE_LIGHT } from '../src/domain/light';
 import { toDose } from '../src/domain/quantities';
+import { NO_LIMITS } from '../src/domain/records';
 
 // Records for tests. Overrides are in the records' own units: see `day`, `toHundredths` and `toDose`.
 
@@ -62,15 +63,7 @@ export const aDisplay = (start, end, fields = {}) => ({
 export const aPolicy = (fields = {}) => ({
   id: newId(),
   name: 'Works on paper',
-  approvedBy: null,
-  periodAllowance: null,
-  periodMonths: null,
-  maxLux: null,
-  rollingYears: null,
-  rollingDose: null,
-  rollingDays: null,
-  restDays: null,
-  lifetimeDose: null,
+  ...NO_LIMITS,
   ...fields,
 });
 

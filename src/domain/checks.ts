@@ -58,7 +58,7 @@ function checkWindow(policy: Omit<Policy, 'id'>, context: z.RefinementCtx): void
   }
 }
 
-export const weekShape = {
+const weekShape = {
   openWeekdays: bounded(0, EVERY_WEEKDAY, 'Choose the weekly open days'),
   displayHours: hours,
   hoursByWeekday: z.array(hours.nullable()).length(7),

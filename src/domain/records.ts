@@ -90,6 +90,18 @@ export interface Policy {
   readonly lifetimeDose: Dose | null;
 }
 
+export const NO_LIMITS = {
+  approvedBy: null,
+  periodAllowance: null,
+  periodMonths: null,
+  maxLux: null,
+  rollingYears: null,
+  rollingDose: null,
+  rollingDays: null,
+  restDays: null,
+  lifetimeDose: null,
+};
+
 /** Copied into an entry when picked, so editing it changes no entry. */
 export interface WeekPattern extends Week {
   readonly id: Id;

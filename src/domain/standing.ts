@@ -31,7 +31,7 @@ export function shownPeriod(ledger: Ledger, today: Day): Period | null {
   return ledger.periods.find(period => period.end >= today) ?? ledger.periods[ledger.periods.length - 1] ?? null;
 }
 
-export function timingOf(period: Period, today: Day): PeriodTiming {
+function timingOf(period: Period, today: Day): PeriodTiming {
   if (period.start > today) return 'next';
   return period.end < today ? 'past' : 'current';
 }

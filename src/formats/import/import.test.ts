@@ -12,15 +12,24 @@ import { breachesOf } from '../../domain/limits';
 import { packReadings } from '../../domain/readings/readings';
 import { BYTE_ORDER_MARK, csvLines } from '../export/csv';
 import { LEDGER_HEADER as EXPORT_HEADER, ledgerRows, POLICY_HEADER, policyRows } from '../export/ledgerRows';
-import { workbookBytes } from '../export/workbook';
+import { WorkbookWriter } from '../export/workbook';
 import { checkFileSize } from '../table/openTables';
 
 const rowsOf = ledger => [EXPORT_HEADER, ...ledgerRows(ledger, String)];
 const policiesOf = ledger => (ledger.policy ? [ledger.policy] : []);
 const WRITERS = {
   CSV: ledger => BYTE_ORDER_MARK + csvLines(rowsOf(ledger)),
-  workbook: ledger =>
-    workbookBytes({ Ledger: rowsOf(ledger), Policies: [POLICY_HEADER, ...policyRows(policiesOf(ledger))] }),
+  workbook(ledger) {
+    const book = new WorkbookWriter();
+    const pieces = [
+      book.startSheet('Ledger', EXPORT_HEADER),
+      book.addRows(ledgerRows(ledger, String)),
+      book.startSheet('Policies', POLICY_HEADER),
+      book.addRows(policyRows(policiesOf(ledger))),
+      book.end(),
+    ];
+    return Buffer.concat(pieces.flat());
+  },
 };
 const figuresOf = ledger => ({
   names: [ledger.object.accessionNo, ledger.object.title],

@@ -2,7 +2,7 @@ import { uniqueKey } from '../../domain/accession';
 import { ledgerChanges } from '../../domain/actions/ledgerEdit';
 import { type ActionContext, type Change, changedRows } from '../../domain/changes';
 import { checked, policyRecord } from '../../domain/checks';
-import type { Ledger, Policy } from '../../domain/records';
+import { type Ledger, NO_LIMITS, type Policy } from '../../domain/records';
 import { stage, type Work } from '../../domain/work';
 import { type Answers, type Cell, type Problem, textOf } from '../table/table';
 import { columnsFor, type Mapping, missingColumns } from './mapping';
@@ -24,18 +24,6 @@ export interface Merge {
   /** For each table: its header, then its rows with problems, each with its messages in a last column. */
   readonly rejected: readonly (readonly string[])[][];
 }
-
-const NO_LIMITS = {
-  approvedBy: null,
-  periodAllowance: null,
-  periodMonths: null,
-  maxLux: null,
-  rollingYears: null,
-  rollingDose: null,
-  rollingDays: null,
-  restDays: null,
-  lifetimeDose: null,
-};
 
 /** What stops a whole table, before any row is read. */
 export function mappingProblems(mapping: Mapping): Problem[] {

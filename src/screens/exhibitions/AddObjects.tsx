@@ -13,7 +13,7 @@ import { useAppForm } from '../shared/Form';
 import { FormChoice, FormDate, FormLevel, FormText } from '../shared/formFields';
 import { useCollection } from '../shared/session';
 import { type Choice, Choosing, NO_CHOICE } from './Choosing';
-import { PlanVerdict, RowVerdict } from './revision';
+import { OwnLevelField, PlanVerdict, RowVerdict } from './revision';
 import { WithMembers } from './WithMembers';
 
 function Adding({
@@ -87,14 +87,7 @@ function Adding({
       rowDetail={(row, { rows }) => (
         <>
           <RowVerdict row={row} exhibition={exhibition} />
-          {rows.includes(row) && (
-            <FormLevel
-              name={`levels.${rows.indexOf(row)}`}
-              label={`Own lux for ${row.after.object.accessionNo}`}
-              caption=""
-              placeholder="Its own level, if it differs"
-            />
-          )}
+          <OwnLevelField row={row} rows={rows} />
         </>
       )}
     >

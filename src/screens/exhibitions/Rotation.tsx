@@ -17,6 +17,7 @@ import { FormChoice, FormDate, FormLevel, FormText } from '../shared/formFields'
 import { useCollection } from '../shared/session';
 import { Choosing, NO_CHOICE } from './Choosing';
 import { StayBar } from './memberRows';
+import { OwnLevelField } from './revision';
 import { type Hung, WithMembers } from './WithMembers';
 
 const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((label, value) => ({ label, value }));
@@ -95,14 +96,7 @@ function Planner({
           <>
             {stay && <StayBar stays={[stay]} span={span} />}
             {stay && <Text kind="strong">{show.range(stay)}</Text>}
-            {rows.includes(row) && (
-              <FormLevel
-                name={`levels.${rows.indexOf(row)}`}
-                label={`Own lux for ${row.after.object.accessionNo}`}
-                caption=""
-                placeholder="Its own level, if it differs"
-              />
-            )}
+            <OwnLevelField row={row} rows={rows} />
           </>
         );
       }}

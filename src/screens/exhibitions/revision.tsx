@@ -10,6 +10,7 @@ import { checklistVerdict, memberVerdict } from '../../formats/entryText';
 import type { Task } from '../../state/task';
 import { Flag, Notice } from '../../ui/notices';
 import { Hint } from '../../ui/Text';
+import { FormLevel } from '../shared/formFields';
 import { useCollection } from '../shared/session';
 import type { Hung } from './WithMembers';
 
@@ -48,5 +49,19 @@ export function RowVerdict({ row, exhibition }: { row: BulkRow; exhibition: Exhi
       <Hint>{member.stays.map(show.range).join(', ')}</Hint>
       <Flag tone={member.obstacle ? 'red' : 'green'} text={memberVerdict(member, today, show)} />
     </>
+  );
+}
+
+/** The form's `levels` are in the order of the preview's rows. */
+export function OwnLevelField({ row, rows }: { row: BulkRow; rows: readonly BulkRow[] }): ReactElement | null {
+  const index = rows.indexOf(row);
+  if (index < 0) return null;
+  return (
+    <FormLevel
+      name={`levels.${index}`}
+      label={`Own lux for ${row.after.object.accessionNo}`}
+      caption=""
+      placeholder="Its own level, if it differs"
+    />
   );
 }

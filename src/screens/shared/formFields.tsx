@@ -14,7 +14,7 @@ import { useCollection } from './session';
 type Props = TextFieldProps & { readonly name: string };
 
 /** Digits with `:`, `/` and a return key. Android's number pads lack them, so there the full keyboard stays. */
-export const PUNCTUATED = {
+const PUNCTUATED = {
   keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default',
   autoCorrect: false,
 } as const;
@@ -68,7 +68,7 @@ export function FormLevel({ name, label, ...props }: Props): ReactElement {
 }
 
 /** A date that is typed or picked. */
-export function DateField({ onPick, ...props }: TextFieldProps & { onPick: (text: string) => void }): ReactElement {
+function DateField({ onPick, ...props }: TextFieldProps & { onPick: (text: string) => void }): ReactElement {
   const { show, today } = useCollection();
   const [picking, setPicking] = useState(false);
   const typed = typedDate(props.value ?? '', show, today);

@@ -6,7 +6,7 @@ import { useDialogs } from '../../ui/dialogs';
 import { useCollection } from './session';
 import { type Failure, useTask } from './useTask';
 
-export const SAVE_FAILED = 'Could not save – try again';
+const SAVE_FAILED = 'Could not save – try again';
 
 /** One edit of an object as it is when the write's turn comes. */
 export function editAction(

@@ -3,6 +3,7 @@ import type { Id } from '../../domain/records';
 import { chunks } from '../../domain/work';
 import { BYTE_ORDER_MARK, CSV_TYPE, csvLines } from '../../formats/export/csv';
 import { type ExportRow, LEDGER_HEADER, ledgerRows, POLICY_HEADER, policyRows } from '../../formats/export/ledgerRows';
+import { WORKBOOK_TYPE, WorkbookWriter } from '../../formats/export/workbook';
 import { fileName } from '../../formats/fileName';
 import type { ReportContext } from '../../formats/report/page';
 import { printReport, shareFile } from '../../platform/files';
@@ -26,7 +27,6 @@ export interface Sharing {
   readonly report: (name: string, html: (context: ReportContext, task: Task) => Promise<string>) => void;
 }
 
-const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const PAGE = 150;
 
 /** Builds a file and hands it to the share sheet, with progress and a message if it fails. */
@@ -66,12 +66,17 @@ export function useSharing(): Sharing {
       }),
     workbook: what =>
       share(what.name, 'xlsx', WORKBOOK_TYPE, async (put, task) => {
-        const ledger: ExportRow[] = [LEDGER_HEADER];
-        await eachPage(what, task, rows => ledger.push(...rows));
-        const { workbookBytes } = await import('../../formats/export/workbook');
-        await put(
-          workbookBytes({ Ledger: ledger, Policies: [POLICY_HEADER, ...policyRows(collection.library.policies)] }),
-        );
+        const book = new WorkbookWriter();
+        const putAll = async (pieces: readonly Uint8Array[]): Promise<void> => {
+          for (const piece of pieces) await put(piece);
+        };
+        await putAll(book.startSheet('Ledger', LEDGER_HEADER));
+        await eachPage(what, task, rows => putAll(book.addRows(rows)));
+        await putAll([
+          ...book.startSheet('Policies', POLICY_HEADER),
+          ...book.addRows(policyRows(collection.library.policies)),
+          ...book.end(),
+        ]);
       }),
     rows: (name, rows, separator) =>
       share(name, 'csv', CSV_TYPE, put => put(BYTE_ORDER_MARK + csvLines(rows, separator))),
