@@ -110,7 +110,8 @@ function alreadySentence({ remaining, reachDate }: Forecast, show: Show): string
 function advice({ firstUnsafeDay, takeDownBy, stillUp }: Outlook, today: Day, show: Show): string {
   if (firstUnsafeDay === null) return '';
   if (firstUnsafeDay <= today) return stillUp ? 'Take it down now.' : 'Log what really happened.';
-  return takeDownBy === null ? 'No planned day is safe.' : `Take it down by ${show.date(takeDownBy)}.`;
+  if (takeDownBy === null) return stillUp ? 'Take it down now.' : 'No planned day is safe.';
+  return `Take it down by ${show.date(takeDownBy)}.`;
 }
 
 /** The answer for one period in a sentence or two: "Over on 25 Jun 2027. Take it down by 24 Jun 2027." */

@@ -14,6 +14,7 @@ import {
 import { daysOf, slowFitCheck } from '../../../test/oracle';
 import { withPeriodsFor } from '../actions/bulk';
 import { saveDisplay } from '../actions/entries';
+import { renew } from '../actions/renewal';
 import { logUpTo } from '../actions/running';
 import { weekdayOf } from '../day';
 import { plannedDisplay } from '../display';
@@ -110,4 +111,13 @@ test('a rotation has no overlap, every stay fits, and none could run to the next
     seeded(80),
   );
   expect(stayCount).toBeGreaterThan(50);
+});
+
+test('a permanent room’s event is counted when the object’s own next period continues the display', () => {
+  const show = anExhibition({ end: null, extraLight: [{ day: day('2028-02-01'), lux: 10_000, hours: 300 }] });
+  const ledger = renew(addStay(aLedger(), show, whole(5000), context), aPeriod(2028), true, {
+    ...context,
+    exhibitions: [show],
+  });
+  expect(figures(ledger)[1].planned).toBe(toDose(366 * 400 + 300));
 });

@@ -2,7 +2,8 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { bulkPlan, bulkRow, withPeriodsFor } from '../../domain/actions/bulk';
-import { applyReading, extendTo, takeDown } from '../../domain/actions/running';
+import { continueDisplay } from '../../domain/actions/renewal';
+import { applyReading, takeDown } from '../../domain/actions/running';
 import type { ActionContext } from '../../domain/changes';
 import { type Day, overlaps } from '../../domain/day';
 import { partsOfDisplay } from '../../domain/display';
@@ -36,7 +37,11 @@ const StepForm = observer(function StepForm({
   entry: Entry;
   step: Routes['DisplayStep']['step'];
 }): ReactElement {
-  const { show, today } = useCollection();
+  const {
+    show,
+    today,
+    library: { exhibitions },
+  } = useCollection();
   const parts = partsOfDisplay(ledger, entry);
   const last = parts[parts.length - 1]!;
   const dates = { start: parts[0]!.start, end: last.end };
@@ -59,7 +64,10 @@ const StepForm = observer(function StepForm({
   );
   const ids = (held: Ledger): Id[] => partsOfDisplay(held, entry).map(({ id }) => id);
   const extended = (end: Day, allowance: Dose | null, context: ActionContext): Ledger =>
-    extendTo(withPeriodsFor(ledger, { start: last.end, end }, allowance, context), last.id, end, context);
+    continueDisplay(withPeriodsFor(ledger, { start: last.end, end }, allowance, context), last, end, {
+      ...context,
+      exhibitions,
+    });
 
   return (
     <BulkPage

@@ -13,7 +13,10 @@ import { FormCheckbox, FormDate, FormText } from '../shared/formFields';
 import { useCollection } from '../shared/session';
 
 export function NextPeriods(): ReactElement {
-  const { today } = useCollection();
+  const {
+    today,
+    library: { exhibitions },
+  } = useCollection();
   const form = useAppForm(
     read =>
       z.object({
@@ -36,7 +39,10 @@ export function NextPeriods(): ReactElement {
         const rows = await task.map(ledgers, ledger =>
           bulkRow(ledger, held => {
             const period = confirmDrafts([nextPeriod(held, today)], allowance)[0]!;
-            return renew(held, { ...period, approvedBy: approvedBy ?? period.approvedBy }, continues, context);
+            return renew(held, { ...period, approvedBy: approvedBy ?? period.approvedBy }, continues, {
+              ...context,
+              exhibitions,
+            });
           }),
         );
         return bulkPlan('Next periods added', rows);

@@ -19,7 +19,11 @@ import { editAction } from '../shared/useAction';
 import { useDelete } from '../shared/useDelete';
 
 function PeriodForm({ ledger, period }: { ledger: Ledger; period: Period | undefined }): ReactElement {
-  const { show, today } = useCollection();
+  const {
+    show,
+    today,
+    library: { exhibitions },
+  } = useCollection();
   const navigator = useNavigator();
   const askToDelete = useDelete();
   const objectId = ledger.object.id;
@@ -69,7 +73,7 @@ function PeriodForm({ ledger, period }: { ledger: Ledger; period: Period | undef
         const action = editAction('Period saved', objectId, (held, context) => {
           const saved = period
             ? savePeriod(held, period.id, fields, context)
-            : renew(held, fields, continues && typed.start === offered.start, context);
+            : renew(held, fields, continues && typed.start === offered.start, { ...context, exhibitions });
           periodId = saved.periods.find(({ start }) => start === typed.start)?.id;
           return saved;
         });
