@@ -121,3 +121,15 @@ test('a permanent room’s event is counted when the object’s own next period 
   });
   expect(figures(ledger)[1].planned).toBe(toDose(366 * 400 + 300));
 });
+
+test('planning a spot again never leaves two objects in it', () => {
+  const show = anExhibition(range('2027-06-07', '2027-06-20'));
+  const hanging = addStay(aLedger(), show, { ...whole(5000), spot: 'Wall' }, context);
+  const objects = [aLedger(), hanging].map(ledger => ({ ledger, lux: 5000 }));
+  const { rows } = planRotation(
+    show,
+    { start: show.start, end: show.end, spot: 'Wall', changeover: 0, taken: [], objects },
+    context,
+  );
+  expect(rows.map(row => row.after.entries.length)).toEqual([1, 0]);
+});

@@ -6,7 +6,7 @@ import { FitCheck } from '../fit';
 import type { Hundredths } from '../quantities';
 import type { Ledger } from '../records';
 import type { Exhibition } from './exhibition';
-import { addStay, roomDisplay, type StayContext, stayIds } from './stay';
+import { addStay, roomDisplay, type StayContext, stayIds, stayOf } from './stay';
 
 export interface RotationRequest extends DateRange {
   readonly spot: string;
@@ -74,6 +74,15 @@ export function planRotation(exhibition: Exhibition, request: RotationRequest, c
       const end = hang({ start, end: free.end });
       start = end === null ? nextChangeover(start, changeover) : end + 1;
     }
+  }
+  // One that hung in this spot under an earlier plan, and now gets no stay, must not keep days that others have taken.
+  for (const { ledger } of waiting) {
+    if (
+      stayOf(ledger, exhibition).some(
+        entry => entry.spot === spot && entry.status === 'planned' && entry.end >= request.start,
+      )
+    )
+      rows.set(ledger, bulkRow(ledger, freed));
   }
   return { rows: [...rows.values()], stays, uncovered: uncovered(request, [...request.taken, ...stays]) };
 }

@@ -1,3 +1,4 @@
+import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
 import { str as crc32 } from 'crc-32';
 import type { Timestamp } from '../../domain/records';
 
