@@ -18,6 +18,18 @@ function sticksOut() {
     .map(element => element.textContent || element.ariaLabel);
 }
 
+/** Whatever answers a pointer and cannot be reached with Tab. A sheet's backdrop has Close and Escape instead. */
+function pointerOnly() {
+  return [...document.querySelectorAll('#root *, [role="dialog"] *')]
+    .filter(element => element.checkVisibility() && getComputedStyle(element).cursor === 'pointer')
+    .filter(
+      element =>
+        !element.closest('[tabindex="0"], [aria-disabled="true"], [aria-hidden="true"]') ||
+        element.matches('[role][tabindex="-1"]:not([aria-disabled="true"])'),
+    )
+    .map(element => element.outerHTML.slice(0, 160));
+}
+
 for (const [look, options] of Object.entries(LOOKS)) {
   test.describe(look, () => {
     test.use(options);
@@ -26,6 +38,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
       await tour(user, async name => {
         await page.screenshot({ path: `test-results/screens/${look}/${name}.png` });
         expect.soft(await page.evaluate(sticksOut), name).toEqual([]);
+        expect.soft(await page.evaluate(pointerOnly), name).toEqual([]);
         if (look !== 'light' && look !== 'dark') return;
         const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
         expect
