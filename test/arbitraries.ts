@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { plannedDisplay } from '../src/domain/display';
-import { NO_MORE_LIGHT } from '../src/domain/light';
+import { plannedDisplay } from '../src/domain/dose/display';
+import { NO_MORE_LIGHT } from '../src/domain/records/light';
 import { toDose } from '../src/domain/quantities';
 import { aLedger, aPeriod, aPolicy, TODAY } from './builders';
 

@@ -1,10 +1,10 @@
 import { saveDisplay } from '../src/domain/actions/entries';
 import { withEntries, withPeriods } from '../src/domain/actions/ledgerEdit';
 import { fromIso, toIso } from '../src/domain/day';
-import { plannedDisplay } from '../src/domain/display';
-import { EVERY_WEEKDAY, NO_MORE_LIGHT } from '../src/domain/light';
+import { plannedDisplay } from '../src/domain/dose/display';
+import { EVERY_WEEKDAY, NO_MORE_LIGHT } from '../src/domain/records/light';
 import { toDose } from '../src/domain/quantities';
-import { NO_LIMITS } from '../src/domain/records';
+import { NO_LIMITS } from '../src/domain/records/records';
 
 // Records for tests. Overrides are in the records' own units: see `day`, `toHundredths` and `toDose`.
 

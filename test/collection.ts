@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ledgerChanges } from '../src/domain/actions/ledgerEdit';
-import { change } from '../src/domain/changes';
-import { PLAIN_OPTIONS } from '../src/formats/show';
+import { change } from '../src/domain/records/changes';
+import { PLAIN_OPTIONS } from '../src/formats/wording/show';
 import { backUp, readBackupFile } from '../src/state/backups';
 import { Session } from '../src/state/session';
 import { Task } from '../src/state/task';

@@ -1,7 +1,7 @@
 import { closeSync, openSync, readSync } from 'node:fs';
-import { Refusal } from '../domain/changes';
+import { Refusal } from '../domain/records/changes';
 import { toIso } from '../domain/day';
-import type { Id, Ledger, Policy } from '../domain/records';
+import type { Id, Ledger, Policy } from '../domain/records/records';
 import { finish } from '../domain/work';
 import { isBackup, LineSplitter } from '../formats/backup/backupFile';
 import { type Backup, BackupReader } from '../formats/backup/backupReader';

@@ -1,6 +1,6 @@
 import { toIso } from '../domain/day';
 import { fromHundredths, toLuxHours } from '../domain/quantities';
-import { measure } from '../domain/readings/loggerDays';
+import { measure } from '../domain/dose/loggerDays';
 import { finish } from '../domain/work';
 import { type LoggerFile, openLoggerTables, readLogger } from '../formats/logger/readLogger';
 import { checkFileSize } from '../formats/table/openTables';

@@ -1,12 +1,12 @@
 import { type Day, toIso } from '../domain/day';
-import { forecast } from '../domain/forecast';
-import { lifetimeOf } from '../domain/lifetime';
-import { breachesOf, LIMIT_NAMES } from '../domain/limits';
-import { outlook } from '../domain/outlook';
+import { forecast } from '../domain/limits/forecast';
+import { lifetimeOf } from '../domain/dose/lifetime';
+import { breachesOf, LIMIT_NAMES } from '../domain/limits/limits';
+import { outlook } from '../domain/limits/outlook';
 import { toLuxHours } from '../domain/quantities';
-import type { Ledger } from '../domain/records';
+import type { Ledger } from '../domain/records/records';
 import { chunks } from '../domain/work';
-import { verdictOf } from '../formats/verdict';
+import { verdictOf } from '../formats/wording/verdict';
 import { FileCollection } from './collection';
 import { type Options, printProblems, show, printTable } from './output';
 

@@ -1,8 +1,8 @@
 import { readFileSync, statSync } from 'node:fs';
-import { Refusal } from '../domain/changes';
+import { Refusal } from '../domain/records/changes';
 import type { Day } from '../domain/day';
 import { chunks } from '../domain/work';
-import { PLAIN_OPTIONS, Show } from '../formats/show';
+import { PLAIN_OPTIONS, Show } from '../formats/wording/show';
 import { type Answers, type Problem, Question } from '../formats/table/table';
 
 export interface Options extends Answers {

@@ -1,6 +1,6 @@
 import { aDisplay, day, range } from '../../test/builders';
 import { addMonths, dayCount, fromIso, localDay, toIso, weekdayOf } from './day';
-import { EntryDoses } from './entryDoses';
+import { EntryDoses } from './dose/entryDoses';
 import { toDose } from './quantities';
 
 // CI runs this file in London, New York and Auckland time. These are the Sundays on which their clocks change in 2027.

@@ -1,4 +1,4 @@
-import type { NumberMarks } from '../formats/show';
+import type { NumberMarks } from '../formats/wording/show';
 
 /** What the stores need to know of the phone or browser. */
 export interface Device {

@@ -1,4 +1,4 @@
-import { Refusal } from '../domain/changes';
+import { Refusal } from '../domain/records/changes';
 import { localDay, toIso } from '../domain/day';
 import { BACKUP_EXTENSION, isBackup, LineSplitter } from '../formats/backup/backupFile';
 import { type Backup, BackupReader } from '../formats/backup/backupReader';

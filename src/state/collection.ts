@@ -1,11 +1,11 @@
 import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { sortKey } from '../domain/accession';
-import { type ActionContext, type ChangeSet, Refusal, reversed } from '../domain/changes';
+import { type ActionContext, type ChangeSet, Refusal, reversed } from '../domain/records/changes';
 import { type Day, localDay } from '../domain/day';
-import type { Records } from '../domain/ledgers';
-import type { Settings } from '../domain/records';
+import type { Records } from '../domain/records/ledgers';
+import type { Settings } from '../domain/records/records';
 import { chunks } from '../domain/work';
-import { Show } from '../formats/show';
+import { Show } from '../formats/wording/show';
 import type { Device } from '../platform/deviceTypes';
 import { type Database, Queue, type Sql } from '../storage/database';
 import { type DeviceState, readDeviceState, writeDeviceState } from '../storage/deviceState';

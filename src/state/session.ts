@@ -1,6 +1,6 @@
 import { makeObservable, observableRef, reaction, runInAction } from 'mobx';
-import { Refusal } from '../domain/changes';
-import type { Settings } from '../domain/records';
+import { Refusal } from '../domain/records/changes';
+import type { Settings } from '../domain/records/records';
 import type { Backup } from '../formats/backup/backupReader';
 import type { Device } from '../platform/deviceTypes';
 import { Database } from '../storage/database';

@@ -1,4 +1,4 @@
-import { Refusal } from '../domain/changes';
+import { Refusal } from '../domain/records/changes';
 import type { Database } from './database';
 
 const WEEK = `open_weekdays INTEGER NOT NULL, display_hours INTEGER NOT NULL, hours_by_weekday JSON_TEXT NOT NULL, holidays JSON_TEXT NOT NULL`;

@@ -1,7 +1,7 @@
 import { searchKey, sortKey, uniqueKey } from '../domain/accession';
 import type { Day } from '../domain/day';
-import type { Id, Ledger } from '../domain/records';
-import { standing } from '../domain/standing';
+import type { Id, Ledger } from '../domain/records/records';
+import { standing } from '../domain/limits/standing';
 import type { Sql } from './database';
 import { IN_LIST, insertRows } from './tables';
 

@@ -1,7 +1,7 @@
 import { type DateRange, toIso } from '../domain/day';
-import type { Entry, Id, Ledger } from '../domain/records';
+import type { Entry, Id, Ledger } from '../domain/records/records';
 import { chunks } from '../domain/work';
-import type { HistoryEvent } from '../formats/history';
+import type { HistoryEvent } from '../formats/wording/history';
 import type { Database } from './database';
 import { LEDGER_PAGE, type LedgerReader } from './ledgerReader';
 import { countObjects, type Counts, idsByNumber, type Selection, selectIds } from './objectIndex';

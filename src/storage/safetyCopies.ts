@@ -1,4 +1,4 @@
-import type { Timestamp } from '../domain/records';
+import type { Timestamp } from '../domain/records/records';
 import { Database } from './database';
 import { writeBackup } from './wholeDatabase';
 

@@ -1,8 +1,8 @@
 import type { Scalar } from '@op-engineering/op-sqlite';
-import type { RecordTypes, TableName } from '../domain/records';
+import type { RecordTypes, TableName } from '../domain/records/records';
 import { chunks } from '../domain/work';
 import { type CellKind, fromRow, type Row, TABLES, toRow } from '../formats/backup/rows';
-import { HISTORY_COLUMNS, type HistoryEvent } from '../formats/history';
+import { HISTORY_COLUMNS, type HistoryEvent } from '../formats/wording/history';
 import type { Sql } from './database';
 
 /** Rows cross to SQLite as one JSON text a statement: each statement is a round trip to another thread. */

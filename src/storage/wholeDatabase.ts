@@ -1,4 +1,4 @@
-import type { Timestamp } from '../domain/records';
+import type { Timestamp } from '../domain/records/records';
 import { chunks } from '../domain/work';
 import { Checksum, headerLine, tableLine } from '../formats/backup/backupFile';
 import type { Backup } from '../formats/backup/backupReader';

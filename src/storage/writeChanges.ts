@@ -1,10 +1,10 @@
-import { type Change, change, Refusal, sameValue } from '../domain/changes';
+import { type Change, change, Refusal, sameValue } from '../domain/records/changes';
 import type { Day } from '../domain/day';
-import { groupBy } from '../domain/ledgers';
-import type { Id, Policy, Timestamp } from '../domain/records';
+import { groupBy } from '../domain/records/ledgers';
+import type { Id, Policy, Timestamp } from '../domain/records/records';
 import { chunks } from '../domain/work';
 import { TABLE_NAMES, TABLES } from '../formats/backup/rows';
-import { type HistoryEvent, historyOf } from '../formats/history';
+import { type HistoryEvent, historyOf } from '../formats/wording/history';
 import type { Sql } from './database';
 import { LEDGER_PAGE, type LedgerReader } from './ledgerReader';
 import { writeIndex } from './objectIndex';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { Budget } from '../domain/budget';
+import type { Budget } from '../domain/limits/budget';
 import { type Colour, RADIUS, useColours } from './theme';
 
 const HEIGHT = 8;

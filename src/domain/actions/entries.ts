@@ -1,11 +1,11 @@
-import { type ActionContext, Refusal, sameValue } from '../changes';
-import { checked, displayFields } from '../checks';
+import { type ActionContext, Refusal, sameValue } from '../records/changes';
+import { checked, displayFields } from '../records/checks';
 import type { DateRange, Day } from '../day';
-import { partOf } from '../display';
-import { EntryDoses } from '../entryDoses';
-import { placementObstacle } from '../fit';
-import type { Display, Entry, Id, Ledger } from '../records';
-import { dosesOf, within } from '../timeline';
+import { partOf } from '../dose/display';
+import { EntryDoses } from '../dose/entryDoses';
+import { placementObstacle } from '../limits/fit';
+import type { Display, Entry, Id, Ledger } from '../records/records';
+import { dosesOf, within } from '../dose/timeline';
 import { found, nameEntry, nextSequence, replaceEntries, showRange, withEntries } from './ledgerEdit';
 
 /** Only what has happened can be logged or measured. */

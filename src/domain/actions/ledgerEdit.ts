@@ -1,6 +1,6 @@
-import { type ActionContext, type Change, changedRows, type ChangeSet, Refusal } from '../changes';
+import { type ActionContext, type Change, changedRows, type ChangeSet, Refusal } from '../records/changes';
 import { byStart, type DateRange } from '../day';
-import type { Entry, Id, Ledger, Period } from '../records';
+import type { Entry, Id, Ledger, Period } from '../records/records';
 
 /**
  * An edit is a function from a ledger to a ledger, so edits compose. The change set is the difference between the first

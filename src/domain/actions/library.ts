@@ -1,7 +1,7 @@
 import { uniqueKey } from '../accession';
-import { type ActionContext, type Change, change, changedRows, type ChangeSet, Refusal } from '../changes';
-import { checked, policyFields, settingsRecord, weekPatternFields } from '../checks';
-import type { Id, MuseumObject, Policy, Settings, WeekPattern } from '../records';
+import { type ActionContext, type Change, change, changedRows, type ChangeSet, Refusal } from '../records/changes';
+import { checked, policyFields, settingsRecord, weekPatternFields } from '../records/checks';
+import type { Id, MuseumObject, Policy, Settings, WeekPattern } from '../records/records';
 import { found } from './ledgerEdit';
 
 /** What the whole collection shares: policies, week patterns and settings. */

@@ -1,7 +1,7 @@
-import type { ActionContext } from '../changes';
+import type { ActionContext } from '../records/changes';
 import { type DateRange, type Day, overlaps } from '../day';
 import type { LoggerImport } from '../readings/loggerImport';
-import type { Id, Ledger } from '../records';
+import type { Id, Ledger } from '../records/records';
 import { replaceEntries } from './ledgerEdit';
 
 /** Links the import to those of these entries that its days touch or adjoin, since a reading can hold past midnight. */

@@ -1,7 +1,7 @@
 import { tidyAccessionNo } from '../accession';
-import { type ActionContext, Refusal, sameValue } from '../changes';
-import { checked, objectFields } from '../checks';
-import type { Ledger, MuseumObject, Policy } from '../records';
+import { type ActionContext, Refusal, sameValue } from '../records/changes';
+import { checked, objectFields } from '../records/checks';
+import type { Ledger, MuseumObject, Policy } from '../records/records';
 
 export type ObjectFields = Pick<MuseumObject, 'accessionNo' | 'title' | 'location' | 'notes'>;
 

@@ -1,7 +1,7 @@
-import { type ActionContext, Refusal } from '../changes';
-import { checked, periodFields } from '../checks';
+import { type ActionContext, Refusal } from '../records/changes';
+import { checked, periodFields } from '../records/checks';
 import { type Day, overlaps } from '../day';
-import type { Id, Ledger, Period } from '../records';
+import type { Id, Ledger, Period } from '../records/records';
 import { found, nameEntry, showRange, withPeriods } from './ledgerEdit';
 
 export type PeriodFields = Omit<Period, 'id' | 'objectId' | 'priorEnteredOn' | 'createdAt'>;

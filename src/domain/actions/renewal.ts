@@ -1,8 +1,8 @@
-import type { ActionContext } from '../changes';
+import type { ActionContext } from '../records/changes';
 import type { Day } from '../day';
 import type { Exhibition } from '../exhibition/exhibition';
-import { stayIds, withDatedLight } from '../exhibition/stay';
-import type { Entry, Ledger } from '../records';
+import { stayIds, withDatedLight } from './stay';
+import type { Entry, Ledger } from '../records/records';
 import { type PeriodFields, savePeriod } from './periods';
 import { extendTo } from './running';
 

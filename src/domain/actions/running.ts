@@ -1,9 +1,9 @@
-import { type ActionContext, Refusal } from '../changes';
-import { checked, displayFields } from '../checks';
+import { type ActionContext, Refusal } from '../records/changes';
+import { checked, displayFields } from '../records/checks';
 import type { Day } from '../day';
-import { datedDetails } from '../display';
+import { datedDetails } from '../dose/display';
 import type { Hundredths } from '../quantities';
-import type { Entry, Id, Ledger } from '../records';
+import type { Entry, Id, Ledger } from '../records/records';
 import { addToDisplay, saveDisplay, splitAt } from './entries';
 import { found, nameEntry, replaceEntries } from './ledgerEdit';
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { checkDateOrder, checkHours, day, id, optionalText, requiredText, roomShape, timestamp } from '../checks';
+import { checkDateOrder, checkHours, day, id, optionalText, requiredText, roomShape, timestamp } from '../records/checks';
 import type { Day } from '../day';
-import type { Room } from '../light';
-import type { Id, Timestamp } from '../records';
+import type { Room } from '../records/light';
+import type { Id, Timestamp } from '../records/records';
 
 /** Its objects are those with entries that point to it. The room's light is copied into those entries. */
 export interface Exhibition extends Room {

@@ -1,4 +1,4 @@
-import type { Id, Timestamp } from '../records';
+import type { Id, Timestamp } from '../records/records';
 
 /** One logger file's readings, stored once however many entries link to it. It never changes. */
 export interface LoggerImport {

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { uniqueKey } from '../../domain/accession';
-import { Refusal, sameValue } from '../../domain/changes';
-import * as checks from '../../domain/checks';
+import { Refusal, sameValue } from '../../domain/records/changes';
+import * as checks from '../../domain/records/checks';
 import { exhibitionRecord } from '../../domain/exhibition/exhibition';
-import { assembleLedgers, type Records } from '../../domain/ledgers';
-import { isPacked } from '../../domain/readings/readings';
-import type { Ledger, TableName } from '../../domain/records';
+import { assembleLedgers, type Records } from '../../domain/records/ledgers';
+import { isPacked } from '../../domain/dose/readings';
+import type { Ledger, TableName } from '../../domain/records/records';
 import type { Work } from '../../domain/work';
-import { HISTORY_COLUMNS, type HistoryEvent } from '../history';
+import { HISTORY_COLUMNS, type HistoryEvent } from '../wording/history';
 import { BACKUP_START, type BackupHeader, Checksum, FORMAT_VERSION } from './backupFile';
 import { fromRow, type Row, TABLE_NAMES, TABLES } from './rows';
 

@@ -1,6 +1,6 @@
 import { type Day, fromIso, toIso } from '../../domain/day';
-import type { ExtraLight, Room, Week } from '../../domain/light';
-import type { DayDose, RecordTypes, TableName } from '../../domain/records';
+import type { ExtraLight, Room, Week } from '../../domain/records/light';
+import type { DayDose, RecordTypes, TableName } from '../../domain/records/records';
 
 /** Records as rows of plain values with readable dates. The database and the backup file both hold these rows. */
 

@@ -1,13 +1,13 @@
 import { type Day, toIso } from '../../domain/day';
-import { DOSE_PARTS } from '../../domain/dayDose';
-import { type ByWeekday, type ExtraLight, opensOn, WEEKDAYS } from '../../domain/light';
+import { DOSE_PARTS } from '../../domain/dose/dayDose';
+import { type ByWeekday, type ExtraLight, opensOn, WEEKDAYS } from '../../domain/records/light';
 import { fromHundredths, toLuxHours } from '../../domain/quantities';
-import type { DayDose, Entry, Id, Ledger, Period, Policy } from '../../domain/records';
-import { timelineOf } from '../../domain/timeline';
+import type { DayDose, Entry, Id, Ledger, Period, Policy } from '../../domain/records/records';
+import { timelineOf } from '../../domain/dose/timeline';
 import { LEDGER_COLUMNS, type LedgerColumn, POLICY_COLUMNS } from '../import/columns';
-import { shortWeekday } from '../show';
-import { numberForField } from '../typed';
-import { PART_LABELS } from '../verdict';
+import { shortWeekday } from '../wording/show';
+import { numberForField } from '../typed/typed';
+import { PART_LABELS } from '../wording/verdict';
 
 export type ExportCell = string | number | { readonly day: Day } | null;
 export type ExportRow = readonly ExportCell[];

@@ -1,5 +1,5 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
-import { Refusal } from '../../domain/changes';
+import { Refusal } from '../../domain/records/changes';
 import { toIso } from '../../domain/day';
 import type { ExportCell, ExportRow } from './ledgerRows';
 

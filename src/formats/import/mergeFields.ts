@@ -1,4 +1,4 @@
-import { Refusal, sameValue } from '../../domain/changes';
+import { Refusal, sameValue } from '../../domain/records/changes';
 import type { Group } from './columns';
 
 /** A row's problem, and where to point to. */

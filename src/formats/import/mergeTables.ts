@@ -1,8 +1,8 @@
 import { uniqueKey } from '../../domain/accession';
 import { ledgerChanges } from '../../domain/actions/ledgerEdit';
-import { type ActionContext, type Change, changedRows } from '../../domain/changes';
-import { checked, policyRecord } from '../../domain/checks';
-import { type Ledger, NO_LIMITS, type Policy } from '../../domain/records';
+import { type ActionContext, type Change, changedRows } from '../../domain/records/changes';
+import { checked, policyRecord } from '../../domain/records/checks';
+import { type Ledger, NO_LIMITS, type Policy } from '../../domain/records/records';
 import { stage, type Work } from '../../domain/work';
 import { type Answers, type Cell, type Problem, textOf } from '../table/table';
 import { columnsFor, type Mapping, missingColumns } from './mapping';

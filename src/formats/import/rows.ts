@@ -1,4 +1,4 @@
-import { attempt, Refusal } from '../../domain/changes';
+import { attempt, Refusal } from '../../domain/records/changes';
 import type { Day } from '../../domain/day';
 import { chunks, type Work } from '../../domain/work';
 import { type DateReading, settleDates } from '../table/dates';

@@ -1,10 +1,10 @@
 import { searchKey } from '../../domain/accession';
-import { Refusal } from '../../domain/changes';
+import { Refusal } from '../../domain/records/changes';
 import type { Day } from '../../domain/day';
-import { EVERY_WEEKDAY, WEEKDAYS } from '../../domain/light';
+import { EVERY_WEEKDAY, WEEKDAYS } from '../../domain/records/light';
 import { levelToLux, toDose, toHundredths } from '../../domain/quantities';
 import { type Cell, quoted, textOf } from '../table/table';
-import { clockHours } from '../typed';
+import { clockHours } from '../typed/typed';
 import type { ValueKind } from './columns';
 
 /** Reads the plain dates and numbers inside a cell. A first pass uses one that only collects their spellings. */

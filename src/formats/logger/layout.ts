@@ -1,5 +1,5 @@
 import { searchKey } from '../../domain/accession';
-import { Refusal } from '../../domain/changes';
+import { Refusal } from '../../domain/records/changes';
 import type { Day } from '../../domain/day';
 import { LUX_PER_FOOT_CANDLE } from '../../domain/quantities';
 import { looksLikeDate, splitMoment } from '../table/dates';

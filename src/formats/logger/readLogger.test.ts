@@ -3,10 +3,10 @@ import { seeded } from '../../../test/arbitraries';
 import { aDisplay, day } from '../../../test/builders';
 import { loggerFile } from '../../../test/journeys/files';
 import { loggerOf } from '../../../test/tables';
-import { EntryDoses } from '../../domain/entryDoses';
+import { EntryDoses } from '../../domain/dose/entryDoses';
 import { toDose } from '../../domain/quantities';
-import { loggerDays, measure } from '../../domain/readings/loggerDays';
-import { packReadings } from '../../domain/readings/readings';
+import { loggerDays, measure } from '../../domain/dose/loggerDays';
+import { packReadings } from '../../domain/dose/readings';
 
 const at = (...rows) => ['Time,Lux', ...rows.map(row => `2026-10-25 ${row}`)].join('\n');
 const importOf = async (id, text) => ({ id, readings: packReadings((await loggerOf(text)).readings) });

@@ -1,6 +1,6 @@
-import { Refusal } from '../../domain/changes';
+import { Refusal } from '../../domain/records/changes';
 import type { Day } from '../../domain/day';
-import { type Readings, SECONDS_IN_DAY } from '../../domain/readings/readings';
+import { type Readings, SECONDS_IN_DAY } from '../../domain/dose/readings';
 import { stage, type Work } from '../../domain/work';
 import { type DateReading, settleDates, splitMoment } from '../table/dates';
 import { readNumber, settleDecimal } from '../table/numbers';

@@ -1,4 +1,4 @@
-import { intervalOf, type Readings, SECONDS_IN_DAY, SECONDS_IN_HOUR } from '../../domain/readings/readings';
+import { intervalOf, type Readings, SECONDS_IN_DAY, SECONDS_IN_HOUR } from '../../domain/dose/readings';
 
 const CLOCKS_CHANGE_BEFORE = 4 * SECONDS_IN_HOUR;
 

@@ -1,8 +1,8 @@
-import type { Curves } from '../../domain/curve';
+import type { Curves } from '../../domain/limits/curve';
 import { type Day, dayCount } from '../../domain/day';
 import { type Dose, toDose } from '../../domain/quantities';
-import type { DayDose, Period } from '../../domain/records';
-import type { Show } from '../show';
+import type { DayDose, Period } from '../../domain/records/records';
+import type { Show } from '../wording/show';
 import { type Markup, markup } from './html';
 import { INK } from './page';
 

@@ -1,7 +1,7 @@
 import { dayCount } from '../../domain/day';
-import { inHangingOrder, marginsOf, type Member, spanOf, worstFirst } from '../../domain/exhibition/checklist';
+import { inHangingOrder, marginsOf, type Member, spanOf, worstFirst } from '../../domain/planning/checklist';
 import type { Exhibition } from '../../domain/exhibition/exhibition';
-import { dosesOf } from '../../domain/timeline';
+import { dosesOf } from '../../domain/dose/timeline';
 import type { Work } from '../../domain/work';
 import {
   basisText,
@@ -12,9 +12,9 @@ import {
   memberVerdict,
   readingText,
   STATUS_LABELS,
-} from '../entryText';
-import type { Show } from '../show';
-import { brighterSentences } from '../verdict';
+} from '../wording/entryText';
+import type { Show } from '../wording/show';
+import { brighterSentences } from '../wording/verdict';
 import { type Content, lines, markup, table } from './html';
 import { INK, type ReportContext, reportPage, verdictBox } from './page';
 

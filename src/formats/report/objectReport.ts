@@ -1,10 +1,10 @@
-import { curvesOf } from '../../domain/curve';
-import { overlapping } from '../../domain/display';
-import { lifetimeOf } from '../../domain/lifetime';
-import { limitUses } from '../../domain/limitUse';
-import { outlook } from '../../domain/outlook';
-import type { Ledger, Period } from '../../domain/records';
-import { timelineOf } from '../../domain/timeline';
+import { curvesOf } from '../../domain/limits/curve';
+import { overlapping } from '../../domain/dose/display';
+import { lifetimeOf } from '../../domain/dose/lifetime';
+import { limitUses } from '../../domain/limits/limitUse';
+import { outlook } from '../../domain/limits/outlook';
+import type { Ledger, Period } from '../../domain/records/records';
+import { timelineOf } from '../../domain/dose/timeline';
 import {
   basisText,
   breachText,
@@ -14,10 +14,10 @@ import {
   partFigures,
   readingText,
   STATUS_LABELS,
-} from '../entryText';
-import { type HistoryEvent, historyText } from '../history';
-import type { Show } from '../show';
-import { approvalText, describeLimit, forecastFigures, verdictOf } from '../verdict';
+} from '../wording/entryText';
+import { type HistoryEvent, historyText } from '../wording/history';
+import type { Show } from '../wording/show';
+import { approvalText, describeLimit, forecastFigures, verdictOf } from '../wording/verdict';
 import { cumulativeChart } from './chart';
 import { type Content, lines, markup, table } from './html';
 import { type ReportContext, reportPage, verdictBox } from './page';

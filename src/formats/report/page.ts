@@ -1,7 +1,7 @@
 import type { Day } from '../../domain/day';
-import type { PaperSize } from '../../domain/records';
-import type { Show } from '../show';
-import type { Verdict } from '../verdict';
+import type { PaperSize } from '../../domain/records/records';
+import type { Show } from '../wording/show';
+import type { Verdict } from '../wording/verdict';
 import { type Content, lines, Markup, markup } from './html';
 
 export interface ReportContext {

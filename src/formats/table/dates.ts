@@ -1,5 +1,5 @@
 import { type Day, toIso } from '../../domain/day';
-import { type DateOrder, readDate } from '../dateSpelling';
+import { type DateOrder, readDate } from '../typed/dateSpelling';
 import { Question, quoted } from './table';
 
 const ORDER_NAMES: Record<DateOrder, string> = {

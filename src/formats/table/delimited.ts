@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { Refusal } from '../../domain/changes';
+import { Refusal } from '../../domain/records/changes';
 import type { Work } from '../../domain/work';
 import { MAX_ROWS, type OnRow, type Table, TOO_MANY_ROWS, TOP_ROWS } from './table';
 

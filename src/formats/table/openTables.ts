@@ -1,6 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-browser.js';
 import { detect } from 'chardet';
-import { Refusal } from '../../domain/changes';
+import { Refusal } from '../../domain/records/changes';
 import { delimitedTable } from './delimited';
 import { NOT_A_TABLE, type Table } from './table';
 

@@ -1,6 +1,6 @@
-import { Refusal } from '../../domain/changes';
+import { Refusal } from '../../domain/records/changes';
 import type { Work } from '../../domain/work';
-import type { DateOrder } from '../dateSpelling';
+import type { DateOrder } from '../typed/dateSpelling';
 
 /** A workbook's number or date. A date's text is in ISO form, and a number's is as the sheet shows it: `1985.10`. */
 export interface TypedCell {

@@ -1,6 +1,6 @@
 import { type CellObject, read, SSF } from '@e965/xlsx';
 import { unzipSync, zipSync } from 'fflate';
-import { Refusal } from '../../domain/changes';
+import { Refusal } from '../../domain/records/changes';
 import { MAX_ROWS, type Cell, NOT_A_TABLE, type Table, TOO_MANY_ROWS, TOP_ROWS } from './table';
 
 const MAX_UNPACKED_BYTES = 250 * 1024 * 1024;

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { showMoment } from '../../formats/history';
+import { showMoment } from '../../formats/wording/history';
 import type { Collection } from '../../state/collection';
 import { Button } from '../../ui/Button';
 import { Hint, Text } from '../../ui/Text';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { PLAIN_OPTIONS, Show } from '../../formats/show';
+import { PLAIN_OPTIONS, Show } from '../../formats/wording/show';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/notices';
 import { Screen } from '../../ui/Screen';

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import type { Refusal } from '../../domain/changes';
+import type { Refusal } from '../../domain/records/changes';
 import type { Backup } from '../../formats/backup/backupReader';
-import { showMoment } from '../../formats/history';
-import type { Show } from '../../formats/show';
+import { showMoment } from '../../formats/wording/history';
+import type { Show } from '../../formats/wording/show';
 import { pickFile } from '../../platform/files';
 import { readBackupFile, readSafetyCopy, type SafetyCopy } from '../../state/backups';
 import type { Task } from '../../state/task';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { contains } from '../../domain/day';
-import { EntryDoses } from '../../domain/entryDoses';
-import { loggerDays } from '../../domain/readings/loggerDays';
-import type { Display, Ledger } from '../../domain/records';
-import { basisText, partFigures } from '../../formats/entryText';
+import { EntryDoses } from '../../domain/dose/entryDoses';
+import { loggerDays } from '../../domain/dose/loggerDays';
+import type { Display, Ledger } from '../../domain/records/records';
+import { basisText, partFigures } from '../../formats/wording/entryText';
 import { Figure, Section } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
 import { useCollection } from '../shared/session';

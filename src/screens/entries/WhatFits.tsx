@@ -1,12 +1,12 @@
 import { type ReactElement, useMemo } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { dayCount } from '../../domain/day';
-import { EntryDoses } from '../../domain/entryDoses';
-import { FitCheck } from '../../domain/fit';
-import { brighterSources } from '../../domain/limits';
-import type { Display, Id, Ledger } from '../../domain/records';
-import { earliestStart, highestLux, latestEnd, mostHours } from '../../domain/whatFits';
-import { brighterSentences, obstacleSentence } from '../../formats/verdict';
+import { EntryDoses } from '../../domain/dose/entryDoses';
+import { FitCheck } from '../../domain/limits/fit';
+import { brighterSources } from '../../domain/limits/limits';
+import type { Display, Id, Ledger } from '../../domain/records/records';
+import { earliestStart, highestLux, latestEnd, mostHours } from '../../domain/planning/whatFits';
+import { brighterSentences, obstacleSentence } from '../../formats/wording/verdict';
 import { Disclosure, Figure, Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notices';
 import { Hint } from '../../ui/Text';

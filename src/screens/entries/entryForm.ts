@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { saveDisplay } from '../../domain/actions/entries';
 import { addPeriods } from '../../domain/actions/periods';
-import type { ActionContext } from '../../domain/changes';
-import { displayFields } from '../../domain/checks';
+import type { ActionContext } from '../../domain/records/changes';
+import { displayFields } from '../../domain/records/checks';
 import type { DateRange } from '../../domain/day';
-import { plannedDisplay } from '../../domain/display';
-import type { Week } from '../../domain/light';
-import { confirmDrafts, periodsNeeded } from '../../domain/periodDrafts';
+import { plannedDisplay } from '../../domain/dose/display';
+import type { Week } from '../../domain/records/light';
+import { confirmDrafts, periodsNeeded } from '../../domain/planning/periodDrafts';
 import type { Dose } from '../../domain/quantities';
-import type { Display, EntryStatus, Id, Ledger } from '../../domain/records';
+import type { Display, EntryStatus, Id, Ledger } from '../../domain/records/records';
 import { roomSchema, roomText, type RoomText } from '../light/lightForm';
 import { alsoCheck, type FormReaders, type FormTexts, type LevelText } from '../shared/formValues';
 

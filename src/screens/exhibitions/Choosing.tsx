@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { attempt, Refusal } from '../../domain/changes';
-import type { Id } from '../../domain/records';
-import { type ObjectLine, readObjectLines } from '../../formats/objectLines';
+import { attempt, Refusal } from '../../domain/records/changes';
+import type { Id } from '../../domain/records/records';
+import { type ObjectLine, readObjectLines } from '../../formats/typed/objectLines';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/fields';
 import { useLeaveGuard } from '../shared/Form';

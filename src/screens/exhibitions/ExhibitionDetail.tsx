@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useMemo, useState } from 'react';
-import { inHangingOrder, type Member, spanOf, worstFirst } from '../../domain/exhibition/checklist';
-import { needsNextPeriod } from '../../domain/exhibition/stay';
-import { checklistVerdict } from '../../formats/entryText';
+import { inHangingOrder, type Member, spanOf, worstFirst } from '../../domain/planning/checklist';
+import { needsNextPeriod } from '../../domain/actions/stay';
+import { checklistVerdict } from '../../formats/wording/entryText';
 import { exhibitionDates, exhibitionReport } from '../../formats/report/exhibitionReport';
 import type { Task } from '../../state/task';
 import { Button, IconButton } from '../../ui/Button';
@@ -57,7 +57,7 @@ const Detail = observer(function Detail({ exhibition, members }: Hung): ReactEle
     ]);
   const current = (task: Task): Promise<Member[]> => readMembers(exhibition, today, collection.queries, task);
   const calendar = async (task: Task): Promise<string> =>
-    (await import('../../formats/calendar')).calendarFile(exhibition, await current(task), collection.context().now);
+    (await import('../../formats/export/calendar')).calendarFile(exhibition, await current(task), collection.context().now);
   const openExport = (): void =>
     menu('Export', [
       {

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { Exhibition } from '../../domain/exhibition/exhibition';
-import { needsNextPeriod } from '../../domain/exhibition/stay';
-import { checklistVerdict } from '../../formats/entryText';
+import { needsNextPeriod } from '../../domain/actions/stay';
+import { checklistVerdict } from '../../formats/wording/entryText';
 import { exhibitionDates } from '../../formats/report/exhibitionReport';
 import { Button, IconButton } from '../../ui/Button';
 import { Ruled } from '../../ui/layout';

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { type DateRange, dayCount } from '../../domain/day';
-import { marginsOf, type Member } from '../../domain/exhibition/checklist';
-import { marginsText, memberVerdict } from '../../formats/entryText';
-import { brighterSentences } from '../../formats/verdict';
+import { marginsOf, type Member } from '../../domain/planning/checklist';
+import { marginsText, memberVerdict } from '../../formats/wording/entryText';
+import { brighterSentences } from '../../formats/wording/verdict';
 import { Bar } from '../../ui/bars';
 import { Checkbox } from '../../ui/choices';
 import { Inline, Ruled } from '../../ui/layout';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { type BulkPlan, bulkPlan, bulkRow, type BulkRow } from '../../domain/actions/bulk';
-import { changedRows, sameValue } from '../../domain/changes';
-import { checked } from '../../domain/checks';
-import { memberOf } from '../../domain/exhibition/checklist';
+import { changedRows, sameValue } from '../../domain/records/changes';
+import { checked } from '../../domain/records/checks';
+import { memberOf } from '../../domain/planning/checklist';
 import { type Exhibition, type ExhibitionFields, exhibitionFields } from '../../domain/exhibition/exhibition';
-import { reviseStay } from '../../domain/exhibition/revise';
-import type { StayContext } from '../../domain/exhibition/stay';
-import { checklistVerdict, memberVerdict } from '../../formats/entryText';
+import { reviseStay } from '../../domain/actions/revise';
+import type { StayContext } from '../../domain/actions/stay';
+import { checklistVerdict, memberVerdict } from '../../formats/wording/entryText';
 import type { Task } from '../../state/task';
 import { Flag, Notice } from '../../ui/notices';
 import { Hint } from '../../ui/Text';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { historyText } from '../../formats/history';
+import { historyText } from '../../formats/wording/history';
 import { Ruled } from '../../ui/layout';
 import { Empty } from '../../ui/notices';
 import { List } from '../../ui/Screen';

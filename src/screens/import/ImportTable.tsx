@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Refusal } from '../../domain/changes';
+import { Refusal } from '../../domain/records/changes';
 import { LEDGER_TEMPLATE, POLICY_HEADER } from '../../formats/export/ledgerRows';
 import { isKnownHeading } from '../../formats/import/columns';
 import { recogniseTables } from '../../formats/import/mapping';

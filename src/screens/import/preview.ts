@@ -1,4 +1,4 @@
-import type { Change } from '../../domain/changes';
+import type { Change } from '../../domain/records/changes';
 import type { Day } from '../../domain/day';
 import type { Mapping } from '../../formats/import/mapping';
 import { changesOf, mappingProblems, type Merge, mergeTables, surveyTables } from '../../formats/import/mergeTables';

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import type { Refusal } from '../../domain/changes';
+import type { Refusal } from '../../domain/records/changes';
 import { type Answers, type Problem, Question } from '../../formats/table/table';
 import { Button } from '../../ui/Button';
 import { Row, Ruled, Section, Stack } from '../../ui/layout';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Refusal } from '../../domain/changes';
+import { Refusal } from '../../domain/records/changes';
 import { checkFileSize } from '../../formats/table/openTables';
 import { pickFile } from '../../platform/files';
 import { readWhole } from '../../platform/fileTypes';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useFieldArray, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { contains, type DateRange } from '../../domain/day';
-import { typedDate } from '../../formats/typed';
+import { typedDate } from '../../formats/typed/typed';
 import { Button } from '../../ui/Button';
 import { Columns, Disclosure, Section, Stack } from '../../ui/layout';
 import { Hint } from '../../ui/Text';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { contains, type DateRange, type Day } from '../../domain/day';
-import { opensOn, WEEKDAY_NAMES, WEEKDAYS } from '../../domain/light';
-import { shortWeekday } from '../../formats/show';
-import { typedDate } from '../../formats/typed';
+import { opensOn, WEEKDAY_NAMES, WEEKDAYS } from '../../domain/records/light';
+import { shortWeekday } from '../../formats/wording/show';
+import { typedDate } from '../../formats/typed/typed';
 import { Button, IconButton } from '../../ui/Button';
 import { Chip, ChipGroup } from '../../ui/choices';
 import { useDialogs } from '../../ui/dialogs';

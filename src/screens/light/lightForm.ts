@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Day } from '../../domain/day';
-import { EVERY_WEEKDAY, type Room, type Week, WEEKDAYS } from '../../domain/light';
+import { EVERY_WEEKDAY, type Room, type Week, WEEKDAYS } from '../../domain/records/light';
 import type { FormReaders, FormTexts, LevelText } from '../shared/formValues';
 
 /** The week and room fields that entries, week patterns and exhibitions share. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { contains } from '../../domain/day';
-import type { EntryDoses } from '../../domain/entryDoses';
-import type { LoggerDay } from '../../domain/readings/loggerDays';
+import type { EntryDoses } from '../../domain/dose/entryDoses';
+import type { LoggerDay } from '../../domain/dose/loggerDays';
 import { chunks } from '../../domain/work';
 import { ColumnChart } from '../../ui/charts';
 import { Section } from '../../ui/layout';

@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { Day } from '../../domain/day';
-import type { Ledger } from '../../domain/records';
-import { standing, type Standing } from '../../domain/standing';
-import type { Show } from '../../formats/show';
-import { breachSentence } from '../../formats/verdict';
+import type { Ledger } from '../../domain/records/records';
+import { standing, type Standing } from '../../domain/limits/standing';
+import type { Show } from '../../formats/wording/show';
+import { breachSentence } from '../../formats/wording/verdict';
 import { Button } from '../../ui/Button';
 import { Inline, Ruled, Stack } from '../../ui/layout';
 import { Flag } from '../../ui/notices';

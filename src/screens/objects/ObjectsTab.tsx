@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
-import { sampleCollection } from '../../domain/sample';
+import { sampleCollection } from '../../domain/actions/sample';
 import { isBackupDue } from '../../state/backups';
 import { type Filter, FILTERS } from '../../state/listing';
 import { Button, IconButton } from '../../ui/Button';

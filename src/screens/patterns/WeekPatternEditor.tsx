@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { deleteWeekPattern, saveWeekPattern } from '../../domain/actions/library';
-import { weekPatternFields } from '../../domain/checks';
+import { weekPatternFields } from '../../domain/records/checks';
 import { Button } from '../../ui/Button';
 import { weekSchema, weekText } from '../light/lightForm';
 import { DisplayHoursField, HolidaysField, OpenDaysField, OwnHoursFields } from '../light/WeekFields';

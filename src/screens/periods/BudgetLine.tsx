@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { budgetOf } from '../../domain/budget';
-import type { Forecast } from '../../domain/forecast';
-import type { Show } from '../../formats/show';
+import { budgetOf } from '../../domain/limits/budget';
+import type { Forecast } from '../../domain/limits/forecast';
+import type { Show } from '../../formats/wording/show';
 import { BudgetBar } from '../../ui/bars';
 import { Inline } from '../../ui/layout';
 import { Hint, Text } from '../../ui/Text';

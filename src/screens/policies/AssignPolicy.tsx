@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { assignPolicy } from '../../domain/actions/library';
-import type { Id, MuseumObject, Policy } from '../../domain/records';
+import type { Id, MuseumObject, Policy } from '../../domain/records/records';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
 import type { RouteProps } from '../routes';

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { LIMIT_NAMES } from '../../domain/limits';
+import { LIMIT_NAMES } from '../../domain/limits/limits';
 import { POLICY_HEADER, policyRows } from '../../formats/export/ledgerRows';
-import { approvalText, describeLimit } from '../../formats/verdict';
+import { approvalText, describeLimit } from '../../formats/wording/verdict';
 import { Button, IconButton } from '../../ui/Button';
 import { Inline, Ruled } from '../../ui/layout';
 import { Empty } from '../../ui/notices';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { deletePolicy, savePolicy } from '../../domain/actions/library';
-import { policyFields } from '../../domain/checks';
+import { policyFields } from '../../domain/records/checks';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/layout';
 import { Hint } from '../../ui/Text';

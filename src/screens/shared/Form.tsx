@@ -11,7 +11,7 @@ import {
   useWatch,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import type { Refusal } from '../../domain/changes';
+import type { Refusal } from '../../domain/records/changes';
 import { warnBeforeClosing } from '../../platform/host';
 import type { Action } from '../../state/collection';
 import { Button } from '../../ui/Button';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { MuseumObject } from '../../domain/records';
+import type { MuseumObject } from '../../domain/records/records';
 import { Text } from '../../ui/Text';
 
 /** As on a gallery label: the number small above the title. */

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Entry, Id, Ledger } from '../../domain/records';
+import type { Entry, Id, Ledger } from '../../domain/records/records';
 import { Button } from '../../ui/Button';
 import { Empty, Loading } from '../../ui/notices';
 import { Screen, type ScreenProps } from '../../ui/Screen';

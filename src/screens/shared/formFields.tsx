@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform } from 'react-native';
-import { typedDate } from '../../formats/typed';
+import { typedDate } from '../../formats/typed/typed';
 import { IconButton } from '../../ui/Button';
 import { Calendar } from '../../ui/Calendar';
 import { Checkbox, type ChoiceProps, Segmented } from '../../ui/choices';

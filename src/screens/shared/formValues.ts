@@ -11,8 +11,8 @@ import {
   toHundredths,
   toLuxHours,
 } from '../../domain/quantities';
-import type { Show } from '../../formats/show';
-import { numberForField, type Typed, typedDate, typedHours, typedNumber } from '../../formats/typed';
+import type { Show } from '../../formats/wording/show';
+import { numberForField, type Typed, typedDate, typedHours, typedNumber } from '../../formats/typed/typed';
 
 /** A light level keeps its exact lux until it is edited, so foot-candles are never converted back. */
 export interface LevelText {

@@ -1,6 +1,6 @@
 import { editLedgers } from '../../domain/actions/ledgerEdit';
-import type { ActionContext } from '../../domain/changes';
-import type { Id, Ledger } from '../../domain/records';
+import type { ActionContext } from '../../domain/records/changes';
+import type { Id, Ledger } from '../../domain/records/records';
 import type { Action, Done } from '../../state/collection';
 import { useDialogs } from '../../ui/dialogs';
 import { useCollection } from './session';

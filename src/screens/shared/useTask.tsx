@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Refusal } from '../../domain/changes';
+import { Refusal } from '../../domain/records/changes';
 import { Cancelled, Task } from '../../state/task';
 import { Bar } from '../../ui/bars';
 import { Button } from '../../ui/Button';

@@ -1,0 +1,147 @@
+import { contains, type DateRange, type Day, dayCount } from '../day';
+import { type DayEstimate, type DosePart, estimateDay, extraDose, isSuspectlyLow, measuredDay } from './dayDose';
+import type { Dose } from '../quantities';
+import { type LoggerDay, loggerDays } from './loggerDays';
+import type { LoggerImport } from '../readings/loggerImport';
+import type { DayDose, Display } from '../records/records';
+import { chainedTotal, type RunningTotal, weeklyTotal } from './runningTotal';
+
+export interface EntryTotals extends Readonly<Record<DosePart, Dose>> {
+  readonly openDays: number;
+  readonly closedDays: number;
+  /** The sum of the parts. */
+  readonly estimate: Dose;
+  /** What counts: the estimate, unless there are measurements. */
+  readonly total: Dose;
+  readonly basis: 'estimate' | 'logger' | 'measuredTotal';
+  /** Days that count a logger's figure. */
+  readonly measuredDays: number;
+}
+
+const NONE: readonly never[] = [];
+
+/** What one entry or proposed display adds, over the days that it owns. Cost follows its exceptional days only. */
+export class EntryDoses<T extends Display = Display> {
+  readonly entry: T;
+  /** All its days, less those of an earlier-created entry that it overlaps. In date order. */
+  readonly owned: readonly DateRange[];
+  /** What its loggers recorded on the days that it owns. */
+  readonly loggerDays: readonly LoggerDay[];
+  /** The days that count a logger's figure, with that figure. A typed total replaces them. */
+  readonly measuredDays: readonly DayDose[];
+  readonly doseThrough: RunningTotal;
+  private readonly week: DayEstimate[] = [];
+  private exceptions: Map<Day, DayEstimate> | null = null;
+
+  constructor(entry: T, loggerImports: readonly LoggerImport[], owned: readonly DateRange[] = [entry]) {
+    this.entry = entry;
+    this.owned = owned;
+    for (let offset = 0; offset < 7; offset++) this.week.push(estimateDay(entry, entry.start + offset, false, 0));
+    if (entry.holidays.length || entry.extraLight.length) this.exceptions = this.exceptionalDays();
+    this.loggerDays = entry.loggerImportIds.length ? this.linkedLoggerDays(loggerImports) : NONE;
+    const measured = entry.measuredTotal === null && (this.loggerDays.length || entry.importedLoggerDays.length);
+    this.measuredDays = measured ? this.countedLoggerDays() : NONE;
+    this.doseThrough =
+      entry.measuredTotal === null ? this.sum(day => day.total, this.measuredDays) : this.spread(entry.measuredTotal);
+  }
+
+  get total(): Dose {
+    return this.doseThrough(this.entry.end);
+  }
+
+  owns(day: Day): boolean {
+    return this.owned.some(range => contains(range, day));
+  }
+
+  /** For a day within the entry's dates. */
+  estimateOn(day: Day): DayEstimate {
+    return this.exceptions?.get(day) ?? this.week[(day - this.entry.start) % 7]!;
+  }
+
+  doseOn(day: Day): Dose {
+    return this.doseThrough(day) - this.doseThrough(day - 1);
+  }
+
+  countOpenDays(): RunningTotal {
+    return this.sum(day => (day.open ? 1 : 0));
+  }
+
+  /** Logger days that keep their estimate until a user confirms them. */
+  unconfirmedLowDays(): LoggerDay[] {
+    const confirmed = new Set(this.entry.confirmedLowDays);
+    return this.loggerDays.filter(day => !confirmed.has(day.day) && isSuspectlyLow(this.estimateOn(day.day), day));
+  }
+
+  totals(): EntryTotals {
+    const { end, measuredTotal } = this.entry;
+    const part = (name: DosePart | 'total'): Dose => this.sum(day => day[name])(end);
+    const openDays = this.countOpenDays()(end);
+    return {
+      openDays,
+      closedDays: this.owned.reduce((days, range) => days + dayCount(range), 0) - openDays,
+      display: part('display'),
+      service: part('service'),
+      background: part('background'),
+      daylight: part('daylight'),
+      extra: part('extra'),
+      estimate: part('total'),
+      total: this.total,
+      basis: measuredTotal !== null ? 'measuredTotal' : this.measuredDays.length ? 'logger' : 'estimate',
+      measuredDays: this.measuredDays.length,
+    };
+  }
+
+  private exceptionalDays(): Map<Day, DayEstimate> {
+    const { entry } = this;
+    const holidays = new Set(entry.holidays);
+    const extras = new Map<Day, Dose>();
+    for (const extra of entry.extraLight) extras.set(extra.day, (extras.get(extra.day) ?? 0) + extraDose(extra));
+    const days = [...holidays, ...extras.keys()].filter(day => contains(entry, day));
+    return new Map(days.map(day => [day, estimateDay(entry, day, holidays.has(day), extras.get(day) ?? 0)]));
+  }
+
+  private linkedLoggerDays(loggerImports: readonly LoggerImport[]): LoggerDay[] {
+    const linked = this.entry.loggerImportIds.map(id => {
+      const found = loggerImports.find(candidate => candidate.id === id);
+      // Falling back on the estimate could count too little.
+      if (!found) throw new Error(`Logger import ${id} is missing from the ledger`);
+      return found;
+    });
+    return loggerDays(linked).filter(({ day }) => this.owns(day));
+  }
+
+  private countedLoggerDays(): DayDose[] {
+    const confirmed = new Set(this.entry.confirmedLowDays);
+    const counted = new Map<Day, Dose>();
+    for (const { day, dose } of this.entry.importedLoggerDays) {
+      if (this.owns(day)) counted.set(day, Math.max(dose, this.estimateOn(day).extra));
+    }
+    for (const measured of this.loggerDays) {
+      const dose = measuredDay(this.estimateOn(measured.day), measured, confirmed.has(measured.day));
+      if (dose !== null) counted.set(measured.day, Math.max(dose, counted.get(measured.day) ?? 0));
+    }
+    return [...counted].map(([day, dose]) => ({ day, dose })).sort((a, b) => a.day - b.day);
+  }
+
+  private sum(valueOf: (day: DayEstimate) => number, replaced: readonly DayDose[] = NONE): RunningTotal {
+    let exceptions: readonly (readonly [Day, number])[] = NONE;
+    if (this.exceptions || replaced.length) {
+      const values = new Map<Day, number>();
+      this.exceptions?.forEach((estimate, day) => values.set(day, valueOf(estimate)));
+      for (const { day, dose } of replaced) values.set(day, dose);
+      exceptions = [...values];
+    }
+    const total = weeklyTotal(this.entry, this.week.map(valueOf), exceptions);
+    const [first] = this.owned;
+    const ownsAll = first?.start === this.entry.start && first.end === this.entry.end;
+    return ownsAll ? total : chainedTotal(this.owned, (_, day) => total(day));
+  }
+
+  /** In proportion to the estimate, or evenly if that is zero. Rounding the running total down keeps the sum exact. */
+  private spread(measuredTotal: Dose): RunningTotal {
+    const estimate = this.sum(day => day.total);
+    const weight = estimate(this.entry.end) > 0 ? estimate : this.sum(() => 1);
+    const whole = BigInt(weight(this.entry.end));
+    return day => (whole ? Number((BigInt(measuredTotal) * BigInt(weight(day))) / whole) : 0);
+  }
+}

@@ -1,0 +1,70 @@
+import { type Day, LAST_DAY } from '../day';
+import { exposureOf, peakOf, tallyOf } from './exposure';
+import {
+  type Breaches,
+  breachesOf,
+  type FirstBreaches,
+  LIMIT_NAMES,
+  limitedLux,
+  type LimitName,
+  restsOf,
+} from './limits';
+import type { Ledger, Policy } from '../records/records';
+import { displaysOf, isPlanned, type Stretch, timelineOf, within } from '../dose/timeline';
+
+/** How much of one limit is used, in its own unit: hundredths of a lux, a dose, or days. */
+export interface LimitUse {
+  readonly name: LimitName;
+  readonly limit: number;
+  /**
+   * As of today: the brightest level so far, the window that ends today, or the days rested (null on display or before
+   * any display).
+   */
+  readonly now: number | null;
+  /** The worst that the plans ahead make it: their brightest level, fullest window or shortest rest. */
+  readonly planned: number | null;
+  readonly breaches: FirstBreaches;
+}
+
+type Use = Pick<LimitUse, 'limit' | 'now' | 'planned'>;
+
+function useOf(ledger: Ledger, policy: Policy, name: LimitName, today: Day): Use | null {
+  const { stretches } = timelineOf(ledger);
+  const ahead = (days: readonly Stretch[]): Stretch[] =>
+    within(days, { start: today + 1, end: LAST_DAY }).filter(isPlanned);
+  const begun = stretches.filter(({ start }) => start <= today);
+  if (name === 'maxLux') {
+    const brightest = (days: readonly Stretch[]): number | null =>
+      days.length ? Math.max(...days.map(({ doses }) => limitedLux(doses.entry))) : null;
+    return policy.maxLux === null
+      ? null
+      : { limit: policy.maxLux, now: brightest(begun), planned: brightest(ahead(stretches)) };
+  }
+  if (name === 'rest') {
+    if (policy.restDays === null) return null;
+    const lastEnd = displaysOf(begun).pop()?.end ?? today;
+    const rests = restsOf(stretches)
+      .filter(rest => rest.endedOn > today)
+      .map(rest => rest.days);
+    return {
+      limit: policy.restDays,
+      now: lastEnd < today ? today - lastEnd : null,
+      planned: rests.length ? Math.min(...rests) : null,
+    };
+  }
+  const tally = tallyOf(exposureOf(ledger.periods, stretches), policy, name);
+  if (!tally) return null;
+  const plans = ahead(tally.checked);
+  return { limit: tally.limit, now: tally.on(today), planned: plans.length ? peakOf(tally, plans) : null };
+}
+
+/** One for each limit that the object's policy sets. */
+export function limitUses(ledger: Ledger, today: Day): LimitUse[] {
+  const { policy } = ledger;
+  if (!policy) return [];
+  const breaches: Breaches = breachesOf(ledger);
+  return LIMIT_NAMES.flatMap(name => {
+    const use = useOf(ledger, policy, name, today);
+    return use ? [{ name, ...use, breaches: breaches[name] }] : [];
+  });
+}

@@ -1,0 +1,104 @@
+import { contains, type DateRange, type Day, earliest, ALL_TIME } from '../day';
+import type { EntryDoses } from '../dose/entryDoses';
+import { exposureOf, firstDayAbove, firstPriorAbove, tallyOf, WINDOW_LIMITS } from './exposure';
+import { isOnDisplay, type Light } from '../records/light';
+import type { Hundredths } from '../quantities';
+import type { Ledger, Policy } from '../records/records';
+import { displaysOf, isLogged, isPlanned, type Stretch, timelineOf, within } from '../dose/timeline';
+
+export const LIMIT_NAMES = ['maxLux', 'rollingLuxHours', 'rollingDays', 'rest', 'lifetime'] as const;
+export type LimitName = (typeof LIMIT_NAMES)[number];
+
+/** The first logged day and the first planned day that break a limit. */
+export interface FirstBreaches {
+  readonly logged: Day | null;
+  readonly planned: Day | null;
+}
+
+export type Breaches = Readonly<Record<LimitName, FirstBreaches>>;
+
+export interface Breach {
+  readonly limit: LimitName;
+  readonly day: Day;
+}
+
+export interface Rest {
+  /** The first day of the display that follows it. */
+  readonly endedOn: Day;
+  readonly days: number;
+}
+
+export type BrighterSource = 'service' | 'extra' | 'daylight' | 'logger';
+
+const UNBROKEN: FirstBreaches = { logged: null, planned: null };
+const NO_BREACHES: Breaches = {
+  maxLux: UNBROKEN,
+  rollingLuxHours: UNBROKEN,
+  rollingDays: UNBROKEN,
+  rest: UNBROKEN,
+  lifetime: UNBROKEN,
+};
+
+/** The level that a policy's highest lux is compared with. */
+export function limitedLux(light: Light): Hundredths {
+  return Math.max(light.backgroundLux, isOnDisplay(light) ? light.displayLux : 0);
+}
+
+export function restsOf(stretches: readonly Stretch[]): Rest[] {
+  const displays = displaysOf(stretches);
+  return displays.slice(1).map(({ start }, index) => ({ endedOn: start, days: start - displays[index]!.end - 1 }));
+}
+
+/** Breaches on days within `bounds`. What came before still counts towards them. */
+export function breachesOf(ledger: Ledger, bounds: DateRange = ALL_TIME): Breaches {
+  const { policy } = ledger;
+  if (!policy) return NO_BREACHES;
+  const { stretches } = timelineOf(ledger);
+  const firstOf = (days: readonly Stretch[], find: (days: Stretch[]) => Day | null | undefined): FirstBreaches => {
+    const bounded = within(days, bounds);
+    return { logged: find(bounded.filter(isLogged)) ?? null, planned: find(bounded.filter(isPlanned)) ?? null };
+  };
+
+  const breaches = { ...NO_BREACHES };
+  const { maxLux, restDays } = policy;
+  if (maxLux !== null) {
+    breaches.maxLux = firstOf(stretches, days => days.find(({ doses }) => limitedLux(doses.entry) > maxLux)?.start);
+  }
+  if (restDays !== null) {
+    const tooSoon = restsOf(stretches)
+      .filter(rest => rest.days < restDays)
+      .map(rest => rest.endedOn);
+    breaches.rest = firstOf(stretches, days => tooSoon.find(day => days.some(stretch => contains(stretch, day))));
+  }
+  const exposure = exposureOf(ledger.periods, stretches);
+  for (const name of WINDOW_LIMITS) {
+    const tally = tallyOf(exposure, policy, name);
+    if (!tally) continue;
+    const { logged, planned } = firstOf(tally.checked, days => firstDayAbove(tally, days));
+    breaches[name] = { logged: earliest(logged, firstPriorAbove(tally, bounds)), planned };
+  }
+  return breaches;
+}
+
+export function firstBreach(breaches: Breaches, status: keyof FirstBreaches): Breach | null {
+  if (breaches === NO_BREACHES) return null;
+  let first: Breach | null = null;
+  for (const limit of LIMIT_NAMES) {
+    const day = breaches[limit][status];
+    if (day !== null && (!first || day < first.day)) first = { limit, day };
+  }
+  return first;
+}
+
+/** Light above the policy's highest lux that does not break that limit, but is flagged beside the verdict. */
+export function brighterSources(entries: readonly EntryDoses[], policy: Policy | null): BrighterSource[] {
+  const maxLux = policy?.maxLux ?? null;
+  if (maxLux === null) return [];
+  const tests: [BrighterSource, (doses: EntryDoses) => boolean][] = [
+    ['service', doses => doses.entry.serviceLux > maxLux && doses.totals().service > 0],
+    ['extra', doses => doses.entry.extraLight.some(({ day, lux }) => lux > maxLux && doses.owns(day))],
+    ['daylight', doses => doses.entry.daylightLux > maxLux && doses.totals().daylight > 0],
+    ['logger', doses => doses.loggerDays.some(({ peakLux }) => peakLux > maxLux)],
+  ];
+  return tests.filter(([, isBrighter]) => entries.some(isBrighter)).map(([source]) => source);
+}

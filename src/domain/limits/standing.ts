@@ -1,0 +1,80 @@
+import { type Budget, budgetOf } from './budget';
+import { contains, type Day, LAST_DAY } from '../day';
+import { dayBeforeWindow } from './exposure';
+import { type Forecast, forecast } from './forecast';
+import { isOnDisplay } from '../records/light';
+import { type Breach, breachesOf, firstBreach } from './limits';
+import type { Ledger, Period } from '../records/records';
+
+export type PeriodTiming = 'current' | 'next' | 'past';
+
+/** What the list says of an object. */
+export interface Standing {
+  readonly shown: { readonly timing: PeriodTiming; readonly forecast: Forecast; readonly budget: Budget } | null;
+  /** The first period, from the shown one on, whose allowance is reached or whose plan does not fit. */
+  readonly overPeriod: Forecast | null;
+  /** A logged breach that still bears on the shown period. Older ones stay on the object's own page. */
+  readonly loggedBreach: Breach | null;
+  readonly plannedBreach: Breach | null;
+  /** What it has received, logged or not, over the shown period's allowance. Null without a period. */
+  readonly shareUsed: number | null;
+  readonly onDisplayNow: boolean;
+  readonly endedNotLogged: boolean;
+  readonly overOrDue: boolean;
+  readonly noCurrentPeriod: boolean;
+  /** All of this holds from the `today` that it was worked out for until this day. */
+  readonly validUntil: Day;
+}
+
+/** The period that contains today; failing that the next one, failing that the latest. */
+export function shownPeriod(ledger: Ledger, today: Day): Period | null {
+  return ledger.periods.find(period => period.end >= today) ?? ledger.periods[ledger.periods.length - 1] ?? null;
+}
+
+function timingOf(period: Period, today: Day): PeriodTiming {
+  if (period.start > today) return 'next';
+  return period.end < today ? 'past' : 'current';
+}
+
+function validUntil({ periods, entries }: Ledger, today: Day): Day {
+  let until = LAST_DAY;
+  for (const { start, end } of [...periods, ...entries]) {
+    if (end >= today) until = Math.min(until, start > today ? start - 1 : end);
+  }
+  return entries.some(entry => entry.status === 'planned' && contains(entry, today)) ? today : until;
+}
+
+function breachesBearingOn(ledger: Ledger, period: Period | null): Pick<Standing, 'loggedBreach' | 'plannedBreach'> {
+  const all = breachesOf(ledger);
+  const plannedBreach = firstBreach(all, 'planned');
+  const first = firstBreach(all, 'logged');
+  if (!first || !period) return { loggedBreach: null, plannedBreach };
+  const start = dayBeforeWindow(period.start, ledger.policy?.rollingYears ?? 0);
+  const recent = first.day >= start ? all : { ...breachesOf(ledger, { start, end: LAST_DAY }), lifetime: all.lifetime };
+  return { loggedBreach: firstBreach(recent, 'logged'), plannedBreach };
+}
+
+export function standing(ledger: Ledger, today: Day): Standing {
+  const period = shownPeriod(ledger, today);
+  const forecasts = ledger.periods
+    .filter(({ start }) => period && start >= period.start)
+    .map(each => forecast(ledger, each, today));
+  const [figures] = forecasts;
+  const shown = figures
+    ? { timing: timingOf(figures.period, today), forecast: figures, budget: budgetOf(figures) }
+    : null;
+  const overPeriod = forecasts.find(each => each.alreadyReached || !each.planFits) ?? null;
+  const { loggedBreach, plannedBreach } = breachesBearingOn(ledger, period);
+  return {
+    shown,
+    overPeriod,
+    loggedBreach,
+    plannedBreach,
+    shareUsed: shown && shown.budget.received / shown.budget.allowance,
+    onDisplayNow: ledger.entries.some(entry => isOnDisplay(entry) && contains(entry, today)),
+    endedNotLogged: ledger.entries.some(entry => entry.status === 'planned' && entry.end < today),
+    overOrDue: Boolean(overPeriod ?? loggedBreach ?? plannedBreach),
+    noCurrentPeriod: shown?.timing !== 'current',
+    validUntil: validUntil(ledger, today),
+  };
+}

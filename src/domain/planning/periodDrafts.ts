@@ -1,0 +1,104 @@
+import type { PeriodFields } from '../actions/periods';
+import { Refusal } from '../records/changes';
+import { addMonths, calendarDate, type DateRange, type Day, dayCount, toIso, uncovered, yearRange } from '../day';
+import type { Dose } from '../quantities';
+import type { Ledger, Period } from '../records/records';
+
+/** A period to offer for confirmation. Its allowance is null where neither a policy nor another period gives one. */
+export interface PeriodDraft extends Omit<PeriodFields, 'allowance'> {
+  readonly allowance: Dose | null;
+}
+
+/** A mistyped year must not make thousands of periods. */
+const MOST_DAYS = 200 * 366;
+
+interface Pattern {
+  /** The first day of the nth period after, or before, the one that starts on `anchor`. */
+  readonly step: (anchor: Day, count: number) => Day;
+  readonly months: number | null;
+  readonly allowance: Dose | null;
+  readonly approvedBy: string | null;
+}
+
+/** "2027" for a calendar year, "2027–28" for whole years that start elsewhere, otherwise the months. */
+export function periodLabel(range: DateRange): string {
+  const first = calendarDate(range.start).year;
+  const last = calendarDate(range.end).year;
+  if ((wholeMonths(range) ?? 1) % 12 === 0) return first === last ? `${first}` : `${first}–${String(last).slice(2)}`;
+  const [from, to] = [range.start, range.end].map(day => toIso(day).slice(0, 7));
+  return from === to ? `${from}` : `${from} to ${to}`;
+}
+
+function wholeMonths({ start, end }: DateRange): number | null {
+  const months = Math.round(dayCount({ start, end }) / 30.44);
+  return months > 0 && addMonths(start, months) === end + 1 ? months : null;
+}
+
+/** The policy's length and allowance; failing that the neighbour's. An allowance is never offered for another length. */
+function patternOf({ policy }: Ledger, neighbour: Period | undefined): Pattern {
+  const ownMonths = neighbour ? wholeMonths(neighbour) : 12;
+  const months = policy?.periodMonths ?? ownMonths;
+  const fromPolicy = policy?.periodAllowance ?? null;
+  return {
+    step: (anchor, count) =>
+      months === null ? anchor + count * dayCount(neighbour!) : addMonths(anchor, count * months),
+    months,
+    allowance: fromPolicy ?? (neighbour && months === ownMonths ? neighbour.allowance : null),
+    approvedBy: fromPolicy === null ? null : (policy?.approvedBy ?? null),
+  };
+}
+
+/** An object's first period starts with the year, or with the month if its length does not suit that. */
+function firstAnchor(day: Day, { months }: Pattern): Day {
+  const { year, dayOfMonth } = calendarDate(day);
+  return months && (months % 12 === 0 || 12 % months === 0) ? yearRange(year).start : day - dayOfMonth + 1;
+}
+
+function draftsForGap(ledger: Ledger, gap: DateRange): PeriodDraft[] {
+  const before = ledger.periods.filter(period => period.end < gap.start).pop();
+  const after = ledger.periods.find(period => period.start > gap.end);
+  const pattern = patternOf(ledger, before ?? after);
+  const anchor = before ? before.end + 1 : (after?.start ?? firstAnchor(gap.start, pattern));
+
+  let count = 0;
+  while (pattern.step(anchor, count) > gap.start) count -= 1;
+  while (pattern.step(anchor, count + 1) <= gap.start) count += 1;
+
+  const drafts: PeriodDraft[] = [];
+  for (; pattern.step(anchor, count) <= gap.end; count++) {
+    const fullEnd = pattern.step(anchor, count + 1) - 1;
+    const range = { start: pattern.step(anchor, count), end: Math.min(fullEnd, (after?.start ?? Infinity) - 1) };
+    const offered = range.end === fullEnd ? pattern : { allowance: null, approvedBy: null };
+    drafts.push({
+      ...range,
+      label: periodLabel(range),
+      allowance: offered.allowance,
+      approvedBy: offered.approvedBy,
+      prior: 0,
+      priorCarriedOver: false,
+    });
+  }
+  return drafts;
+}
+
+/** The periods that the object lacks for these dates, in date order, in step with those that it has. */
+export function periodsNeeded(ledger: Ledger, range: DateRange): PeriodDraft[] {
+  if (dayCount(range) > MOST_DAYS) throw new Refusal('These dates are more than 200 years apart', 'end');
+  return uncovered(range, ledger.periods).flatMap(gap => draftsForGap(ledger, gap));
+}
+
+/** The period after the object's last one, or its first. */
+export function nextPeriod(ledger: Ledger, today: Day): PeriodDraft {
+  const last = ledger.periods[ledger.periods.length - 1];
+  const day = last ? last.end + 1 : today;
+  return draftsForGap(ledger, { start: day, end: day })[0]!;
+}
+
+/** Drafts as confirmed: `typedAllowance` fills those that have none. */
+export function confirmDrafts(drafts: readonly PeriodDraft[], typedAllowance: Dose | null): PeriodFields[] {
+  return drafts.map(draft => {
+    const allowance = draft.allowance ?? typedAllowance;
+    if (allowance === null) throw new Refusal(`The new period ${draft.label} needs an allowance`, 'allowance');
+    return { ...draft, allowance };
+  });
+}

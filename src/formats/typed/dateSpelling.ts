@@ -1,0 +1,47 @@
+import { searchKey } from '../../domain/accession';
+import { calendarDate, type Day, dayFrom } from '../../domain/day';
+
+export type DateOrder = 'dmy' | 'mdy' | 'ymd';
+
+/** The starts of month names in English, French, German, Dutch, Spanish and Italian. */
+const MONTHS = [
+  /^(jan|ene|gen)/,
+  /^fe[bv]/,
+  /^(mar|mrz|mrt|maa)/,
+  /^(apr|avr|abr)/,
+  /^(ma[yig]|mei)/,
+  /^(jun|juin|giu)/,
+  /^(jul|juil|lug)/,
+  /^(aug|aou|ago)/,
+  /^se[pt]/,
+  /^o[ckt]t/,
+  /^nov/,
+  /^(de[cz]|dic)/,
+];
+const FILLER = /^(st|nd|rd|th|er|of|de|at|t|(mon|tue|wed|thu|fri|sat|sun)[a-z]*)$/;
+
+/** Two-digit years fall in the hundred years that end twenty years from now. */
+function fullYear(digits: string, today: Day): number {
+  const last = calendarDate(today).year + 20;
+  return digits.length === 2 ? last - ((last - Number(digits)) % 100) : Number(digits);
+}
+
+/** A date with any separators. `order` matters only where neither a month's name nor a leading year settles it. */
+export function readDate(text: string, order: DateOrder, today: Day): Day | null {
+  if (text.length > 40) return null;
+  const words = (
+    searchKey(text)
+      .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
+      .match(/\d+|[a-z]+/g) ?? []
+  ).filter(word => !FILLER.test(word));
+  if (words.length !== 3) return null;
+  const named = words.findIndex(word => /\D/.test(word));
+  const places = words[0]!.length === 4 && named !== 0 ? 'ymd' : named === 0 ? 'mdy' : named === 1 ? 'dmy' : order;
+  const [year, month, day] = [...'ymd'].map(part => words[places.indexOf(part)]!) as [string, string, string];
+  if (day.length > 2 || (year.length !== 2 && year.length !== 4)) return null;
+  return dayFrom(
+    fullYear(year, today),
+    named < 0 ? Number(month) : MONTHS.findIndex(name => name.test(month)) + 1,
+    Number(day),
+  );
+}
