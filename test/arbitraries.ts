@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { plannedDisplay } from '../src/domain/dose/display';
-import { NO_MORE_LIGHT } from '../src/domain/records/light';
 import { toDose } from '../src/domain/quantities';
+import { blanksOf } from '../src/domain/records/field';
+import { ROOM_FIELDS } from '../src/domain/records/light';
 import { aLedger, aPeriod, aPolicy, TODAY } from './builders';
 
 export const seeded = (numRuns = 200) => ({ seed: 157, numRuns });
@@ -30,7 +31,7 @@ export function anyLight({ start, end }) {
     holidays: fc.uniqueArray(nearby, { maxLength: 4 }).map(days => days.sort((a, b) => a - b)),
     backgroundLux: sometimes(between(0, 700), 0),
   });
-  return fc.tuple(plain, sometimes(more, NO_MORE_LIGHT)).map(([a, b]) => ({ ...a, ...b }));
+  return fc.tuple(plain, sometimes(more)).map(([a, b]) => ({ ...blanksOf(ROOM_FIELDS), ...a, ...b }));
 }
 
 /** A display within the bounds. One that has ended may be logged or have a typed total. */

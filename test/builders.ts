@@ -2,9 +2,10 @@ import { saveDisplay } from '../src/domain/actions/entries';
 import { withEntries, withPeriods } from '../src/domain/actions/ledgerEdit';
 import { fromIso, toIso } from '../src/domain/day';
 import { plannedDisplay } from '../src/domain/dose/display';
-import { EVERY_WEEKDAY, NO_MORE_LIGHT } from '../src/domain/records/light';
 import { toDose } from '../src/domain/quantities';
-import { NO_LIMITS } from '../src/domain/records/records';
+import { blanksOf } from '../src/domain/records/field';
+import { EVERY_WEEKDAY, ROOM_FIELDS } from '../src/domain/records/light';
+import { BLANK_POLICY } from '../src/domain/records/records';
 
 // Records for tests. Overrides are in the records' own units: see `day`, `toHundredths` and `toDose`.
 
@@ -50,7 +51,7 @@ export const aPeriod = (year = 2027, fields = {}) => ({
 /** Planned, every day at 50 lux for 8 hours with no background: 400 lux-hours a day. */
 export const aDisplay = (start, end, fields = {}) => ({
   ...plannedDisplay(range(start, end), {
-    ...NO_MORE_LIGHT,
+    ...blanksOf(ROOM_FIELDS),
     displayLux: 5000,
     displayHours: 800,
     openWeekdays: EVERY_WEEKDAY,
@@ -63,7 +64,7 @@ export const aDisplay = (start, end, fields = {}) => ({
 export const aPolicy = (fields = {}) => ({
   id: newId(),
   name: 'Works on paper',
-  ...NO_LIMITS,
+  ...BLANK_POLICY,
   ...fields,
 });
 
@@ -98,7 +99,7 @@ export const anExhibition = (fields = {}) => ({
   name: 'Prints',
   place: null,
   ...range('2027-06-01', '2027-08-31'),
-  ...NO_MORE_LIGHT,
+  ...blanksOf(ROOM_FIELDS),
   displayHours: 800,
   openWeekdays: EVERY_WEEKDAY,
   holidays: [],

@@ -1,14 +1,15 @@
 import { closeSync, openSync, readSync } from 'node:fs';
-import { Refusal } from '../domain/records/changes';
 import { toIso } from '../domain/day';
-import type { Id, Ledger, Policy } from '../domain/records/records';
+import { Refusal } from '../domain/records/changes';
+import type { Ledger } from '../domain/records/ledger';
+import type { Policy } from '../domain/records/records';
+import type { Id } from '../domain/records/values';
 import { finish } from '../domain/work';
 import { isBackup, LineSplitter } from '../formats/backup/backupFile';
 import { type Backup, BackupReader } from '../formats/backup/backupReader';
-import { isKnownHeading } from '../formats/import/columns';
-import { recogniseTables, unusedHeadings } from '../formats/import/mapping';
-import { mappingProblems, mergeTables, surveyTables } from '../formats/import/mergeTables';
-import { checkFileSize, openTables } from '../formats/table/openTables';
+import { importTables, openImport } from '../formats/import/importTables';
+import { unusedHeadings } from '../formats/import/mapping';
+import { checkFileSize } from '../formats/table/openTables';
 import { type FileProblem, type Options, problemOf, readFile } from './output';
 
 /** Null for any other file. A backup has no limit on its size, so it is read in pieces. */
@@ -59,22 +60,20 @@ export class FileCollection {
   }
 
   private async addTables(file: string, options: Options): Promise<void> {
-    const mappings = recogniseTables(await openTables(readFile(file, checkFileSize), isKnownHeading));
-    let problems = mappings.flatMap(mappingProblems);
-    if (!problems.length) {
-      const context = {
-        today: options.today,
-        now: new Date().toISOString(),
-        newId: () => String(++this.ids),
-        showDate: toIso,
-      };
-      const tables = finish(surveyTables(mappings, options, options.today));
-      const merge = finish(mergeTables(tables, { ledgers: this.ledgers, policies: this.policies }, false, context));
-      for (const { ledger } of merge.drafts) this.byId.set(ledger!.object.id, ledger!);
-      for (const heading of mappings.flatMap(unusedHeadings)) this.unusedColumns.add(heading);
-      this.policies = merge.policies;
-      problems = [...merge.problems];
-    }
+    const mappings = await openImport(readFile(file, checkFileSize));
+    const context = {
+      today: options.today,
+      now: new Date().toISOString(),
+      newId: () => String(++this.ids),
+      showDate: toIso,
+    };
+    const { tables, drafts, policies, problems } = await importTables(
+      { mappings, answers: options, replace: Boolean(options.replace) },
+      { policies: this.policies, ledgersFor: async () => this.ledgers, context, run: finish },
+    );
+    for (const { ledger } of drafts) this.byId.set(ledger!.object.id, ledger!);
+    for (const heading of tables.flatMap(({ mapping }) => unusedHeadings(mapping))) this.unusedColumns.add(heading);
+    this.policies = policies;
     for (const problem of problems) this.problems.push({ file, ...problem });
   }
 }

@@ -1,14 +1,14 @@
 import { type Day, toIso } from '../domain/day';
-import { forecast } from '../domain/limits/forecast';
 import { lifetimeOf } from '../domain/dose/lifetime';
+import { forecast } from '../domain/limits/forecast';
 import { breachesOf, LIMIT_NAMES } from '../domain/limits/limits';
 import { outlook } from '../domain/limits/outlook';
 import { toLuxHours } from '../domain/quantities';
-import type { Ledger } from '../domain/records/records';
+import type { Ledger } from '../domain/records/ledger';
 import { chunks } from '../domain/work';
 import { verdictOf } from '../formats/wording/verdict';
 import { FileCollection } from './collection';
-import { type Options, printProblems, show, printTable } from './output';
+import { type Options, printProblems, printTable, show } from './output';
 
 const TITLE_WIDTH = 32;
 

@@ -8,6 +8,7 @@ import { type Answers, type Problem, Question } from '../formats/table/table';
 export interface Options extends Answers {
   readonly today: Day;
   readonly json?: boolean;
+  readonly replace?: boolean;
 }
 
 export interface FileProblem extends Problem {

@@ -1,5 +1,5 @@
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
-import type { Id } from '../domain/records/records';
+import type { Id } from '../domain/records/values';
 
 /** Every screen of the stack. Parameters are text, since in a browser they are part of the address. */
 export type Routes = {

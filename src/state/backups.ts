@@ -1,10 +1,10 @@
-import { Refusal } from '../domain/records/changes';
 import { localDay, toIso } from '../domain/day';
+import { Refusal } from '../domain/records/changes';
 import { BACKUP_EXTENSION, isBackup, LineSplitter } from '../formats/backup/backupFile';
 import { type Backup, BackupReader } from '../formats/backup/backupReader';
 import { CHUNK_BYTES, type FileToShare, type PickedFile } from '../platform/fileTypes';
 import type { SafetyCopies, SafetyCopy } from '../storage/safetyCopies';
-import { replaceAll, writeBackup } from '../storage/wholeDatabase';
+import { replaceAll } from '../storage/wholeDatabase';
 import type { Collection } from './collection';
 import { Task } from './task';
 
@@ -22,7 +22,7 @@ export function backUp(
       name: `museum-light-${toIso(today)}${BACKUP_EXTENSION}`,
       mimeType: 'application/octet-stream',
       write: put =>
-        writeBackup(collection.database, now, async (line, progress) => {
+        collection.writeBackup(now, async (line, progress) => {
           await put(`${line}\n`);
           await task.step(progress);
         }),
@@ -74,7 +74,7 @@ export function restore(
 ): Promise<void> {
   return collection.write(async () => {
     await copies?.make(
-      collection.database,
+      collection.writeBackup,
       'restore',
       collection.context().now,
       task.begin('Keeping a safety copy').step,
@@ -91,7 +91,7 @@ export function makeDailyCopy(collection: Collection, copies: SafetyCopies): Pro
     const last = (await copies.list()).find(copy => copy.reason === 'daily');
     if (!collection.library.deviceState.uncopiedSince || (last && localDay(new Date(last.madeAt)) === collection.today))
       return;
-    await copies.make(collection.database, 'daily', collection.context().now, task.step);
+    await copies.make(collection.writeBackup, 'daily', collection.context().now, task.step);
     await collection.noteOnDevice({ uncopiedSince: null });
   });
 }

@@ -10,11 +10,12 @@ import { editLedgers } from '../domain/actions/ledgerEdit';
 import { changeSettings, deletePolicy, savePolicy } from '../domain/actions/library';
 import { deletePeriod, savePeriod } from '../domain/actions/periods';
 import { applyReading, logUpTo } from '../domain/actions/running';
+import { standing } from '../domain/limits/standing';
+import { toDose } from '../domain/quantities';
 import { change } from '../domain/records/changes';
 import { weekOf } from '../domain/records/light';
-import { toDose } from '../domain/quantities';
-import { standing } from '../domain/limits/standing';
 import { historyText } from '../formats/wording/history';
+import { Database } from '../storage/database';
 import { migrate, MIGRATIONS, schemaVersion, UNSAVED_TABLES } from '../storage/migrations';
 import { FILTERS } from '../storage/objectIndex';
 import { makeDailyCopy, readSafetyCopy } from './backups';
@@ -265,7 +266,7 @@ test('a newer database is refused', async () => {
 });
 
 test('a migration is preceded by a copy, and one that fails leaves no trace', async () => {
-  const { database } = collection();
+  const database = await Database.open('museum-light.db');
   const keepCopy = jest.fn();
   await expect(migrate(database, keepCopy, [...MIGRATIONS, ['CREATE TABLE added (id)', 'NONSENSE']])).rejects.toThrow();
   expect([keepCopy.mock.calls.length, await schemaVersion(database), dump().added]).toEqual([

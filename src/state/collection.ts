@@ -1,9 +1,8 @@
 import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { sortKey } from '../domain/accession';
-import { type ActionContext, type ChangeSet, Refusal, reversed } from '../domain/records/changes';
 import { type Day, localDay } from '../domain/day';
-import type { Records } from '../domain/records/ledgers';
-import type { Settings } from '../domain/records/records';
+import { type ActionContext, type ChangeSet, Refusal, reversed } from '../domain/records/changes';
+import type { Records, Settings } from '../domain/records/records';
 import { chunks } from '../domain/work';
 import { Show } from '../formats/wording/show';
 import type { Device } from '../platform/deviceTypes';
@@ -13,6 +12,7 @@ import { LEDGER_PAGE, LedgerReader } from '../storage/ledgerReader';
 import { staleIds } from '../storage/objectIndex';
 import { Queries } from '../storage/queries';
 import { select } from '../storage/tables';
+import { type BackupSource, writeBackup } from '../storage/wholeDatabase';
 import { reindex, writeChanges, type WriteContext, type Written } from '../storage/writeChanges';
 import { Task } from './task';
 
@@ -60,7 +60,7 @@ export class Collection {
   latest: Done | null = null;
   readonly queries: Queries;
   readonly writes = new Queue();
-  readonly database: Database;
+  private readonly database: Database;
   readonly device: Device;
   /** Work that nobody asked for. It gives way to any write. */
   background: Task | null = null;
@@ -144,6 +144,9 @@ export class Collection {
     runInAction(() => Object.assign(this, { library, latest: null, revision: this.revision + 1 }));
     return result;
   }
+
+  /** The caller keeps writes waiting meanwhile. */
+  readonly writeBackup: BackupSource = (createdAt, put) => writeBackup(this.database, createdAt, put);
 
   async noteOnDevice(state: DeviceState): Promise<void> {
     await this.database.read(sql => writeDeviceState(sql, state));

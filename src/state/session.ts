@@ -7,6 +7,7 @@ import { Database } from '../storage/database';
 import { migrate, schemaVersion } from '../storage/migrations';
 import { SafetyCopies } from '../storage/safetyCopies';
 import { select, upsert } from '../storage/tables';
+import { writeBackup } from '../storage/wholeDatabase';
 import { makeDailyCopy, restore } from './backups';
 import { Collection, readLibrary } from './collection';
 import type { Task } from './task';
@@ -89,7 +90,11 @@ export class Session {
   private async load(database: Database): Promise<Collection> {
     await migrate(database, () => {
       if (!this.copies) throw new Error('No safety copy could be made before the upgrade.');
-      return this.copies.make(database, 'migration', this.device.now().toISOString());
+      return this.copies.make(
+        (at, put) => writeBackup(database, at, put),
+        'migration',
+        this.device.now().toISOString(),
+      );
     });
     const library = await database.read(async sql => {
       if (!(await select(sql, 'settings')).length) await upsert(sql, 'settings', [firstSettings(this.device)]);

@@ -1,4 +1,4 @@
-import type { Timestamp } from '../domain/records/records';
+import type { Timestamp } from '../domain/records/values';
 import type { Sql } from './database';
 import { insertRows } from './tables';
 

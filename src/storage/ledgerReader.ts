@@ -1,6 +1,6 @@
-import { assembleLedgers } from '../domain/records/ledgers';
-import type { LoggerImport } from '../domain/readings/loggerImport';
-import type { Id, Ledger } from '../domain/records/records';
+import { assembleLedgers, type Ledger } from '../domain/records/ledger';
+import type { LoggerImport } from '../domain/records/records';
+import type { Id } from '../domain/records/values';
 import type { Sql } from './database';
 import { IN_LIST, select } from './tables';
 

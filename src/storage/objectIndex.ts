@@ -1,7 +1,8 @@
 import { searchKey, sortKey, uniqueKey } from '../domain/accession';
 import type { Day } from '../domain/day';
-import type { Id, Ledger } from '../domain/records/records';
 import { standing } from '../domain/limits/standing';
+import type { Ledger } from '../domain/records/ledger';
+import type { Id } from '../domain/records/values';
 import type { Sql } from './database';
 import { IN_LIST, insertRows } from './tables';
 

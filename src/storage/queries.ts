@@ -1,10 +1,12 @@
 import { type DateRange, toIso } from '../domain/day';
-import type { Entry, Id, Ledger } from '../domain/records/records';
+import type { HistoryEvent } from '../domain/records/history';
+import type { Ledger } from '../domain/records/ledger';
+import type { Entry } from '../domain/records/records';
+import type { Id } from '../domain/records/values';
 import { chunks } from '../domain/work';
-import type { HistoryEvent } from '../formats/wording/history';
 import type { Database } from './database';
 import { LEDGER_PAGE, type LedgerReader } from './ledgerReader';
-import { countObjects, type Counts, idsByNumber, type Selection, selectIds } from './objectIndex';
+import { countObjects, type Counts, idsByNumber, selectIds, type Selection } from './objectIndex';
 import { select, selectHistory } from './tables';
 
 const KEPT_LEDGERS = 2000;

@@ -1,6 +1,6 @@
-import type { Timestamp } from '../domain/records/records';
+import type { Timestamp } from '../domain/records/values';
 import { Database } from './database';
-import { writeBackup } from './wholeDatabase';
+import type { BackupSource } from './wholeDatabase';
 
 export type CopyReason = 'daily' | 'restore' | 'migration';
 
@@ -49,7 +49,7 @@ export class SafetyCopies {
   }
 
   make(
-    source: Database,
+    source: BackupSource,
     reason: CopyReason,
     now: Timestamp,
     onProgress?: (progress: number) => Promise<void>,
@@ -61,7 +61,7 @@ export class SafetyCopies {
         reason,
         KEPT_OF_EACH_REASON,
       );
-      await writeBackup(source, now, async (line, progress) => {
+      await source(now, async (line, progress) => {
         await sql.run('INSERT INTO lines SELECT max(id), ? FROM copies', line);
         await onProgress?.(progress);
       });

@@ -1,20 +1,19 @@
 import type { Scalar } from '@op-engineering/op-sqlite';
+import { HISTORY_COLUMNS, type HistoryEvent } from '../domain/records/history';
 import type { RecordTypes, TableName } from '../domain/records/records';
+import { recordReader, STORED, type StoredRow, toRow } from '../domain/records/stored';
 import { chunks } from '../domain/work';
-import { type CellKind, fromRow, type Row, TABLES, toRow } from '../formats/backup/rows';
-import { HISTORY_COLUMNS, type HistoryEvent } from '../formats/wording/history';
 import type { Sql } from './database';
 
 /** Rows cross to SQLite as one JSON text a statement: each statement is a round trip to another thread. */
 
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
-const LIST_KINDS: readonly CellKind[] = ['weekHours', 'ids', 'days', 'extras', 'dayDoses'];
 
 /** Called after each batch with the number of rows in it. It may throw to cancel. */
 export type OnBatch = (rows: number) => Promise<void> | void;
 
 export function batchSize(table: string): number {
-  return table === TABLES.loggerImports.name ? 1 : 500;
+  return table === STORED.loggerImports.name ? 1 : 500;
 }
 
 export function jsonRows(columns: readonly { name: string; isList: boolean }[]): string {
@@ -27,12 +26,16 @@ export async function select<T extends TableName>(
   clause = '',
   ...values: Scalar[]
 ): Promise<RecordTypes[T][]> {
-  const { name, columns } = TABLES[table];
-  const shape = jsonRows(columns.map(column => ({ name: column.name, isList: LIST_KINDS.includes(column.kind) })));
-  const rows: Row[] = JSON.parse(
-    await sql.value<string>(`SELECT ${shape} FROM (SELECT * FROM ${name} ${clause})`, ...values),
+  const { name, columns } = STORED[table];
+  const rows: StoredRow[] = JSON.parse(
+    await sql.value<string>(`SELECT ${jsonRows(columns)} FROM (SELECT * FROM ${name} ${clause})`, ...values),
   );
-  return rows.map(row => fromRow(table, row));
+  return rows.map(
+    recordReader(
+      table,
+      columns.map(column => column.name),
+    ),
+  );
 }
 
 export async function selectHistory(sql: Sql, clause: string, ...values: Scalar[]): Promise<HistoryEvent[]> {
@@ -64,7 +67,7 @@ export async function upsert<T extends TableName>(
   records: readonly RecordTypes[T][],
   onBatch?: OnBatch,
 ): Promise<void> {
-  const { name, columns } = TABLES[table];
+  const { name, columns } = STORED[table];
   for (const batch of chunks(records, batchSize(name))) {
     await insertRows(
       sql,

@@ -1,8 +1,9 @@
-import type { Timestamp } from '../domain/records/records';
+import { TABLE_NAMES } from '../domain/records/records';
+import { STORED } from '../domain/records/stored';
+import type { Timestamp } from '../domain/records/values';
 import { chunks } from '../domain/work';
 import { Checksum, headerLine, tableLine } from '../formats/backup/backupFile';
 import type { Backup } from '../formats/backup/backupReader';
-import { TABLE_NAMES, TABLES } from '../formats/backup/rows';
 import type { Database, Sql } from './database';
 import { LEDGER_PAGE } from './ledgerReader';
 import { schemaVersion, UNSAVED_TABLES } from './migrations';
@@ -10,15 +11,14 @@ import { writeIndex } from './objectIndex';
 import { appendHistory, batchSize, jsonRows, upsert } from './tables';
 import { progressOver, type WriteContext } from './writeChanges';
 
+type PutLine = (line: string, progress: number) => Promise<void>;
+export type BackupSource = (createdAt: Timestamp, put: PutLine) => Promise<void>;
+
 /**
  * Writes every table that the database has, so a new one cannot be forgotten and an old schema can be copied before its
  * migration. The caller keeps writes waiting meanwhile; reads go on between the lines.
  */
-export async function writeBackup(
-  database: Database,
-  createdAt: Timestamp,
-  put: (line: string, progress: number) => Promise<void>,
-): Promise<void> {
+export async function writeBackup(database: Database, createdAt: Timestamp, put: PutLine): Promise<void> {
   const checksum = new Checksum();
   const names = await database.read(sql => sql.values<string>(`SELECT name FROM sqlite_master WHERE type = 'table'`));
   const tables = names.filter(name => !UNSAVED_TABLES.includes(name));
@@ -68,7 +68,7 @@ export async function replaceAll(
     TABLE_NAMES.reduce((rows, table) => rows + records[table].length, history.length + ledgers.length),
     context,
   );
-  for (const table of ['history', 'object_index', ...TABLE_NAMES.map(name => TABLES[name].name).reverse()])
+  for (const table of ['history', 'object_index', ...TABLE_NAMES.map(name => STORED[name].name).reverse()])
     await sql.run(`DELETE FROM ${table}`);
   for (const table of TABLE_NAMES) await upsert(sql, table, records[table], onBatch);
   await appendHistory(sql, history, onBatch);

@@ -1,10 +1,11 @@
-import { type Change, change, Refusal, sameValue } from '../domain/records/changes';
 import type { Day } from '../domain/day';
-import { groupBy } from '../domain/records/ledgers';
-import type { Id, Policy, Timestamp } from '../domain/records/records';
+import { type Change, change, Refusal, sameValue } from '../domain/records/changes';
+import { type HistoryEvent, historyOf } from '../domain/records/history';
+import { groupBy } from '../domain/records/ledger';
+import { type Policy, TABLE_NAMES } from '../domain/records/records';
+import { STORED } from '../domain/records/stored';
+import type { Id, Timestamp } from '../domain/records/values';
 import { chunks } from '../domain/work';
-import { TABLE_NAMES, TABLES } from '../formats/backup/rows';
-import { type HistoryEvent, historyOf } from '../formats/wording/history';
 import type { Sql } from './database';
 import { LEDGER_PAGE, type LedgerReader } from './ledgerReader';
 import { writeIndex } from './objectIndex';
@@ -57,7 +58,7 @@ async function writeRows(sql: Sql, changes: readonly Change[], onBatch: OnBatch)
   for (const table of [...TABLE_NAMES].reverse()) {
     const ids = (byTable.get(table) ?? []).flatMap(({ before, after }) => (after ? [] : before!.id));
     for (const batch of chunks(ids, batchSize(table))) {
-      await sql.run(`DELETE FROM ${TABLES[table].name} WHERE id ${IN_LIST}`, JSON.stringify(batch));
+      await sql.run(`DELETE FROM ${STORED[table].name} WHERE id ${IN_LIST}`, JSON.stringify(batch));
       await onBatch(batch.length);
     }
   }

@@ -1,8 +1,8 @@
-import { type ActionContext, attempt, type Change, type ChangeSet, Refusal } from '../records/changes';
 import type { DateRange } from '../day';
 import { confirmDrafts, periodsNeeded } from '../planning/periodDrafts';
 import type { Dose } from '../quantities';
-import type { Ledger } from '../records/records';
+import { type ActionContext, attempt, type Change, type ChangeSet, Refusal } from '../records/changes';
+import type { Ledger } from '../records/ledger';
 import { ledgerChanges } from './ledgerEdit';
 import { addPeriods } from './periods';
 

@@ -1,15 +1,17 @@
-import { type ActionContext, Refusal, sameValue } from '../records/changes';
-import { checked, displayFields } from '../records/checks';
 import type { DateRange, Day } from '../day';
 import { partOf } from '../dose/display';
 import { EntryDoses } from '../dose/entryDoses';
-import { placementObstacle } from '../limits/fit';
-import type { Display, Entry, Id, Ledger } from '../records/records';
 import { dosesOf, within } from '../dose/timeline';
+import { placementObstacle } from '../limits/fit';
+import { type ActionContext, Refusal, sameValue } from '../records/changes';
+import { checked, entryFields } from '../records/checks';
+import type { Ledger } from '../records/ledger';
+import type { Entry, EntryFields } from '../records/records';
+import type { Id } from '../records/values';
 import { found, nameEntry, nextSequence, replaceEntries, showRange, withEntries } from './ledgerEdit';
 
 /** Only what has happened can be logged or measured. */
-export function checkHasEnded(display: Pick<Display, 'status' | 'end' | 'measuredTotal'>, today: Day): void {
+export function checkHasEnded(display: Pick<EntryFields, 'status' | 'end' | 'measuredTotal'>, today: Day): void {
   if (display.end <= today) return;
   if (display.status === 'logged') throw new Refusal('A logged entry cannot end after today', 'end');
   if (display.measuredTotal !== null)
@@ -26,13 +28,19 @@ function checkPlacement(ledger: Ledger, range: DateRange, context: ActionContext
   throw new Refusal('An entry can be at most 3,660 days long', field);
 }
 
-function place(ledger: Ledger, input: Display, old: Entry | null, sequence: number, context: ActionContext): Ledger {
-  const display = checked(displayFields, input);
+function place(
+  ledger: Ledger,
+  input: EntryFields,
+  old: Entry | null,
+  sequence: number,
+  context: ActionContext,
+): Ledger {
+  const display = checked(entryFields, input);
   const others = { ...ledger, entries: ledger.entries.filter(entry => entry !== old) };
   checkHasEnded(display, context.today);
   checkPlacement(others, display, context);
 
-  const doses = new EntryDoses<Display>(display, ledger.loggerImports);
+  const doses = new EntryDoses<EntryFields>(display, ledger.loggerImports);
   const parts = within(ledger.periods, display);
   const keepsId = parts.find(period => period.id === old?.periodId) ?? parts[0];
   const entries = parts.map((period): Entry => {
@@ -51,13 +59,13 @@ function place(ledger: Ledger, input: Display, old: Entry | null, sequence: numb
 }
 
 /** Adds a display, or puts it in place of the entry with this id, as one entry for each period that it touches. */
-export function saveDisplay(ledger: Ledger, id: Id | null, display: Display, context: ActionContext): Ledger {
+export function saveDisplay(ledger: Ledger, id: Id | null, display: EntryFields, context: ActionContext): Ledger {
   const old = id === null ? null : found(ledger.entries, id);
   return place(ledger, display, old, old?.sequence ?? nextSequence(ledger), context);
 }
 
 /** Adds days to the display that `entry` is part of. They keep its place in the order of creation. */
-export function addToDisplay(ledger: Ledger, entry: Entry, days: Display, context: ActionContext): Ledger {
+export function addToDisplay(ledger: Ledger, entry: Entry, days: EntryFields, context: ActionContext): Ledger {
   return place(ledger, days, null, entry.sequence, context);
 }
 

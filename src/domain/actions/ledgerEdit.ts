@@ -1,6 +1,8 @@
-import { type ActionContext, type Change, changedRows, type ChangeSet, Refusal } from '../records/changes';
 import { byStart, type DateRange } from '../day';
-import type { Entry, Id, Ledger, Period } from '../records/records';
+import { type ActionContext, type Change, changedRows, type ChangeSet, Refusal } from '../records/changes';
+import { byCreation, type Ledger } from '../records/ledger';
+import type { Entry, Period } from '../records/records';
+import type { Id } from '../records/values';
 
 /**
  * An edit is a function from a ledger to a ledger, so edits compose. The change set is the difference between the first
@@ -21,10 +23,6 @@ export function editLedgers(
   edit: (ledger: Ledger) => Ledger | null,
 ): ChangeSet {
   return { summary, changes: ledgers.flatMap(ledger => ledgerChanges(ledger, edit(ledger))) };
-}
-
-export function byCreation(a: Entry, b: Entry): number {
-  return a.sequence - b.sequence || a.start - b.start;
 }
 
 export function withPeriods(ledger: Ledger, periods: readonly Period[]): Ledger {

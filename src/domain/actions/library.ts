@@ -1,13 +1,11 @@
 import { uniqueKey } from '../accession';
 import { type ActionContext, type Change, change, changedRows, type ChangeSet, Refusal } from '../records/changes';
-import { checked, policyFields, settingsRecord, weekPatternFields } from '../records/checks';
-import type { Id, MuseumObject, Policy, Settings, WeekPattern } from '../records/records';
+import { checked, policyFields, RECORD_CHECKS, weekPatternFields } from '../records/checks';
+import type { MuseumObject, Policy, PolicyFields, Settings, WeekPattern, WeekPatternFields } from '../records/records';
+import type { Id } from '../records/values';
 import { found } from './ledgerEdit';
 
 /** What the whole collection shares: policies, week patterns and settings. */
-
-export type PolicyFields = Omit<Policy, 'id'>;
-export type WeekPatternFields = Omit<WeekPattern, 'id'>;
 
 function checkNameFree(all: readonly { id: Id; name: string }[], name: string, id: Id | null): void {
   if (all.some(other => other.id !== id && uniqueKey(other.name) === uniqueKey(name)))
@@ -60,6 +58,6 @@ export function deleteWeekPattern(pattern: WeekPattern): ChangeSet {
 export function changeSettings(settings: Settings, changed: Partial<Settings>): ChangeSet {
   return {
     summary: 'Setting changed',
-    changes: changedRows('settings', [settings], [checked(settingsRecord, { ...settings, ...changed })]),
+    changes: changedRows('settings', [settings], [checked(RECORD_CHECKS.settings, { ...settings, ...changed })]),
   };
 }

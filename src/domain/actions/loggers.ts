@@ -1,7 +1,8 @@
-import type { ActionContext } from '../records/changes';
 import { type DateRange, type Day, overlaps } from '../day';
-import type { LoggerImport } from '../readings/loggerImport';
-import type { Id, Ledger } from '../records/records';
+import type { ActionContext } from '../records/changes';
+import type { Ledger } from '../records/ledger';
+import type { LoggerImport } from '../records/records';
+import type { Id } from '../records/values';
 import { replaceEntries } from './ledgerEdit';
 
 /** Links the import to those of these entries that its days touch or adjoin, since a reading can hold past midnight. */

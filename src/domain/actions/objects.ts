@@ -1,15 +1,15 @@
 import { tidyAccessionNo } from '../accession';
 import { type ActionContext, Refusal, sameValue } from '../records/changes';
 import { checked, objectFields } from '../records/checks';
-import type { Ledger, MuseumObject, Policy } from '../records/records';
+import type { Ledger } from '../records/ledger';
+import { BLANK_OBJECT, type MuseumObject, type ObjectFields, type Policy } from '../records/records';
 
-export type ObjectFields = Pick<MuseumObject, 'accessionNo' | 'title' | 'location' | 'notes'>;
+/** The policy is given as a record. */
+export type Description = Omit<ObjectFields, 'policyId'>;
 
-function tidied(fields: ObjectFields, policy: Policy | null): ObjectFields & Pick<MuseumObject, 'policyId'> {
+function tidied(fields: Description, policy: Policy | null): ObjectFields {
   return checked(objectFields, {
-    title: fields.title,
-    location: fields.location,
-    notes: fields.notes,
+    ...fields,
     accessionNo: tidyAccessionNo(fields.accessionNo),
     policyId: policy?.id ?? null,
   });
@@ -20,28 +20,12 @@ export function checkAccessionFree(holder: MuseumObject | null | undefined, edit
   if (holder && holder.id !== edited?.id) throw new Refusal('Accession number already used', 'accessionNo');
 }
 
-export function newLedger(fields: ObjectFields, policy: Policy | null, { newId, now }: ActionContext): Ledger {
-  const { accessionNo, title, location, notes, policyId } = tidied(fields, policy);
-  const object = {
-    id: newId(),
-    accessionNo,
-    title,
-    location,
-    notes,
-    policyId,
-    isSample: false,
-    createdAt: now,
-    updatedAt: now,
-  };
+export function newLedger(fields: Description, policy: Policy | null, { newId, now }: ActionContext): Ledger {
+  const object = { ...BLANK_OBJECT, ...tidied(fields, policy), id: newId(), createdAt: now, updatedAt: now };
   return { object, policy, periods: [], entries: [], loggerImports: [] };
 }
 
-export function editObject(
-  ledger: Ledger,
-  fields: ObjectFields,
-  policy: Policy | null,
-  { now }: ActionContext,
-): Ledger {
+export function editObject(ledger: Ledger, fields: Description, policy: Policy | null, { now }: ActionContext): Ledger {
   const object = { ...ledger.object, ...tidied(fields, policy) };
   return sameValue(object, ledger.object) ? ledger : { ...ledger, policy, object: { ...object, updatedAt: now } };
 }

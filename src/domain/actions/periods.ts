@@ -1,10 +1,10 @@
+import { type Day, overlaps } from '../day';
 import { type ActionContext, Refusal } from '../records/changes';
 import { checked, periodFields } from '../records/checks';
-import { type Day, overlaps } from '../day';
-import type { Id, Ledger, Period } from '../records/records';
+import type { Ledger } from '../records/ledger';
+import type { Period, PeriodFields } from '../records/records';
+import type { Id } from '../records/values';
 import { found, nameEntry, showRange, withPeriods } from './ledgerEdit';
-
-export type PeriodFields = Omit<Period, 'id' | 'objectId' | 'priorEnteredOn' | 'createdAt'>;
 
 /** Adds a period, or changes the one with this id. */
 export function savePeriod(
@@ -34,15 +34,8 @@ export function savePeriod(
       outside.start < fields.start ? 'start' : 'end',
     );
   }
-  const { label, start, end, allowance, prior, priorCarriedOver, approvedBy } = fields;
   const period: Period = {
-    label,
-    start,
-    end,
-    allowance,
-    prior,
-    priorCarriedOver,
-    approvedBy,
+    ...fields,
     id: old?.id ?? context.newId(),
     objectId: ledger.object.id,
     priorEnteredOn: priorEnteredOn ?? (old?.prior === fields.prior ? old.priorEnteredOn : context.today),

@@ -1,10 +1,10 @@
-import type { ActionContext } from '../records/changes';
 import type { Day } from '../day';
-import type { Exhibition } from '../exhibition/exhibition';
-import { stayIds, withDatedLight } from './stay';
-import type { Entry, Ledger } from '../records/records';
-import { type PeriodFields, savePeriod } from './periods';
+import type { ActionContext } from '../records/changes';
+import type { Ledger } from '../records/ledger';
+import type { Entry, Exhibition, PeriodFields } from '../records/records';
+import { savePeriod } from './periods';
 import { extendTo } from './running';
+import { stayIds, withDatedLight } from './stay';
 
 export interface RenewalContext extends ActionContext {
   readonly exhibitions: readonly Exhibition[];

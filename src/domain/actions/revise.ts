@@ -1,16 +1,16 @@
+import { ALL_TIME, contains } from '../day';
+import { datedDetails } from '../dose/display';
+import { type ActionContext, Refusal, sameValue } from '../records/changes';
+import { checked, RECORD_CHECKS } from '../records/checks';
+import type { Ledger } from '../records/ledger';
+import type { Entry, Exhibition } from '../records/records';
 import { withPeriodsFor } from './bulk';
 import { addToDisplay, saveDisplay } from './entries';
 import { replaceEntries } from './ledgerEdit';
 import { endOn } from './running';
-import { type ActionContext, Refusal, sameValue } from '../records/changes';
-import { checkEntry } from '../records/checks';
-import { ALL_TIME, contains } from '../day';
-import { datedDetails } from '../dose/display';
-import type { Entry, Ledger } from '../records/records';
-import type { Exhibition } from '../exhibition/exhibition';
 import { extendStay, runsToTheEnd, type StayContext, stayIds, stayOf, withDatedLight } from './stay';
 
-const ROOM_FIELDS = [
+const WEEKLY_FIELDS = [
   'openWeekdays',
   'displayHours',
   'hoursByWeekday',
@@ -30,7 +30,7 @@ function patchRoom(ledger: Ledger, before: Exhibition, after: Exhibition, contex
   const ids = stayIds(ledger, before);
   const patched = replaceEntries(ledger, ids, entry => {
     if (entry.status === 'logged') return entry;
-    const fields = ROOM_FIELDS.filter(field => sameValue(entry[field], before[field])).map(field => [
+    const fields = WEEKLY_FIELDS.filter(field => sameValue(entry[field], before[field])).map(field => [
       field,
       after[field],
     ]);
@@ -40,7 +40,7 @@ function patchRoom(ledger: Ledger, before: Exhibition, after: Exhibition, contex
       holidays: without(entry.holidays, without(before.holidays, after.holidays)),
       extraLight: without(entry.extraLight, without(before.extraLight, after.extraLight)),
     };
-    checkEntry(changed);
+    checked(RECORD_CHECKS.entries, changed);
     return sameValue(changed, entry) ? entry : { ...changed, updatedAt: context.now };
   });
   const added = {

@@ -1,11 +1,11 @@
-import { bulkRow, type BulkRow, withPeriodsFor } from './bulk';
-import { endOn } from './running';
-import { Refusal } from '../records/changes';
 import { type DateRange, type Day, uncovered, weekdayOf } from '../day';
 import { FitCheck } from '../limits/fit';
 import type { Hundredths } from '../quantities';
-import type { Ledger } from '../records/records';
-import type { Exhibition } from '../exhibition/exhibition';
+import { Refusal } from '../records/changes';
+import type { Ledger } from '../records/ledger';
+import type { Exhibition } from '../records/records';
+import { bulkRow, type BulkRow, withPeriodsFor } from './bulk';
+import { endOn } from './running';
 import { addStay, roomDisplay, type StayContext, stayIds, stayOf } from './stay';
 
 export interface RotationRequest extends DateRange {

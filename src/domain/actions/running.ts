@@ -1,9 +1,11 @@
-import { type ActionContext, Refusal } from '../records/changes';
-import { checked, displayFields } from '../records/checks';
 import type { Day } from '../day';
 import { datedDetails } from '../dose/display';
 import type { Hundredths } from '../quantities';
-import type { Entry, Id, Ledger } from '../records/records';
+import { type ActionContext, Refusal } from '../records/changes';
+import { checked, entryFields } from '../records/checks';
+import type { Ledger } from '../records/ledger';
+import type { Entry } from '../records/records';
+import type { Id } from '../records/values';
 import { addToDisplay, saveDisplay, splitAt } from './entries';
 import { found, nameEntry, replaceEntries } from './ledgerEdit';
 
@@ -40,7 +42,7 @@ export function logUpTo(ledger: Ledger, ids: readonly Id[], day: Day, context: A
 export function applyReading(ledger: Ledger, ids: readonly Id[], reading: Reading, context: ActionContext): Ledger {
   const { day, lux, readBy, meter, applyBack } = reading;
   const read = (entry: Entry): Entry => {
-    const fields = checked(displayFields, { ...entry, displayLux: lux, readOn: day, readBy, meter });
+    const fields = checked(entryFields, { ...entry, displayLux: lux, readOn: day, readBy, meter });
     return { ...entry, ...fields, updatedAt: context.now };
   };
   return replacePlanned(ledger, ids, entry => {

@@ -1,14 +1,13 @@
+import { addMonths, calendarDate } from '../day';
+import { plannedDisplay } from '../dose/display';
+import { periodLabel } from '../planning/periodDrafts';
+import { toDose, toHundredths } from '../quantities';
+import type { ActionContext, ChangeSet } from '../records/changes';
+import { BLANK_ENTRY, type EntryStatus } from '../records/records';
 import { saveDisplay } from './entries';
 import { ledgerChanges } from './ledgerEdit';
 import { newLedger } from './objects';
 import { savePeriod } from './periods';
-import type { ActionContext, ChangeSet } from '../records/changes';
-import { addMonths, calendarDate } from '../day';
-import { plannedDisplay } from '../dose/display';
-import { NO_MORE_LIGHT } from '../records/light';
-import { periodLabel } from '../planning/periodDrafts';
-import { toDose, toHundredths } from '../quantities';
-import type { EntryStatus } from '../records/records';
 
 type SampleDisplay = [status: EntryStatus, firstDayFromToday: number, lastDayFromToday: number, lux: number];
 
@@ -41,7 +40,7 @@ export function sampleCollection(context: ActionContext): ChangeSet {
   const { today } = context;
   const start = addMonths(today - calendarDate(today).dayOfMonth + 1, -4);
   const dates = { start, end: addMonths(start, 12) - 1 };
-  const room = { ...NO_MORE_LIGHT, openWeekdays: 0b1111110, displayHours: 700, holidays: [], backgroundLux: 100 };
+  const room = { ...BLANK_ENTRY, openWeekdays: 0b1111110, displayHours: 700, holidays: [], backgroundLux: 100 };
   const changes = OBJECTS.flatMap(([title, location, allowance, displays], index) => {
     const notes = 'Sample object. Its allowance is an illustration, not advice.';
     const bare = newLedger({ accessionNo: `SAMPLE.${index + 1}`, title, location, notes }, null, context);

@@ -1,13 +1,14 @@
+import { byStart, contains, type DateRange, type Day } from '../day';
+import { datedDetails, plannedDisplay } from '../dose/display';
+import type { Dose, Hundredths } from '../quantities';
+import { type ActionContext, Refusal, sameValue } from '../records/changes';
+import type { Ledger } from '../records/ledger';
+import type { Entry, EntryFields, Exhibition } from '../records/records';
+import type { Id } from '../records/values';
 import { withPeriodsFor } from './bulk';
 import { deleteEntries, saveDisplay } from './entries';
 import { replaceEntries } from './ledgerEdit';
 import { endOn, extendTo } from './running';
-import { type ActionContext, Refusal, sameValue } from '../records/changes';
-import { byStart, contains, type DateRange, type Day } from '../day';
-import { datedDetails, plannedDisplay } from '../dose/display';
-import type { Dose, Hundredths } from '../quantities';
-import type { Display, Entry, Id, Ledger } from '../records/records';
-import type { Exhibition } from '../exhibition/exhibition';
 
 /** An object's stay in an exhibition is nothing but ordinary entries that point to it. */
 
@@ -49,7 +50,12 @@ export function needsNextPeriod(ledger: Ledger, exhibition: Exhibition, today: D
   );
 }
 
-export function roomDisplay(exhibition: Exhibition, range: DateRange, lux: Hundredths, spot: string | null): Display {
+export function roomDisplay(
+  exhibition: Exhibition,
+  range: DateRange,
+  lux: Hundredths,
+  spot: string | null,
+): EntryFields {
   const display = plannedDisplay(range, { ...exhibition, displayLux: lux });
   return { ...display, ...datedDetails(display, day => contains(range, day)), exhibitionId: exhibition.id, spot };
 }

@@ -1,40 +1,25 @@
 import { contains, type DateRange, type Day, dayCount } from '../day';
-import type { EntryDoses } from './entryDoses';
+import type { Ledger } from '../records/ledger';
 import { type Light, roomOf } from '../records/light';
-import type { Display, Entry, Ledger } from '../records/records';
+import { BLANK_ENTRY, type Entry, type EntryFields } from '../records/records';
+import type { EntryDoses } from './entryDoses';
 import { totalOver } from './runningTotal';
 
 /** A plan with no measurement, note or exhibition. */
-export function plannedDisplay({ start, end }: DateRange, light: Light): Display {
-  return {
-    ...roomOf(light),
-    displayLux: light.displayLux,
-    status: 'planned',
-    start,
-    end,
-    measuredTotal: null,
-    loggerImportIds: [],
-    confirmedLowDays: [],
-    importedLoggerDays: [],
-    readOn: null,
-    readBy: null,
-    meter: null,
-    note: null,
-    exhibitionId: null,
-    spot: null,
-  };
+export function plannedDisplay({ start, end }: DateRange, light: Light): EntryFields {
+  return { ...BLANK_ENTRY, ...roomOf(light), displayLux: light.displayLux, start, end };
 }
 
 /** The same light for the same number of days, from another date. */
-export function repeated(display: Display, start: Day): Display {
+export function repeated(display: EntryFields, start: Day): EntryFields {
   return plannedDisplay({ start, end: start + dayCount(display) - 1 }, { ...display, holidays: [], extraLight: [] });
 }
 
 /** The dated details for which `keeps` holds. */
 export function datedDetails(
-  display: Display,
+  display: EntryFields,
   keeps: (day: Day) => boolean,
-): Pick<Display, 'holidays' | 'extraLight' | 'confirmedLowDays' | 'importedLoggerDays'> {
+): Pick<EntryFields, 'holidays' | 'extraLight' | 'confirmedLowDays' | 'importedLoggerDays'> {
   return {
     holidays: display.holidays.filter(keeps),
     extraLight: display.extraLight.filter(({ day }) => keeps(day)),
@@ -47,7 +32,7 @@ export function datedDetails(
  * One part of a split, with its share of a typed total. Holidays and extra light beyond the whole display's dates stay
  * with the part at that end, where a later change of dates can still reach them.
  */
-export function partOf<T extends Display>(doses: EntryDoses<T>, { start, end }: DateRange): T {
+export function partOf<T extends EntryFields>(doses: EntryDoses<T>, { start, end }: DateRange): T {
   const whole = doses.entry;
   if (start === whole.start && end === whole.end) return whole;
   const reach = { start: start === whole.start ? -Infinity : start, end: end === whole.end ? Infinity : end };

@@ -1,9 +1,9 @@
 import { contains, type DateRange, type Day, dayCount } from '../day';
-import { type DayEstimate, type DosePart, estimateDay, extraDose, isSuspectlyLow, measuredDay } from './dayDose';
 import type { Dose } from '../quantities';
+import type { EntryFields, LoggerImport } from '../records/records';
+import type { DayDose } from '../records/values';
+import { type DayEstimate, type DosePart, estimateDay, extraDose, isSuspectlyLow, measuredDay } from './dayDose';
 import { type LoggerDay, loggerDays } from './loggerDays';
-import type { LoggerImport } from '../readings/loggerImport';
-import type { DayDose, Display } from '../records/records';
 import { chainedTotal, type RunningTotal, weeklyTotal } from './runningTotal';
 
 export interface EntryTotals extends Readonly<Record<DosePart, Dose>> {
@@ -21,7 +21,7 @@ export interface EntryTotals extends Readonly<Record<DosePart, Dose>> {
 const NONE: readonly never[] = [];
 
 /** What one entry or proposed display adds, over the days that it owns. Cost follows its exceptional days only. */
-export class EntryDoses<T extends Display = Display> {
+export class EntryDoses<T extends EntryFields = EntryFields> {
   readonly entry: T;
   /** All its days, less those of an earlier-created entry that it overlaps. In date order. */
   readonly owned: readonly DateRange[];

@@ -1,7 +1,7 @@
 import { calendarDate, type Day, LAST_DAY, yearRange } from '../day';
 import { exposureOf } from '../limits/exposure';
 import type { Dose } from '../quantities';
-import type { Ledger } from '../records/records';
+import type { Ledger } from '../records/ledger';
 import { datedTotal, type RunningTotal, totalOver } from './runningTotal';
 import { isLogged, isPlanned, runningDose, timelineOf } from './timeline';
 

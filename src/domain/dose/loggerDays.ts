@@ -1,6 +1,6 @@
 import type { Day } from '../day';
 import { type Dose, type Hundredths, toHundredths } from '../quantities';
-import type { LoggerImport } from '../readings/loggerImport';
+import type { LoggerImport } from '../records/records';
 import { mergeReadings, type Readings, SECONDS_IN_DAY, SECONDS_IN_HOUR, unpackReadings, walkHolds } from './readings';
 
 export interface LoggerDay {

@@ -1,11 +1,12 @@
 import { byStart, type DateRange, intersection, uncovered } from '../day';
-import { EntryDoses } from './entryDoses';
+import type { Ledger } from '../records/ledger';
 import { isOnDisplay } from '../records/light';
-import type { Display, Entry, Ledger } from '../records/records';
+import type { Entry, EntryFields } from '../records/records';
+import { EntryDoses } from './entryDoses';
 import { chainedTotal, type RunningTotal } from './runningTotal';
 
 /** A run of days that one entry owns. */
-export interface Stretch<T extends Display = Display> extends DateRange {
+export interface Stretch<T extends EntryFields = EntryFields> extends DateRange {
   readonly doses: EntryDoses<T>;
 }
 
@@ -66,7 +67,7 @@ export function runningDose(stretches: readonly Stretch[]): RunningTotal {
 }
 
 /** Times on display. Entries that touch are one display. */
-export function displaysOf(stretches: readonly Stretch[]): DateRange[] {
+export function timesUp(stretches: readonly Stretch[]): DateRange[] {
   const displays: { start: number; end: number }[] = [];
   for (const { start, end } of stretches.filter(isDisplayed)) {
     const last = displays[displays.length - 1];

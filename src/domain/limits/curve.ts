@@ -1,8 +1,9 @@
 import { type DateRange, type Day, dayCount } from '../day';
-import type { Forecast } from './forecast';
-import type { Dose } from '../quantities';
-import type { DayDose, Ledger } from '../records/records';
 import { isLogged, isPlanned, runningDose, type Stretch, timelineOf, within } from '../dose/timeline';
+import type { Dose } from '../quantities';
+import type { Ledger } from '../records/ledger';
+import type { DayDose } from '../records/values';
+import type { Forecast } from './forecast';
 
 /** Running totals at the end of each day. A line starts on the eve of its first day, which may precede the period. */
 export interface Curves {

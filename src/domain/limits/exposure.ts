@@ -1,7 +1,8 @@
 import { addMonths, contains, type DateRange, type Day, FIRST_DAY } from '../day';
-import type { DayDose, Period, Policy } from '../records/records';
 import { chainedTotal, datedTotal, type RunningTotal } from '../dose/runningTotal';
 import { isDisplayed, runningDose, type Stretch } from '../dose/timeline';
+import type { Period, Policy } from '../records/records';
+import type { DayDose } from '../records/values';
 
 /** An object's whole record in date order, logged and planned days together, as a policy's limits see it. */
 export interface Exposure {

@@ -1,5 +1,12 @@
 import { byStart, type DateRange, type Day, dayCount, earliest, LAST_DAY, overlaps, uncovered } from '../day';
 import { EntryDoses } from '../dose/entryDoses';
+import { firstDayReaching, type RunningTotal, totalOver } from '../dose/runningTotal';
+import { runningDose, type Stretch, timelineOf, timesUp, within } from '../dose/timeline';
+import { type Dose, MAX_ENTRY_DAYS } from '../quantities';
+import type { Ledger } from '../records/ledger';
+import { isOnDisplay } from '../records/light';
+import type { Entry, EntryFields, Period } from '../records/records';
+import type { Id } from '../records/values';
 import {
   exposureOf,
   firstDayAbove,
@@ -9,12 +16,7 @@ import {
   WINDOW_LIMITS,
   type WindowLimit,
 } from './exposure';
-import { isOnDisplay } from '../records/light';
-import { limitedLux, type LimitName } from './limits';
-import { type Dose, MAX_ENTRY_DAYS } from '../quantities';
-import type { Display, Entry, Id, Ledger, Period } from '../records/records';
-import { firstDayReaching, type RunningTotal, totalOver } from '../dose/runningTotal';
-import { displaysOf, runningDose, type Stretch, timelineOf, within } from '../dose/timeline';
+import { limitedLux, type LimitName, shortRests } from './limits';
 
 /** Why a display does not fit, and the first day on which that shows. */
 export type Obstacle = { readonly day: Day } & (
@@ -48,7 +50,7 @@ export class FitCheck {
   constructor(ledger: Ledger, replacedIds: readonly Id[] = []) {
     this.ledger = { ...ledger, entries: ledger.entries.filter(entry => !replacedIds.includes(entry.id)) };
     this.stretches = timelineOf(this.ledger).stretches;
-    this.displays = displaysOf(this.stretches);
+    this.displays = timesUp(this.stretches);
     this.recorded = runningDose(this.stretches);
     const exposure = exposureOf(ledger.periods, this.stretches);
     for (const name of WINDOW_LIMITS) {
@@ -58,7 +60,7 @@ export class FitCheck {
   }
 
   /** All that stops it, earliest first. Several parts, in date order, are tested together as one proposal. */
-  obstacles(...parts: Display[]): Obstacle[] {
+  obstacles(...parts: EntryFields[]): Obstacle[] {
     const placement = parts.flatMap(part => placementObstacle(this.ledger, part) ?? []);
     if (placement.length) return placement;
     const own = this.stretchesOf(parts);
@@ -67,18 +69,18 @@ export class FitCheck {
     );
   }
 
-  fits(...parts: Display[]): boolean {
+  fits(...parts: EntryFields[]): boolean {
     return this.tooSoon(parts).length === 0 && this.fitsApartFromRest(...parts);
   }
 
   /** Rest is the one limit that a later end can mend, by closing the gap. */
-  fitsApartFromRest(...parts: Display[]): boolean {
+  fitsApartFromRest(...parts: EntryFields[]): boolean {
     if (this.tooBright(parts).length || parts.some(part => placementObstacle(this.ledger, part))) return false;
     const own = this.stretchesOf(parts);
     return this.overAllowance(own).length === 0 && this.overWindow(own).length === 0;
   }
 
-  private stretchesOf(parts: readonly Display[]): Stretch[] {
+  private stretchesOf(parts: readonly EntryFields[]): Stretch[] {
     return parts.map(part => ({
       start: part.start,
       end: part.end,
@@ -86,24 +88,19 @@ export class FitCheck {
     }));
   }
 
-  private tooBright(parts: readonly Display[]): Obstacle[] {
+  private tooBright(parts: readonly EntryFields[]): Obstacle[] {
     const bright = parts.find(part => limitedLux(part) > (this.ledger.policy?.maxLux ?? Infinity));
     return bright ? [{ kind: 'limit', limit: 'maxLux', day: bright.start }] : [];
   }
 
   /** Every rest that the proposal begins or ends is new or shortened, so each must be long enough. */
-  private tooSoon(parts: readonly Display[]): Obstacle[] {
-    const restDays = this.ledger.policy?.restDays;
-    if (!restDays) return [];
+  private tooSoon(parts: readonly EntryFields[]): Obstacle[] {
+    if (!this.ledger.policy?.restDays) return [];
     const own: DateRange[] = parts.filter(isOnDisplay);
-    const all = [...this.displays, ...own].sort(byStart);
-    const early = all.find((next, index) => {
-      const previous = all[index - 1];
-      if (!previous || !(own.includes(previous) || own.includes(next))) return false;
-      const rest = next.start - previous.end - 1;
-      return rest > 0 && rest < restDays;
-    });
-    return early ? [{ kind: 'limit', limit: 'rest', day: early.start }] : [];
+    const rest = shortRests([...this.displays, ...own].sort(byStart), this.ledger.policy).find(({ start, end }) =>
+      own.some(part => part.end === start - 1 || part.start === end + 1),
+    );
+    return rest ? [{ kind: 'limit', limit: 'rest', day: rest.end + 1 }] : [];
   }
 
   private overAllowance(own: readonly Stretch[]): Obstacle[] {

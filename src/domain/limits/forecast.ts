@@ -1,8 +1,9 @@
 import type { Day } from '../day';
-import type { Dose } from '../quantities';
-import type { Ledger, Period } from '../records/records';
 import { firstDayReaching, totalOver } from '../dose/runningTotal';
 import { isLogged, isPlanned, runningDose, type Stretch, timelineOf, within } from '../dose/timeline';
+import type { Dose } from '../quantities';
+import type { Ledger } from '../records/ledger';
+import type { Period } from '../records/records';
 
 export interface Forecast {
   readonly period: Period;

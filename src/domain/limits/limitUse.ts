@@ -1,4 +1,7 @@
-import { type Day, LAST_DAY } from '../day';
+import { type Day, dayCount, LAST_DAY } from '../day';
+import { isPlanned, type Stretch, timelineOf, timesUp, within } from '../dose/timeline';
+import type { Ledger } from '../records/ledger';
+import type { Policy } from '../records/records';
 import { exposureOf, peakOf, tallyOf } from './exposure';
 import {
   type Breaches,
@@ -7,10 +10,8 @@ import {
   LIMIT_NAMES,
   limitedLux,
   type LimitName,
-  restsOf,
+  restsBetween,
 } from './limits';
-import type { Ledger, Policy } from '../records/records';
-import { displaysOf, isPlanned, type Stretch, timelineOf, within } from '../dose/timeline';
 
 /** How much of one limit is used, in its own unit: hundredths of a lux, a dose, or days. */
 export interface LimitUse {
@@ -42,10 +43,10 @@ function useOf(ledger: Ledger, policy: Policy, name: LimitName, today: Day): Use
   }
   if (name === 'rest') {
     if (policy.restDays === null) return null;
-    const lastEnd = displaysOf(begun).pop()?.end ?? today;
-    const rests = restsOf(stretches)
-      .filter(rest => rest.endedOn > today)
-      .map(rest => rest.days);
+    const lastEnd = timesUp(begun).pop()?.end ?? today;
+    const rests = restsBetween(timesUp(stretches))
+      .filter(rest => rest.end >= today)
+      .map(dayCount);
     return {
       limit: policy.restDays,
       now: lastEnd < today ? today - lastEnd : null,

@@ -1,10 +1,11 @@
-import { contains, type DateRange, type Day, earliest, ALL_TIME } from '../day';
+import { ALL_TIME, contains, type DateRange, type Day, dayCount, earliest } from '../day';
 import type { EntryDoses } from '../dose/entryDoses';
-import { exposureOf, firstDayAbove, firstPriorAbove, tallyOf, WINDOW_LIMITS } from './exposure';
-import { isOnDisplay, type Light } from '../records/light';
+import { isLogged, isPlanned, type Stretch, timelineOf, timesUp, within } from '../dose/timeline';
 import type { Hundredths } from '../quantities';
-import type { Ledger, Policy } from '../records/records';
-import { displaysOf, isLogged, isPlanned, type Stretch, timelineOf, within } from '../dose/timeline';
+import type { Ledger } from '../records/ledger';
+import { isOnDisplay, type Light } from '../records/light';
+import type { Policy } from '../records/records';
+import { exposureOf, firstDayAbove, firstPriorAbove, tallyOf, WINDOW_LIMITS } from './exposure';
 
 export const LIMIT_NAMES = ['maxLux', 'rollingLuxHours', 'rollingDays', 'rest', 'lifetime'] as const;
 export type LimitName = (typeof LIMIT_NAMES)[number];
@@ -20,12 +21,6 @@ export type Breaches = Readonly<Record<LimitName, FirstBreaches>>;
 export interface Breach {
   readonly limit: LimitName;
   readonly day: Day;
-}
-
-export interface Rest {
-  /** The first day of the display that follows it. */
-  readonly endedOn: Day;
-  readonly days: number;
 }
 
 export type BrighterSource = 'service' | 'extra' | 'daylight' | 'logger';
@@ -44,9 +39,18 @@ export function limitedLux(light: Light): Hundredths {
   return Math.max(light.backgroundLux, isOnDisplay(light) ? light.displayLux : 0);
 }
 
-export function restsOf(stretches: readonly Stretch[]): Rest[] {
-  const displays = displaysOf(stretches);
-  return displays.slice(1).map(({ start }, index) => ({ endedOn: start, days: start - displays[index]!.end - 1 }));
+/** The gaps between these times on display, which are in date order. Those that touch have none. */
+export function restsBetween(times: readonly DateRange[]): DateRange[] {
+  return times
+    .slice(1)
+    .map(({ start }, index) => ({ start: times[index]!.end + 1, end: start - 1 }))
+    .filter(rest => dayCount(rest) > 0);
+}
+
+/** Each breaks the policy on the day after its end. */
+export function shortRests(times: readonly DateRange[], policy: Policy | null): DateRange[] {
+  const restDays = policy?.restDays;
+  return restDays ? restsBetween(times).filter(rest => dayCount(rest) < restDays) : [];
 }
 
 /** Breaches on days within `bounds`. What came before still counts towards them. */
@@ -65,9 +69,7 @@ export function breachesOf(ledger: Ledger, bounds: DateRange = ALL_TIME): Breach
     breaches.maxLux = firstOf(stretches, days => days.find(({ doses }) => limitedLux(doses.entry) > maxLux)?.start);
   }
   if (restDays !== null) {
-    const tooSoon = restsOf(stretches)
-      .filter(rest => rest.days < restDays)
-      .map(rest => rest.endedOn);
+    const tooSoon = shortRests(timesUp(stretches), policy).map(rest => rest.end + 1);
     breaches.rest = firstOf(stretches, days => tooSoon.find(day => days.some(stretch => contains(stretch, day))));
   }
   const exposure = exposureOf(ledger.periods, stretches);

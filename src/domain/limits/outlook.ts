@@ -1,8 +1,9 @@
 import { contains, type Day, earliest } from '../day';
+import { isPlanned, timelineOf, timesUp } from '../dose/timeline';
+import type { Ledger } from '../records/ledger';
+import type { Period } from '../records/records';
 import { type Forecast, forecast } from './forecast';
 import { type Breach, breachesOf, type BrighterSource, brighterSources, firstBreach } from './limits';
-import type { Ledger, Period } from '../records/records';
-import { displaysOf, isPlanned, timelineOf } from '../dose/timeline';
 
 /** A period's forecast together with what the object's policy says of it. */
 export interface Outlook {
@@ -22,7 +23,7 @@ export interface Outlook {
 export function outlook(ledger: Ledger, period: Period, today: Day): Outlook {
   const { entries, stretches } = timelineOf(ledger);
   const figures = forecast(ledger, period, today);
-  const displays = ledger.policy || figures.overDate !== null ? displaysOf(stretches) : [];
+  const displays = ledger.policy || figures.overDate !== null ? timesUp(stretches) : [];
   const end = displays.find(display => contains(display, period.end))?.end ?? period.end;
   const breaches = breachesOf(ledger, { start: period.start, end });
   const loggedBreach = firstBreach(breaches, 'logged');

@@ -1,10 +1,11 @@
-import { type Budget, budgetOf } from './budget';
 import { contains, type Day, LAST_DAY } from '../day';
+import type { Ledger } from '../records/ledger';
+import { isOnDisplay } from '../records/light';
+import type { Period } from '../records/records';
+import { type Budget, budgetOf } from './budget';
 import { dayBeforeWindow } from './exposure';
 import { type Forecast, forecast } from './forecast';
-import { isOnDisplay } from '../records/light';
 import { type Breach, breachesOf, firstBreach } from './limits';
-import type { Ledger, Period } from '../records/records';
 
 export type PeriodTiming = 'current' | 'next' | 'past';
 

@@ -1,13 +1,13 @@
+import { stayOf } from '../actions/stay';
 import { type DateRange, type Day, earliest, overlaps } from '../day';
+import { dosesOf, timelineOf, timesUp } from '../dose/timeline';
 import { FitCheck, type Obstacle } from '../limits/fit';
 import { forecast } from '../limits/forecast';
 import { breachesOf, type BrighterSource, brighterSources, firstBreach } from '../limits/limits';
 import type { Dose, Hundredths } from '../quantities';
-import type { Entry, Ledger } from '../records/records';
-import { displaysOf, dosesOf, timelineOf } from '../dose/timeline';
+import type { Ledger } from '../records/ledger';
+import type { Entry, Exhibition } from '../records/records';
 import { highestLux, latestEnd } from './whatFits';
-import type { Exhibition } from '../exhibition/exhibition';
-import { stayOf } from '../actions/stay';
 
 /** One object's line in the checklist. */
 export interface Member {
@@ -63,7 +63,7 @@ export function memberOf(ledger: Ledger, exhibition: Exhibition, today: Day): Me
   const [check, ...planned] = plannedCheck(ledger, entries);
   const doses = entries.map(entry => dosesOf(ledger, entry));
   const dates = { start: first.start, end: last.end };
-  const stays = displaysOf(timelineOf(ledger).stretches.filter(stretch => entries.includes(stretch.doses.entry)));
+  const stays = timesUp(timelineOf(ledger).stretches.filter(stretch => entries.includes(stretch.doses.entry)));
   return {
     ledger,
     entries,

@@ -1,8 +1,8 @@
-import type { PeriodFields } from '../actions/periods';
-import { Refusal } from '../records/changes';
 import { addMonths, calendarDate, type DateRange, type Day, dayCount, toIso, uncovered, yearRange } from '../day';
 import type { Dose } from '../quantities';
-import type { Ledger, Period } from '../records/records';
+import { Refusal } from '../records/changes';
+import type { Ledger } from '../records/ledger';
+import type { Period, PeriodFields } from '../records/records';
 
 /** A period to offer for confirmation. Its allowance is null where neither a policy nor another period gives one. */
 export interface PeriodDraft extends Omit<PeriodFields, 'allowance'> {

@@ -3,21 +3,21 @@ import { type Day, dayCount, LAST_DAY } from '../day';
 import { type FitCheck, placementObstacle } from '../limits/fit';
 import { isOnDisplay, opensOn, WEEKDAYS } from '../records/light';
 import { HOURS_IN_DAY, type Hundredths, MAX_LUX } from '../quantities';
-import type { Display } from '../records/records';
+import type { EntryFields } from '../records/records';
 import { within } from '../dose/timeline';
 
 const QUARTER_HOUR = 25;
 const WHOLE_LUX = 100;
 
 /** A typed total belongs to the dates and light that it was measured with. */
-function varied(display: Display, changes: Partial<Display>): Display {
+function varied(display: EntryFields, changes: Partial<EntryFields>): EntryFields {
   return { ...display, measuredTotal: null, ...changes };
 }
 
 /** The day before the first end date that fails, for a display in one part or several. */
-export function latestEnd(check: FitCheck, ...parts: Display[]): Day | null {
+export function latestEnd(check: FitCheck, ...parts: EntryFields[]): Day | null {
   const { start } = parts[0]!;
-  const ending = (end: Day): Display[] =>
+  const ending = (end: Day): EntryFields[] =>
     parts
       .filter(part => part.start <= end)
       .map(part => (part.end > end || part === parts[parts.length - 1] ? varied(part, { end }) : part));
@@ -38,7 +38,7 @@ export function latestEnd(check: FitCheck, ...parts: Display[]): Day | null {
 }
 
 /** The highest whole lux that fits, for all the parts of a display at once. */
-export function highestLux(check: FitCheck, ...parts: Display[]): Hundredths | null {
+export function highestLux(check: FitCheck, ...parts: EntryFields[]): Hundredths | null {
   if (!parts.some(isOnDisplay)) return null;
   const fails = (lux: number): boolean =>
     !check.fits(...parts.map(part => varied(part, { displayLux: lux * WHOLE_LUX })));
@@ -46,7 +46,7 @@ export function highestLux(check: FitCheck, ...parts: Display[]): Hundredths | n
 }
 
 /** The most display hours, in quarter hours, that fit. Weekdays with their own hours keep them. */
-export function mostHours(check: FitCheck, display: Display): Hundredths | null {
+export function mostHours(check: FitCheck, display: EntryFields): Hundredths | null {
   const weekdays = WEEKDAYS.filter(weekday => opensOn(display, weekday) && display.hoursByWeekday[weekday] === null);
   if (!weekdays.length) return null;
   const serviceHours = Math.max(...weekdays.map(weekday => display.serviceHours[weekday] ?? 0));
@@ -58,7 +58,7 @@ export function mostHours(check: FitCheck, display: Display): Hundredths | null 
 }
 
 /** The first date within the object's periods, from `notBefore` on, at which a display of the same length fits. */
-export function earliestStart(check: FitCheck, display: Display, notBefore: Day): Day | null {
+export function earliestStart(check: FitCheck, display: EntryFields, notBefore: Day): Day | null {
   const { periods } = check.ledger;
   const length = dayCount(display);
   const last = (periods[periods.length - 1]?.end ?? -Infinity) - length + 1;

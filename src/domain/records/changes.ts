@@ -1,5 +1,6 @@
 import type { Day } from '../day';
-import type { Id, RecordTypes, TableName, Timestamp } from './records';
+import type { RecordTypes, TableName } from './records';
+import type { Id, Timestamp } from './values';
 
 export interface ChangeTo<T extends TableName> {
   readonly table: T;

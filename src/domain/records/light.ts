@@ -1,18 +1,14 @@
+import { z } from 'zod';
 import type { Day } from '../day';
 import type { Hundredths } from '../quantities';
+import { field, namesOf, pick, type RecordOf } from './field';
+import { bounded, listOf, VALID } from './values';
 
-/** Seven values, Monday first. */
-export type ByWeekday<T> = readonly T[];
+/** The fields of light, which entries, exhibitions and week patterns share. */
 
-/** When the display lights are on. */
-export interface Week {
-  /** Bitmask, Monday is bit 0. With no open weekday the object is off display. */
-  readonly openWeekdays: number;
-  readonly displayHours: Hundredths;
-  /** A weekday's own display hours, or null where `displayHours` holds. */
-  readonly hoursByWeekday: ByWeekday<Hundredths | null>;
-  readonly holidays: readonly Day[];
-}
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
+export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'] as const;
+export const EVERY_WEEKDAY = 0b1111111;
 
 /** An evening event or photography, added on top of its day. */
 export interface ExtraLight {
@@ -21,34 +17,46 @@ export interface ExtraLight {
   readonly hours: Hundredths;
 }
 
-/** All the light that the objects of one room share. */
-export interface Room extends Week {
-  readonly backgroundLux: Hundredths;
-  readonly serviceLux: Hundredths;
-  readonly serviceHours: ByWeekday<Hundredths>;
-  readonly daylightLux: Hundredths;
-  readonly daylightHours: Hundredths;
-  readonly extraLight: readonly ExtraLight[];
-}
+const extraLight: z.ZodType<ExtraLight> = z.object({ day: VALID.day, lux: VALID.lux, hours: VALID.hours });
+
+/** All the light that the objects of one room share. Lists by weekday have seven values, Monday first. */
+export const ROOM_FIELDS = {
+  displayHours: field('hours', VALID.hours, { history: 'Display hours', heading: 'Display hours', needed: true }),
+  /** Bitmask, Monday is bit 0. With no open weekday the object is off display. */
+  openWeekdays: field('weekdays', bounded(0, EVERY_WEEKDAY, 'Choose the weekly open days'), {
+    history: 'Open days',
+    heading: 'Weekly open days',
+    needed: true,
+  }),
+  holidays: field('days', listOf(VALID.day), { blank: [], history: 'Holidays', heading: 'Holidays' }),
+  backgroundLux: field('lux', VALID.lux, { history: 'Background light', heading: 'Background lux', needed: true }),
+  /** A weekday's own display hours, or null where `displayHours` holds. */
+  hoursByWeekday: field('ownHours', listOf(VALID.hours.nullable(), 7), {
+    blank: WEEKDAYS.map(() => null),
+    history: 'Hours by weekday',
+    heading: 'Hours by weekday',
+  }),
+  serviceLux: field('lux', VALID.lux, { blank: 0, history: 'Service light', heading: 'Service lux' }),
+  serviceHours: field('serviceHours', listOf(VALID.hours, 7), {
+    blank: WEEKDAYS.map(() => 0),
+    history: 'Service hours',
+    heading: 'Service hours',
+  }),
+  extraLight: field('extras', listOf(extraLight), { blank: [], history: 'Extra light', heading: 'Extra light' }),
+  daylightLux: field('lux', VALID.lux, { blank: 0, history: 'Daylight', heading: 'Daylight lux' }),
+  daylightHours: field('hours', VALID.hours, { blank: 0, history: 'Daylight hours', heading: 'Daylight hours' }),
+};
+
+/** When the display lights are on. */
+export const WEEK_FIELDS = pick(ROOM_FIELDS, ['displayHours', 'openWeekdays', 'holidays', 'hoursByWeekday']);
+
+export type Week = RecordOf<typeof WEEK_FIELDS>;
+export type Room = RecordOf<typeof ROOM_FIELDS>;
 
 /** All that an estimate needs. */
 export interface Light extends Room {
   readonly displayLux: Hundredths;
 }
-
-export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
-export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'] as const;
-export const EVERY_WEEKDAY = 0b1111111;
-
-/** What "More light" holds when none of it is used. */
-export const NO_MORE_LIGHT = {
-  hoursByWeekday: WEEKDAYS.map(() => null),
-  serviceLux: 0,
-  serviceHours: WEEKDAYS.map(() => 0),
-  daylightLux: 0,
-  daylightHours: 0,
-  extraLight: [],
-} satisfies Partial<Room>;
 
 export function opensOn(week: Pick<Week, 'openWeekdays'>, weekday: number): boolean {
   return (week.openWeekdays & (1 << weekday)) !== 0;
@@ -63,11 +71,10 @@ export function displayHoursOn(week: Week, weekday: number): Hundredths {
   return opensOn(week, weekday) ? (week.hoursByWeekday[weekday] ?? week.displayHours) : 0;
 }
 
-export function weekOf({ openWeekdays, displayHours, hoursByWeekday, holidays }: Week): Week {
-  return { openWeekdays, displayHours, hoursByWeekday, holidays };
+export function weekOf(week: Week): Week {
+  return pick(week, namesOf(WEEK_FIELDS));
 }
 
 export function roomOf(room: Room): Room {
-  const { backgroundLux, serviceLux, serviceHours, daylightLux, daylightHours, extraLight } = room;
-  return { ...weekOf(room), backgroundLux, serviceLux, serviceHours, daylightLux, daylightHours, extraLight };
+  return pick(room, namesOf(ROOM_FIELDS));
 }

@@ -1,112 +1,136 @@
-import type { DateRange, Day } from '../day';
-import type { Exhibition } from '../exhibition/exhibition';
-import type { Light, Week } from './light';
-import type { Dose, Hundredths, LightUnit } from '../quantities';
-import type { LoggerImport } from '../readings/loggerImport';
+import { z } from 'zod';
+import { isPacked } from '../dose/readings';
+import { blanksOf, field, type RecordOf, UNSEEN } from './field';
+import { ROOM_FIELDS, WEEK_FIELDS } from './light';
+import { bounded, type DayDose, listOf, optionalText, requiredText, VALID } from './values';
 
-export type Id = string;
+/**
+ * Every record, defined once. Its type, checks, blank, stored row, history and table columns all come from here. Each
+ * `…_FIELDS` holds what a user supplies, in the order of an export; `RECORDS` adds what the app keeps beside that.
+ */
 
-/** An ISO 8601 date and time in UTC. */
-export type Timestamp = string;
+const id = field('text', VALID.id, UNSEEN);
+const link = field('text', VALID.id.nullable(), { blank: null, ...UNSEEN });
+const moment = field('text', VALID.timestamp, UNSEEN);
+const approvedBy = field('text', optionalText('Approved by'), {
+  blank: null,
+  history: 'Approved by',
+  heading: 'Approved by',
+});
 
-export interface MuseumObject {
-  readonly id: Id;
-  readonly accessionNo: string;
-  readonly title: string;
-  readonly location: string | null;
-  readonly notes: string | null;
-  readonly policyId: Id | null;
-  /** Part of the sample collection, which is removed in one step. */
-  readonly isSample: boolean;
-  readonly createdAt: Timestamp;
-  readonly updatedAt: Timestamp;
-}
-
-export interface Period extends DateRange {
-  readonly id: Id;
-  readonly objectId: Id;
-  readonly label: string;
-  readonly allowance: Dose;
-  readonly prior: Dose;
-  /** The prior exposure repeats earlier periods kept here, so limits and the lifetime total leave it out. */
-  readonly priorCarriedOver: boolean;
-  /** The day on which the prior exposure was typed in: it cannot have happened later. */
-  readonly priorEnteredOn: Day;
-  readonly approvedBy: string | null;
-  readonly createdAt: Timestamp;
-}
-
-export type EntryStatus = 'planned' | 'logged';
-
-export interface DayDose {
-  readonly day: Day;
-  readonly dose: Dose;
-}
-
-/** A display, or time off display, as a user describes it. It may reach over several periods. */
-export interface Display extends DateRange, Light {
-  readonly status: EntryStatus;
-  /** A total typed in from a dosimeter or a borrower's report. It replaces estimates and logger days. */
-  readonly measuredTotal: Dose | null;
-  readonly loggerImportIds: readonly Id[];
-  /** Open days that a logger measured at under a quarter of their estimate, and that a user has confirmed. */
-  readonly confirmedLowDays: readonly Day[];
-  /** Logger days that came in a ledger file, without their readings. They count as they stand. */
-  readonly importedLoggerDays: readonly DayDose[];
-  /** When, by whom and with which meter the display lux was read. */
-  readonly readOn: Day | null;
-  readonly readBy: string | null;
-  readonly meter: string | null;
-  readonly note: string | null;
-  readonly exhibitionId: Id | null;
-  /** The place on the wall that the objects of a rotation share. */
-  readonly spot: string | null;
-}
-
-/** The part of a display that lies in one period. */
-export interface Entry extends Display {
-  readonly id: Id;
-  readonly objectId: Id;
-  readonly periodId: Id;
-  /** Order of creation within the object. Both parts of a split keep the original's. */
-  readonly sequence: number;
-  readonly loggedAt: Timestamp | null;
-  readonly updatedAt: Timestamp;
-}
-
-export interface Policy {
-  readonly id: Id;
-  readonly name: string;
-  readonly approvedBy: string | null;
-  /** The allowance and length to offer for new periods. */
-  readonly periodAllowance: Dose | null;
-  readonly periodMonths: number | null;
-  readonly maxLux: Hundredths | null;
-  /** The window of both rolling limits. */
-  readonly rollingYears: number | null;
-  readonly rollingDose: Dose | null;
-  readonly rollingDays: number | null;
-  readonly restDays: number | null;
-  readonly lifetimeDose: Dose | null;
-}
-
-export const NO_LIMITS = {
-  approvedBy: null,
-  periodAllowance: null,
-  periodMonths: null,
-  maxLux: null,
-  rollingYears: null,
-  rollingDose: null,
-  rollingDays: null,
-  restDays: null,
-  lifetimeDose: null,
+export const OBJECT_FIELDS = {
+  accessionNo: field('text', requiredText('Accession number'), {
+    history: null,
+    heading: 'Accession number',
+    needed: true,
+  }),
+  title: field('text', requiredText('Title', 10_000), { history: null, heading: 'Title' }),
+  /** The history and tables name the policy. */
+  policyId: field('text', VALID.id.nullable(), { blank: null, history: 'Policy', heading: 'Policy' }),
+  location: field('text', optionalText('Location'), { blank: null, history: null, heading: 'Location' }),
+  notes: field('text', optionalText('Notes', 30_000), { blank: null, history: null, heading: 'Notes' }),
 };
 
-/** Copied into an entry when picked, so editing it changes no entry. */
-export interface WeekPattern extends Week {
-  readonly id: Id;
-  readonly name: string;
-}
+const BUDGET_FIELDS = {
+  label: field('text', requiredText('Label'), { history: null, heading: 'Period' }),
+  start: field('day', VALID.day, { history: 'Start', heading: 'Period start', needed: true }),
+  end: field('day', VALID.day, { history: 'End', heading: 'Period end', needed: true }),
+  allowance: field('dose', VALID.allowance, { history: 'Allowance', heading: 'Allowance (lux-hours)', needed: true }),
+  prior: field('dose', VALID.dose, { blank: 0, history: 'Prior exposure', heading: 'Prior exposure (lux-hours)' }),
+  /** The prior exposure repeats earlier periods kept here, so limits and the lifetime total leave it out. */
+  priorCarriedOver: field('flag', z.boolean(), {
+    blank: false,
+    history: 'Carried over',
+    heading: 'Prior carried over',
+  }),
+};
+export const PERIOD_FIELDS = { ...BUDGET_FIELDS, approvedBy };
+
+export const ENTRY_FIELDS = {
+  status: field('status', z.enum(['planned', 'logged']), {
+    blank: 'planned',
+    history: 'Status',
+    heading: 'Status',
+    needed: true,
+  }),
+  start: field('day', VALID.day, { history: 'Start', heading: 'Start date', needed: true }),
+  end: field('day', VALID.day, { history: 'End', heading: 'End date', needed: true }),
+  displayLux: field('lux', VALID.lux, { history: 'Display light', heading: 'Display lux', needed: true }),
+  ...ROOM_FIELDS,
+  /** A total typed in from a dosimeter or a borrower's report. It replaces estimates and logger days. */
+  measuredTotal: field('exactDose', VALID.dose.nullable(), {
+    blank: null,
+    history: 'Measured total',
+    heading: 'Measured lux-hours',
+  }),
+  loggerImportIds: field('names', listOf(VALID.id), { blank: [], history: 'Logger imports', heading: null }),
+  /** Open days that a logger measured at under a quarter of their estimate, and that a user has confirmed. */
+  confirmedLowDays: field('days', listOf(VALID.day), { blank: [], history: 'Confirmed low days', heading: null }),
+  /** Logger days that came in a ledger file, without their readings. They count as they stand. */
+  importedLoggerDays: field('dayDoses', listOf<DayDose>(z.object({ day: VALID.day, dose: VALID.dose })), {
+    blank: [],
+    history: 'Logger days',
+    heading: 'Logger days',
+  }),
+  /** When, by whom and with which meter the display lux was read. */
+  readOn: field('day', VALID.day.nullable(), { blank: null, history: 'Read on', heading: 'Read on' }),
+  readBy: field('text', optionalText('Read by'), { blank: null, history: 'Read by', heading: 'Read by' }),
+  meter: field('text', optionalText('Meter'), { blank: null, history: 'Meter', heading: 'Meter' }),
+  note: field('text', optionalText('Note', 30_000), { blank: null, history: 'Note', heading: 'Entry note' }),
+  exhibitionId: link,
+  /** The place on the wall that the objects of a rotation share. */
+  spot: field('text', optionalText('Spot'), { blank: null, ...UNSEEN }),
+};
+
+export const EXHIBITION_FIELDS = {
+  name: field('text', requiredText('Name'), UNSEEN),
+  place: field('text', optionalText('Place'), { blank: null, ...UNSEEN }),
+  start: field('day', VALID.day, UNSEEN),
+  /** Null: until further notice. */
+  end: field('day', VALID.day.nullable(), UNSEEN),
+  ...ROOM_FIELDS,
+};
+
+export const POLICY_FIELDS = {
+  name: field('text', requiredText('Name'), { history: 'Name', heading: 'Policy', needed: true }),
+  maxLux: field('lux', VALID.lux.nullable(), { blank: null, history: 'Highest light level', heading: 'Max lux' }),
+  /** The window of both rolling limits. */
+  rollingYears: field('count', bounded(1, 100, 'Years must be a whole number from 1 to 100').nullable(), {
+    blank: null,
+    history: 'Rolling years',
+    heading: 'Rolling years',
+  }),
+  rollingDose: field('dose', VALID.doseLimit.nullable(), {
+    blank: null,
+    history: 'Rolling lux-hours',
+    heading: 'Rolling lux-hours',
+  }),
+  rollingDays: field('count', VALID.dayLimit.nullable(), {
+    blank: null,
+    history: 'Rolling display days',
+    heading: 'Rolling display days',
+  }),
+  restDays: field('count', VALID.dayLimit.nullable(), { blank: null, history: 'Rest days', heading: 'Rest days' }),
+  lifetimeDose: field('dose', VALID.doseLimit.nullable(), {
+    blank: null,
+    history: 'Lifetime lux-hours',
+    heading: 'Lifetime lux-hours',
+  }),
+  /** The allowance and length to offer for new periods. */
+  periodAllowance: field('dose', VALID.allowance.nullable(), {
+    blank: null,
+    history: 'Allowance for new periods',
+    heading: 'Period allowance (lux-hours)',
+  }),
+  periodMonths: field(
+    'count',
+    bounded(1, 1200, 'The length must be a whole number of months from 1 to 1,200').nullable(),
+    { blank: null, history: 'Months in new periods', heading: 'Period months' },
+  ),
+  approvedBy,
+};
+
+export const WEEK_PATTERN_FIELDS = { name: field('text', requiredText('Name'), UNSEEN), ...WEEK_FIELDS };
 
 export const DATE_FORMATS = [
   'D MMM YYYY',
@@ -116,37 +140,86 @@ export const DATE_FORMATS = [
   'DD.MM.YYYY',
   'YYYY-MM-DD',
 ] as const;
-export type DateFormat = (typeof DATE_FORMATS)[number];
-export type PaperSize = 'A4' | 'Letter';
 
-export interface Settings {
-  readonly id: 'settings';
-  readonly dateFormat: DateFormat;
-  readonly lightUnit: LightUnit;
-  readonly paperSize: PaperSize;
-}
+/** Parents come before the records that point to them. */
+export const RECORDS = {
+  settings: {
+    id: field('text', z.literal('settings'), UNSEEN),
+    dateFormat: field('text', z.enum(DATE_FORMATS), UNSEEN),
+    lightUnit: field('text', z.enum(['lux', 'fc']), UNSEEN),
+    paperSize: field('text', z.enum(['A4', 'Letter']), UNSEEN),
+  },
+  policies: { id, ...POLICY_FIELDS },
+  weekPatterns: { id, ...WEEK_PATTERN_FIELDS },
+  exhibitions: { id, ...EXHIBITION_FIELDS, createdAt: moment, updatedAt: moment },
+  loggerImports: {
+    id,
+    fileName: field('text', z.string(), UNSEEN),
+    /** The heading of the light column that was read. */
+    column: field('text', z.string(), UNSEEN),
+    importedAt: moment,
+    /** Packed as one line of ASCII text. */
+    readings: field('text', z.string().refine(isPacked), UNSEEN),
+  },
+  objects: {
+    id,
+    ...OBJECT_FIELDS,
+    /** Part of the sample collection, which is removed in one step. */
+    isSample: field('flag', z.boolean(), { blank: false, ...UNSEEN }),
+    createdAt: moment,
+    updatedAt: moment,
+  },
+  periods: {
+    id,
+    objectId: id,
+    ...BUDGET_FIELDS,
+    /** The day on which the prior exposure was typed in: it cannot have happened later. */
+    priorEnteredOn: field('day', VALID.day, { history: null, heading: 'Prior entered on' }),
+    approvedBy,
+    createdAt: moment,
+  },
+  entries: {
+    id,
+    objectId: id,
+    periodId: id,
+    /** Order of creation within the object. Both parts of a split keep the original's. */
+    sequence: field('count', z.int().min(0), UNSEEN),
+    ...ENTRY_FIELDS,
+    loggedAt: field('text', VALID.timestamp.nullable(), { blank: null, ...UNSEEN }),
+    updatedAt: moment,
+  },
+};
 
-export interface RecordTypes {
-  settings: Settings;
-  policies: Policy;
-  weekPatterns: WeekPattern;
-  exhibitions: Exhibition;
-  loggerImports: LoggerImport;
-  objects: MuseumObject;
-  periods: Period;
-  entries: Entry;
-}
+export type TableName = keyof typeof RECORDS;
+export const TABLE_NAMES = Object.keys(RECORDS) as TableName[];
+export type RecordTypes = { [Table in TableName]: RecordOf<(typeof RECORDS)[Table]> };
+export type Records<T extends TableName = TableName> = { readonly [Table in T]: readonly RecordTypes[Table][] };
 
-export type TableName = keyof RecordTypes;
+export type Settings = RecordTypes['settings'];
+export type Policy = RecordTypes['policies'];
+/** Copied into an entry when picked, so editing it changes no entry. */
+export type WeekPattern = RecordTypes['weekPatterns'];
+/** The room's light is copied into the entries of its displays. */
+export type Exhibition = RecordTypes['exhibitions'];
+/** One logger file's readings, stored once however many entries link to it. It never changes. */
+export type LoggerImport = RecordTypes['loggerImports'];
+export type MuseumObject = RecordTypes['objects'];
+export type Period = RecordTypes['periods'];
+/** The part of a display that lies in one period. */
+export type Entry = RecordTypes['entries'];
 
-/** All that one object's figures depend on. */
-export interface Ledger {
-  readonly object: MuseumObject;
-  readonly policy: Policy | null;
-  /** In date order. */
-  readonly periods: readonly Period[];
-  /** In order of creation: by sequence, then by start. */
-  readonly entries: readonly Entry[];
-  /** At least those that the entries link to. */
-  readonly loggerImports: readonly LoggerImport[];
-}
+export type ObjectFields = RecordOf<typeof OBJECT_FIELDS>;
+export type PeriodFields = RecordOf<typeof PERIOD_FIELDS>;
+/** Days with one light and one status, as a user describes them. They may reach over several periods. */
+export type EntryFields = RecordOf<typeof ENTRY_FIELDS>;
+export type ExhibitionFields = RecordOf<typeof EXHIBITION_FIELDS>;
+export type PolicyFields = RecordOf<typeof POLICY_FIELDS>;
+export type WeekPatternFields = RecordOf<typeof WEEK_PATTERN_FIELDS>;
+export type EntryStatus = Entry['status'];
+export type DateFormat = Settings['dateFormat'];
+export type PaperSize = Settings['paperSize'];
+
+export const BLANK_OBJECT = blanksOf(RECORDS.objects);
+export const BLANK_PERIOD = blanksOf(RECORDS.periods);
+export const BLANK_ENTRY = blanksOf(RECORDS.entries);
+export const BLANK_POLICY = blanksOf(RECORDS.policies);

@@ -1,6 +1,6 @@
 import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
 import { str as crc32 } from 'crc-32';
-import type { Timestamp } from '../../domain/records/records';
+import type { Timestamp } from '../../domain/records/values';
 
 /** The envelope of a backup: JSON lines between a header and a checksum. docs/backup.md describes it. */
 

@@ -1,49 +1,20 @@
 import { z } from 'zod';
 import { uniqueKey } from '../../domain/accession';
 import { Refusal, sameValue } from '../../domain/records/changes';
-import * as checks from '../../domain/records/checks';
-import { exhibitionRecord } from '../../domain/exhibition/exhibition';
-import { assembleLedgers, type Records } from '../../domain/records/ledgers';
-import { isPacked } from '../../domain/dose/readings';
-import type { Ledger, TableName } from '../../domain/records/records';
+import { checked, RECORD_CHECKS } from '../../domain/records/checks';
+import { HISTORY_COLUMNS, type HistoryEvent, historyEvent } from '../../domain/records/history';
+import { assembleLedgers, type Ledger } from '../../domain/records/ledger';
+import { type Records, TABLE_NAMES, type TableName } from '../../domain/records/records';
+import { recordReader, STORED, type StoredRow } from '../../domain/records/stored';
+import { VALID } from '../../domain/records/values';
 import type { Work } from '../../domain/work';
-import { HISTORY_COLUMNS, type HistoryEvent } from '../wording/history';
 import { BACKUP_START, type BackupHeader, Checksum, FORMAT_VERSION } from './backupFile';
-import { fromRow, type Row, TABLE_NAMES, TABLES } from './rows';
 
 export interface Backup extends BackupHeader {
   readonly records: Records;
   readonly ledgers: readonly Ledger[];
   readonly history: readonly HistoryEvent[];
 }
-
-const SCHEMAS: Record<TableName, z.ZodType> = {
-  settings: checks.settingsRecord,
-  policies: checks.policyRecord,
-  weekPatterns: checks.weekPatternRecord,
-  exhibitions: exhibitionRecord,
-  loggerImports: z.object({
-    id: checks.id,
-    fileName: z.string(),
-    column: z.string(),
-    importedAt: checks.timestamp,
-    readings: z.string().refine(isPacked),
-  }),
-  objects: checks.objectRecord,
-  periods: checks.periodRecord,
-  entries: checks.entryRecord,
-};
-
-const historyEvent = z.tuple([
-  checks.id.nullable(),
-  checks.id.nullable(),
-  checks.timestamp,
-  z.literal([0, 1]),
-  z.enum(['periods', 'entries', 'policies', 'objects']),
-  z.string(),
-  z.enum(['added', 'changed', 'deleted']),
-  z.array(z.array(z.unknown()).length(3)),
-]);
 
 const NOT_A_BACKUP = 'This file is not a Museum Light backup.';
 const damaged = (reason: string): Refusal => new Refusal(`This backup is damaged: ${reason}.`);
@@ -67,7 +38,7 @@ function checkLedger({ object, policy, periods, entries }: Ledger, ids: Record<T
 export class BackupReader {
   private readonly checksum = new Checksum();
   private readonly tables = new Map<TableName | 'history', unknown[]>();
-  private table: TableName | 'history' | null = null;
+  private addRow: ((row: StoredRow) => void) | null = null;
   private header: BackupHeader | null = null;
   private ended = false;
   private fault: Refusal | null = null;
@@ -127,23 +98,25 @@ export class BackupReader {
 
   private read(value: unknown): void {
     if (!this.header) {
-      this.header = checks.checked(z.object({ version: z.int().min(1), createdAt: checks.timestamp }), value);
+      this.header = checked(z.object({ version: z.int().min(1), createdAt: VALID.timestamp }), value);
     } else if (Array.isArray(value)) {
-      const table = this.table!;
-      const rows = this.tables.get(table)!;
-      for (const row of value as Row[]) {
-        rows.push(
-          table === 'history' ? checks.checked(historyEvent, row) : checks.checked(SCHEMAS[table], fromRow(table, row)),
-        );
-      }
+      for (const row of value as StoredRow[]) this.addRow!(row);
     } else {
-      const { table: name, columns } = value as { table: string; columns: string[] };
-      const table = TABLE_NAMES.find(each => TABLES[each].name === name);
-      const expected = table ? TABLES[table].columns.map(column => column.name) : name === 'history' && HISTORY_COLUMNS;
-      this.table = table ?? 'history';
-      if (!sameValue(columns, expected) || this.tables.has(this.table))
-        throw new Refusal(`the table ${name} is not as expected`);
-      this.tables.set(this.table, []);
+      this.startTable(value as { table: string; columns: string[] });
     }
+  }
+
+  /** Columns are read by name, and one that an older format lacks gets its blank. */
+  private startTable({ table: name, columns }: { table: string; columns: string[] }): void {
+    const table = TABLE_NAMES.find(each => STORED[each].name === name);
+    const expected = table
+      ? columns.every(column => STORED[table].columns.some(known => known.name === column))
+      : name === 'history' && sameValue(columns, HISTORY_COLUMNS);
+    if (!expected || this.tables.has(table ?? 'history')) throw new Refusal(`the table ${name} is not as expected`);
+    const rows: unknown[] = [];
+    this.tables.set(table ?? 'history', rows);
+    const read = table && recordReader(table, columns);
+    this.addRow = row =>
+      rows.push(read ? checked<unknown>(RECORD_CHECKS[table], read(row)) : checked(historyEvent, row));
   }
 }

@@ -1,9 +1,9 @@
 import { createEvents, type DateArray, type EventAttributes } from 'ics';
+import { runsToTheEnd } from '../../domain/actions/stay';
 import { calendarDate, type Day } from '../../domain/day';
 import type { Member } from '../../domain/planning/checklist';
-import type { Exhibition } from '../../domain/exhibition/exhibition';
-import { runsToTheEnd } from '../../domain/actions/stay';
-import type { Timestamp } from '../../domain/records/records';
+import type { Exhibition } from '../../domain/records/records';
+import type { Timestamp } from '../../domain/records/values';
 
 const SEQUENCE_EPOCH = Date.UTC(2025, 0, 1);
 

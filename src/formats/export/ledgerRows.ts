@@ -1,12 +1,14 @@
 import { type Day, toIso } from '../../domain/day';
 import { DOSE_PARTS } from '../../domain/dose/dayDose';
-import { type ByWeekday, type ExtraLight, opensOn, WEEKDAYS } from '../../domain/records/light';
-import { fromHundredths, toLuxHours } from '../../domain/quantities';
-import type { DayDose, Entry, Id, Ledger, Period, Policy } from '../../domain/records/records';
 import { timelineOf } from '../../domain/dose/timeline';
+import { fromHundredths, toLuxHours } from '../../domain/quantities';
+import type { Ledger } from '../../domain/records/ledger';
+import { type ExtraLight, opensOn, WEEKDAYS } from '../../domain/records/light';
+import type { Entry, Period, Policy } from '../../domain/records/records';
+import type { DayDose, Id } from '../../domain/records/values';
 import { LEDGER_COLUMNS, type LedgerColumn, POLICY_COLUMNS } from '../import/columns';
-import { shortWeekday } from '../wording/show';
 import { numberForField } from '../typed/typed';
+import { shortWeekday } from '../wording/show';
 import { PART_LABELS } from '../wording/verdict';
 
 export type ExportCell = string | number | { readonly day: Day } | null;
@@ -36,9 +38,9 @@ const hundredths = (value: number): string => plainNumber(fromHundredths(value))
 function cellOf({ kind }: LedgerColumn, value: unknown): ExportCell {
   if (value === null || value === undefined) return null;
   switch (kind) {
-    case 'date':
+    case 'day':
       return { day: value as Day };
-    case 'dates':
+    case 'days':
       return (value as Day[]).map(toIso).join(' ');
     case 'lux':
     case 'hours':
@@ -56,7 +58,7 @@ function cellOf({ kind }: LedgerColumn, value: unknown): ExportCell {
       );
     case 'ownHours':
     case 'serviceHours':
-      return (value as ByWeekday<number | null>)
+      return (value as (number | null)[])
         .flatMap((hours, weekday) => (hours === null ? [] : `${shortWeekday(weekday)}=${hundredths(hours)}`))
         .join(' ');
     case 'extras':
@@ -71,7 +73,11 @@ function cellOf({ kind }: LedgerColumn, value: unknown): ExportCell {
         )
         .join('')
         .trim();
-    default:
+    case 'names':
+      return (value as string[]).join(' ');
+    case 'text':
+    case 'count':
+    case 'status':
       return value as string | number;
   }
 }
@@ -89,7 +95,7 @@ function unusedOf(entry: Entry): object {
  * just that exhibition's entries.
  */
 export function ledgerRows(ledger: Ledger, exhibitionName: (id: Id) => string, onlyExhibition?: Id): ExportRow[] {
-  const object = { ...ledger.object, policy: ledger.policy?.name };
+  const object = { ...ledger.object, policyId: ledger.policy?.name };
   const cells = (period?: Period, entry?: object): ExportCell[] => {
     const records: Record<string, object | undefined> = {
       object,

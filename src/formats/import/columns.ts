@@ -1,134 +1,38 @@
 import { searchKey } from '../../domain/accession';
+import type { FieldKind, Fields } from '../../domain/records/field';
+import { RECORDS } from '../../domain/records/records';
+import { OTHER_HEADINGS } from './otherHeadings';
 
 export type Group = 'object' | 'period' | 'entry' | 'policy';
-
-export type ValueKind =
-  | 'text'
-  | 'date'
-  | 'dates'
-  | 'lux'
-  | 'hours'
-  | 'dose'
-  | 'exactDose'
-  | 'count'
-  | 'flag'
-  | 'status'
-  | 'weekdays'
-  | 'ownHours'
-  | 'serviceHours'
-  | 'extras'
-  | 'dayDoses';
 
 export interface LedgerColumn {
   readonly group: Group;
   /** The record's field that it fills. */
   readonly field: string;
-  readonly kind: ValueKind;
+  readonly kind: FieldKind;
   /** The heading that exports use. */
   readonly heading: string;
-  /** Other headings, the likeliest first, with `|` between. */
-  readonly aliases: string;
   readonly required: boolean;
 }
 
-function columnsOf(
-  group: Group,
-  rows: readonly (readonly [field: string, kind: ValueKind, heading: string, aliases?: string])[],
-): LedgerColumn[] {
-  return rows.map(([field, kind, heading, aliases = '']) => ({
-    group,
-    field,
-    kind,
-    heading: heading.replace('*', ''),
-    aliases,
-    required: heading.endsWith('*'),
-  }));
+function columnsOf(group: Group, fields: Fields): LedgerColumn[] {
+  return Object.entries(fields).flatMap(([name, { kind, heading, needed }]) =>
+    heading === null ? [] : { group, field: name, kind, heading, required: Boolean(needed) },
+  );
 }
 
-/** In the order of an export. A star marks a column that its group cannot do without. */
-export const LEDGER_COLUMNS: readonly LedgerColumn[] = [
-  ...columnsOf('object', [
-    [
-      'accessionNo',
-      'text',
-      'Accession number*',
-      'accession|acc no|object number|obj no|inventory number|inv no|museum number|registration number|reg no|catalogue number|catalog number|cat no|identification number|id number|idno|inventarnummer|inv nr|objektnummer|objectnummer|inventarisnummer|numero d inventaire|no d inventaire|numero de inventario|reference code|reference number|shelfmark|call number|item number|object id|identifier',
-    ],
-    [
-      'title',
-      'text',
-      'Title',
-      'object title|title main|main title|primary title|name title|titles|titel|titre|titulo|titolo|object name|simple name|item name|name|brief description|description',
-    ],
-  ]),
-  ...columnsOf('period', [
-    ['label', 'text', 'Period', 'period label|budget period|period name'],
-    ['start', 'date', 'Period start*', 'period start date|period from|budget start'],
-    ['end', 'date', 'Period end*', 'period end date|period to|budget end'],
-    ['allowance', 'dose', 'Allowance (lux-hours)*', 'allowance|light allowance|budget|light budget|annual allowance'],
-    ['prior', 'dose', 'Prior exposure (lux-hours)', 'prior exposure|prior|previous exposure'],
-  ]),
-  ...columnsOf('entry', [
-    ['status', 'status', 'Status*', 'entry status'],
-    ['start', 'date', 'Start date*', 'start|from|date from|display start|entry start'],
-    ['end', 'date', 'End date*', 'end|to|date to|until|display end|entry end'],
-    [
-      'displayLux',
-      'lux',
-      'Display lux*',
-      'lux|lux level|light level|display light|display level|display fc|illuminance',
-    ],
-    [
-      'displayHours',
-      'hours',
-      'Display hours*',
-      'display hours per day|display hours per open day|hours per day|hours a day|daily hours|hours',
-    ],
-    ['openWeekdays', 'weekdays', 'Weekly open days*', 'open weekdays|weekdays|days open|opening days'],
-    ['holidays', 'dates', 'Holidays', 'holiday dates|closure days|closed dates'],
-    ['backgroundLux', 'lux', 'Background lux*', 'background|background light|background fc|ambient lux'],
-    ['hoursByWeekday', 'ownHours', 'Hours by weekday'],
-    ['serviceLux', 'lux', 'Service lux'],
-    ['serviceHours', 'serviceHours', 'Service hours'],
-    ['extraLight', 'extras', 'Extra light'],
-    ['daylightLux', 'lux', 'Daylight lux'],
-    ['daylightHours', 'hours', 'Daylight hours'],
-    ['measuredTotal', 'exactDose', 'Measured lux-hours', 'measured total'],
-    ['importedLoggerDays', 'dayDoses', 'Logger days'],
-    ['readOn', 'date', 'Read on'],
-    ['readBy', 'text', 'Read by'],
-    ['meter', 'text', 'Meter'],
-    ['note', 'text', 'Entry note', 'note'],
-  ]),
-  ...columnsOf('period', [
-    ['priorCarriedOver', 'flag', 'Prior carried over', 'carried over'],
-    ['priorEnteredOn', 'date', 'Prior entered on'],
-    ['approvedBy', 'text', 'Approved by', 'approver'],
-  ]),
-  ...columnsOf('object', [
-    ['policy', 'text', 'Policy', 'light policy|policy name'],
-    [
-      'location',
-      'text',
-      'Location',
-      'current location|object location|home location|normal location|standort|standplaats|emplacement|localisation|ubicacion|gallery number|gallery',
-    ],
-    ['notes', 'text', 'Notes', 'object notes|remarks|comments'],
-  ]),
-];
+const OBJECT_COLUMNS = columnsOf('object', RECORDS.objects);
+const PERIOD_COLUMNS = columnsOf('period', RECORDS.periods);
 
-export const POLICY_COLUMNS: readonly LedgerColumn[] = columnsOf('policy', [
-  ['name', 'text', 'Policy*', 'policy name|name'],
-  ['maxLux', 'lux', 'Max lux', 'maximum lux|highest lux|max fc'],
-  ['rollingYears', 'count', 'Rolling years'],
-  ['rollingDose', 'dose', 'Rolling lux-hours'],
-  ['rollingDays', 'count', 'Rolling display days', 'rolling days'],
-  ['restDays', 'count', 'Rest days', 'rest'],
-  ['lifetimeDose', 'dose', 'Lifetime lux-hours', 'lifetime|lifetime limit'],
-  ['periodAllowance', 'dose', 'Period allowance (lux-hours)', 'period allowance'],
-  ['periodMonths', 'count', 'Period months'],
-  ['approvedBy', 'text', 'Approved by'],
-]);
+/** In the order of an export: what names the object and sets its budget, then the entry, then the rest. */
+export const LEDGER_COLUMNS: readonly LedgerColumn[] = [
+  ...OBJECT_COLUMNS.slice(0, 2),
+  ...PERIOD_COLUMNS.slice(0, 5),
+  ...columnsOf('entry', RECORDS.entries),
+  ...PERIOD_COLUMNS.slice(5),
+  ...OBJECT_COLUMNS.slice(2),
+];
+export const POLICY_COLUMNS: readonly LedgerColumn[] = columnsOf('policy', RECORDS.policies);
 
 /** Without case, accents, punctuation or the many spellings of "number". */
 function headingKey(heading: string): string {
@@ -141,7 +45,9 @@ function headingKey(heading: string): string {
 const NAMES = new Map(
   [...LEDGER_COLUMNS, ...POLICY_COLUMNS].map(column => [
     column,
-    [column.heading, ...column.aliases.split('|').filter(Boolean)].map(headingKey),
+    [column.heading, ...((OTHER_HEADINGS[column.group] as Record<string, string>)[column.field]?.split('|') ?? [])].map(
+      headingKey,
+    ),
   ]),
 );
 const ALL_NAMES = new Set([...NAMES.values()].flat());

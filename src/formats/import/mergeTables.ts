@@ -1,14 +1,15 @@
 import { uniqueKey } from '../../domain/accession';
 import { ledgerChanges } from '../../domain/actions/ledgerEdit';
 import { type ActionContext, type Change, changedRows } from '../../domain/records/changes';
-import { checked, policyRecord } from '../../domain/records/checks';
-import { type Ledger, NO_LIMITS, type Policy } from '../../domain/records/records';
+import { checked, RECORD_CHECKS } from '../../domain/records/checks';
+import type { Ledger } from '../../domain/records/ledger';
+import { BLANK_POLICY, type Policy } from '../../domain/records/records';
 import { stage, type Work } from '../../domain/work';
-import { type Answers, type Cell, type Problem, textOf } from '../table/table';
-import { columnsFor, type Mapping, missingColumns } from './mapping';
+import { type Cell, type Problem, textOf } from '../table/table';
+import { columnsFor, type Mapping } from './mapping';
 import { checkAgrees, inGroup, RowRefusal } from './mergeFields';
 import { ObjectDraft } from './objectDraft';
-import { dataRows, rowReader, survey, type Survey } from './rows';
+import { dataRows, rowReader, type Survey } from './rows';
 
 export interface Surveyed extends Survey {
   readonly mapping: Mapping;
@@ -23,24 +24,6 @@ export interface Merge {
   readonly replaceable: number;
   /** For each table: its header, then its rows with problems, each with its messages in a last column. */
   readonly rejected: readonly (readonly string[])[][];
-}
-
-/** What stops a whole table, before any row is read. */
-export function mappingProblems(mapping: Mapping): Problem[] {
-  const found = mapping.headings.filter(Boolean).slice(0, 12).join(', ').slice(0, 300);
-  return [
-    ...missingColumns(mapping).map(({ heading }) => ({
-      column: heading,
-      message: `No column was recognised as “${heading}”. The header has: ${found}.`,
-    })),
-    ...mapping.doubled.map(heading => ({ column: heading, message: `More than one column could be “${heading}”.` })),
-  ];
-}
-
-export function* surveyTables(mappings: readonly Mapping[], answers: Answers, today: number): Work<Surveyed[]> {
-  const surveyed: Surveyed[] = [];
-  for (const mapping of mappings) surveyed.push({ mapping, ...(yield* survey(mapping, answers, today)) });
-  return surveyed;
 }
 
 function problemOf({ message, group, field }: RowRefusal, mapping: Mapping): Problem {
@@ -83,7 +66,13 @@ export function* mergeTables(
     context.policies.set(
       key,
       inGroup('policy', () =>
-        checked(policyRecord, { ...NO_LIMITS, name, id: context.newId(), ...context.policies.get(key), ...given }),
+        checked(RECORD_CHECKS.policies, {
+          ...BLANK_POLICY,
+          name,
+          id: context.newId(),
+          ...context.policies.get(key),
+          ...given,
+        }),
       ),
     );
     givenPolicies.set(key, { ...givenPolicies.get(key), ...given });

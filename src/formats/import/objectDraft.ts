@@ -1,20 +1,30 @@
 import { uniqueKey } from '../../domain/accession';
 import { checkHasEnded } from '../../domain/actions/entries';
-import { byCreation, nextSequence, showRange } from '../../domain/actions/ledgerEdit';
-import { editObject, newLedger, type ObjectFields } from '../../domain/actions/objects';
-import { type PeriodFields, savePeriod } from '../../domain/actions/periods';
-import { type ActionContext, sameValue } from '../../domain/records/changes';
-import { checkEntry } from '../../domain/records/checks';
-import { NO_MORE_LIGHT } from '../../domain/records/light';
-import { periodLabel } from '../../domain/planning/periodDrafts';
-import type { Display, Entry, Id, Ledger, Period, Policy } from '../../domain/records/records';
+import { nextSequence, showRange } from '../../domain/actions/ledgerEdit';
+import { editObject, newLedger } from '../../domain/actions/objects';
+import { savePeriod } from '../../domain/actions/periods';
+import type { DateRange } from '../../domain/day';
 import { dosesOf } from '../../domain/dose/timeline';
+import { periodLabel } from '../../domain/planning/periodDrafts';
+import { type ActionContext, sameValue } from '../../domain/records/changes';
+import { checked, RECORD_CHECKS } from '../../domain/records/checks';
+import { byCreation, type Ledger } from '../../domain/records/ledger';
+import type { Light } from '../../domain/records/light';
+import {
+  BLANK_ENTRY,
+  type Entry,
+  type EntryFields,
+  type ObjectFields,
+  type Period,
+  type PeriodFields,
+  type Policy,
+} from '../../domain/records/records';
+import type { Id } from '../../domain/records/values';
 import { quoted } from '../table/table';
 import { checkAgrees, disagreement, inGroup, RowRefusal } from './mergeFields';
 import type { RowValues } from './rows';
 
 const NO_TITLE = '(no title)';
-const NONE: readonly never[] = [];
 const PAIRS = [
   ['serviceLux', 'serviceHours'],
   ['daylightLux', 'daylightHours'],
@@ -25,48 +35,26 @@ export interface MergeContext extends ActionContext {
   readonly replace: boolean;
 }
 
-type GivenObject = Partial<ObjectFields> & { accessionNo: string; policy?: string };
+type GivenObject = Partial<ObjectFields> & { accessionNo: string };
 type GivenPeriod = Partial<Period> & Pick<Period, 'start' | 'end' | 'allowance'>;
-type GivenEntry = Partial<Display> & Pick<Display, 'start' | 'end'>;
+type GivenEntry = Partial<EntryFields> & Pick<EntryFields, 'start' | 'end'>;
 
 /** A line break or a no-break space does not make another title. */
 function titleKey(title: string): string {
   return /[^ -~]| {2}/.test(title) ? title.normalize().replace(/\s+/g, ' ') : title;
 }
 
-/** Written out in full: on 100,000 rows, spreading one object into another takes several times as long. */
-function blankEntry(ledger: Ledger, periodId: Id, { newId, now }: ActionContext): Entry {
-  const { hoursByWeekday, serviceHours } = NO_MORE_LIGHT;
+function blankEntry(
+  ledger: Ledger,
+  periodId: Id,
+  { newId, now }: ActionContext,
+): Omit<Entry, keyof Light | keyof DateRange> {
   return {
+    ...BLANK_ENTRY,
     id: newId(),
     objectId: ledger.object.id,
     periodId,
     sequence: nextSequence(ledger),
-    status: 'planned',
-    start: 0,
-    end: 0,
-    displayLux: 0,
-    openWeekdays: 0,
-    displayHours: 0,
-    hoursByWeekday,
-    holidays: NONE,
-    backgroundLux: 0,
-    serviceLux: 0,
-    serviceHours,
-    daylightLux: 0,
-    daylightHours: 0,
-    extraLight: NONE,
-    measuredTotal: null,
-    loggerImportIds: NONE,
-    confirmedLowDays: NONE,
-    importedLoggerDays: NONE,
-    readOn: null,
-    readBy: null,
-    meter: null,
-    note: null,
-    exhibitionId: null,
-    spot: null,
-    loggedAt: null,
     updatedAt: now,
   };
 }
@@ -75,7 +63,7 @@ function blankEntry(ledger: Ledger, periodId: Id, { newId, now }: ActionContext)
 export class ObjectDraft {
   readonly held: Ledger | null;
   ledger: Ledger | null;
-  private named: { title?: string; policy?: string } | undefined;
+  private named: { title?: string; policyId?: string } | undefined;
   private readonly givenPeriods: GivenPeriod[] = [];
   private readonly matchedIds: Id[] = [];
 
@@ -87,31 +75,31 @@ export class ObjectDraft {
     const object = values.object as GivenObject;
     const named = {
       title: object.title && object.title !== NO_TITLE ? titleKey(object.title) : undefined,
-      policy: object.policy && uniqueKey(object.policy),
+      policyId: object.policyId ? uniqueKey(object.policyId) : undefined,
     };
     const period = values.period as GivenPeriod | undefined;
     let ledger = this.withObject(object, named, context);
     if (period) ledger = this.withPeriod(ledger, period, context);
     if (values.entry) ledger = this.withEntry(ledger, values.entry as GivenEntry, period, context);
     this.ledger = ledger;
-    this.named = { title: this.named?.title ?? named.title, policy: this.named?.policy ?? named.policy };
+    this.named = { title: this.named?.title ?? named.title, policyId: this.named?.policyId ?? named.policyId };
     if (period) this.givenPeriods.push(period);
   }
 
   private withObject(given: GivenObject, named: NonNullable<ObjectDraft['named']>, context: MergeContext): Ledger {
     const { held, ledger } = this;
-    const policy = named.policy ? context.policies.get(named.policy) : (ledger?.policy ?? null);
+    const policy = named.policyId ? context.policies.get(named.policyId) : (ledger?.policy ?? null);
     if (policy === undefined)
       throw new RowRefusal(
-        `There is no policy called ${quoted(given.policy!)}. Add or import it first.`,
+        `There is no policy called ${quoted(given.policyId!)}. Add or import it first.`,
         'object',
-        'policy',
+        'policyId',
       );
     const before =
       held && !context.replace
         ? {
             title: held.object.title === NO_TITLE ? null : titleKey(held.object.title),
-            policy: held.policy && uniqueKey(held.policy.name),
+            policyId: held.policy && uniqueKey(held.policy.name),
           }
         : undefined;
     checkAgrees('object', given.accessionNo, named, this.named, before);
@@ -186,9 +174,9 @@ export class ObjectDraft {
     const given = old ? this.withoutOwnLoggerDays(row, old) : row;
     const period = ledger.periods.find(({ start, end }) => start <= row.start && row.start <= end);
 
-    const entry: Entry = Object.assign(old ? { ...old } : blankEntry(ledger, period?.id ?? '', context), given);
+    const entry = Object.assign(old ? { ...old } : blankEntry(ledger, period?.id ?? '-', context), given) as Entry;
     inGroup('entry', () => {
-      checkEntry(entry);
+      checked(RECORD_CHECKS.entries, entry);
       checkHasEnded(entry, context.today);
     });
     if (!period || entry.end > period.end || (givenPeriod && givenPeriod.start !== period.start)) {

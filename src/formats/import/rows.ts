@@ -1,10 +1,11 @@
-import { attempt, Refusal } from '../../domain/records/changes';
 import type { Day } from '../../domain/day';
+import { attempt, Refusal } from '../../domain/records/changes';
+import type { FieldKind } from '../../domain/records/field';
 import { chunks, type Work } from '../../domain/work';
 import { type DateReading, settleDates } from '../table/dates';
 import { looksLikeNumber, readNumber, settleDecimal } from '../table/numbers';
 import { type Answers, type Cell, overrun, type Problem, textOf } from '../table/table';
-import { type Group, inFootCandles, type LedgerColumn, type ValueKind } from './columns';
+import { type Group, inFootCandles, type LedgerColumn } from './columns';
 import { columnsFor, type Mapping, type Source } from './mapping';
 import { readValue, type Scalars } from './values';
 
@@ -17,7 +18,7 @@ export interface Survey {
   readonly accessionNos: readonly string[];
 }
 
-const WORDS_ONLY: readonly ValueKind[] = ['text', 'status', 'weekdays', 'flag'];
+const WORDS_ONLY: readonly FieldKind[] = ['text', 'status', 'weekdays', 'flag'];
 const TOTAL_ROW = /^(grand |sub)?totals?:?$/i;
 
 /** Empty, or only a rule of dashes or the like. */

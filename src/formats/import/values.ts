@@ -1,11 +1,11 @@
 import { searchKey } from '../../domain/accession';
-import { Refusal } from '../../domain/records/changes';
 import type { Day } from '../../domain/day';
-import { EVERY_WEEKDAY, WEEKDAYS } from '../../domain/records/light';
 import { levelToLux, toDose, toHundredths } from '../../domain/quantities';
+import { Refusal } from '../../domain/records/changes';
+import type { FieldKind } from '../../domain/records/field';
+import { EVERY_WEEKDAY, WEEKDAYS } from '../../domain/records/light';
 import { type Cell, quoted, textOf } from '../table/table';
 import { clockHours } from '../typed/typed';
-import type { ValueKind } from './columns';
 
 /** Reads the plain dates and numbers inside a cell. A first pass uses one that only collects their spellings. */
 export interface Scalars {
@@ -69,7 +69,7 @@ function pairs(text: string, example: string): [string, string][] {
 
 /** A cell that is not blank, as a value in the records' units. It throws a refusal that quotes the cell. */
 export function readValue(
-  kind: ValueKind,
+  kind: FieldKind,
   cell: Cell,
   scalars: Scalars,
   options: { footCandles: boolean; escaped: boolean },
@@ -88,9 +88,11 @@ export function readValue(
       const plain = options.escaped && text.startsWith("'") && FORMULA_START.test(text) ? text.slice(1) : text;
       return plain.includes('\r') ? plain.replace(/\r\n?/g, '\n') : plain;
     }
-    case 'date':
+    case 'names':
+      return text.split(' ');
+    case 'day':
       return date(text);
-    case 'dates':
+    case 'days':
       return /^(none|-)$/i.test(text) ? [] : [...new Set((text.match(DATES) ?? []).map(date))].sort((a, b) => a - b);
     case 'lux':
       return levelToLux(number(text), options.footCandles ? 'fc' : 'lux');

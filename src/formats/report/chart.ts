@@ -1,7 +1,8 @@
-import type { Curves } from '../../domain/limits/curve';
 import { type Day, dayCount } from '../../domain/day';
+import type { Curves } from '../../domain/limits/curve';
 import { type Dose, toDose } from '../../domain/quantities';
-import type { DayDose, Period } from '../../domain/records/records';
+import type { Period } from '../../domain/records/records';
+import type { DayDose } from '../../domain/records/values';
 import type { Show } from '../wording/show';
 import { type Markup, markup } from './html';
 import { INK } from './page';

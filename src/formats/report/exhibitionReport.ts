@@ -1,7 +1,7 @@
 import { dayCount } from '../../domain/day';
-import { inHangingOrder, marginsOf, type Member, spanOf, worstFirst } from '../../domain/planning/checklist';
-import type { Exhibition } from '../../domain/exhibition/exhibition';
 import { dosesOf } from '../../domain/dose/timeline';
+import { inHangingOrder, marginsOf, type Member, spanOf, worstFirst } from '../../domain/planning/checklist';
+import type { Exhibition } from '../../domain/records/records';
 import type { Work } from '../../domain/work';
 import {
   basisText,

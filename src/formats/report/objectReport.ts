@@ -1,10 +1,12 @@
-import { curvesOf } from '../../domain/limits/curve';
 import { overlapping } from '../../domain/dose/display';
 import { lifetimeOf } from '../../domain/dose/lifetime';
+import { timelineOf } from '../../domain/dose/timeline';
+import { curvesOf } from '../../domain/limits/curve';
 import { limitUses } from '../../domain/limits/limitUse';
 import { outlook } from '../../domain/limits/outlook';
-import type { Ledger, Period } from '../../domain/records/records';
-import { timelineOf } from '../../domain/dose/timeline';
+import type { HistoryEvent } from '../../domain/records/history';
+import type { Ledger } from '../../domain/records/ledger';
+import type { Period } from '../../domain/records/records';
 import {
   basisText,
   breachText,
@@ -15,7 +17,7 @@ import {
   readingText,
   STATUS_LABELS,
 } from '../wording/entryText';
-import { type HistoryEvent, historyText } from '../wording/history';
+import { historyText } from '../wording/history';
 import type { Show } from '../wording/show';
 import { approvalText, describeLimit, forecastFigures, verdictOf } from '../wording/verdict';
 import { cumulativeChart } from './chart';

@@ -4,7 +4,7 @@ import type { EntryTotals } from '../../domain/dose/entryDoses';
 import type { Margins, Member } from '../../domain/planning/checklist';
 import { isOnDisplay } from '../../domain/records/light';
 import type { LimitUse } from '../../domain/limits/limitUse';
-import type { Display } from '../../domain/records/records';
+import type { EntryFields } from '../../domain/records/records';
 import type { Show } from './show';
 import { limitAmount, obstacleSentence, PART_LABELS, type Verdict } from './verdict';
 
@@ -13,14 +13,14 @@ import { limitAmount, obstacleSentence, PART_LABELS, type Verdict } from './verd
 export const STATUS_LABELS = { planned: 'Planned', logged: 'Logged' };
 
 /** "50 lux · Tue–Sun, 7 hours" */
-export function lightSummary(display: Display, show: Show): string {
+export function lightSummary(display: EntryFields, show: Show): string {
   return isOnDisplay(display)
     ? `${show.level(display.displayLux)} · ${show.week(display)}`
     : `Off display · ${show.level(display.backgroundLux)}`;
 }
 
 /** All else that an estimate rests on. */
-export function lightDetails(display: Display, show: Show): string[] {
+export function lightDetails(display: EntryFields, show: Show): string[] {
   const holidays = display.holidays.filter(day => contains(display, day));
   const serviceHours = display.serviceHours.reduce((sum, hours) => sum + hours, 0);
   return [
@@ -38,7 +38,7 @@ export function lightDetails(display: Display, show: Show): string[] {
   ].filter(Boolean);
 }
 
-export function readingText({ readOn, readBy, meter }: Display, show: Show): string {
+export function readingText({ readOn, readBy, meter }: EntryFields, show: Show): string {
   const parts = [
     readOn !== null && `on ${show.date(readOn)}`,
     readBy && `by ${readBy}`,

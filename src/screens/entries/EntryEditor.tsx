@@ -1,12 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { deleteEntries } from '../../domain/actions/entries';
-import { attempt, Refusal } from '../../domain/records/changes';
 import { type DateRange, overlaps, uncovered } from '../../domain/day';
 import { repeated } from '../../domain/dose/display';
 import { EntryDoses } from '../../domain/dose/entryDoses';
+import { attempt, Refusal } from '../../domain/records/changes';
+import type { Ledger } from '../../domain/records/ledger';
 import { type Week, weekOf } from '../../domain/records/light';
-import type { Entry, Ledger } from '../../domain/records/records';
+import type { Entry } from '../../domain/records/records';
 import { STATUS_LABELS } from '../../formats/wording/entryText';
 import type { Show } from '../../formats/wording/show';
 import { Button } from '../../ui/Button';

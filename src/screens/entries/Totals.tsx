@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { contains } from '../../domain/day';
 import { EntryDoses } from '../../domain/dose/entryDoses';
 import { loggerDays } from '../../domain/dose/loggerDays';
-import type { Display, Ledger } from '../../domain/records/records';
+import type { Ledger } from '../../domain/records/ledger';
+import type { EntryFields } from '../../domain/records/records';
 import { basisText, partFigures } from '../../formats/wording/entryText';
 import { Figure, Section } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
 import { useCollection } from '../shared/session';
 
-export function Totals({ ledger, display }: { ledger: Ledger; display: Display | null }): ReactElement {
+export function Totals({ ledger, display }: { ledger: Ledger; display: EntryFields | null }): ReactElement {
   const { show } = useCollection();
   if (!display) {
     return (

@@ -4,8 +4,10 @@ import { dayCount } from '../../domain/day';
 import { EntryDoses } from '../../domain/dose/entryDoses';
 import { FitCheck } from '../../domain/limits/fit';
 import { brighterSources } from '../../domain/limits/limits';
-import type { Display, Id, Ledger } from '../../domain/records/records';
 import { earliestStart, highestLux, latestEnd, mostHours } from '../../domain/planning/whatFits';
+import type { Ledger } from '../../domain/records/ledger';
+import type { EntryFields } from '../../domain/records/records';
+import type { Id } from '../../domain/records/values';
 import { brighterSentences, obstacleSentence } from '../../formats/wording/verdict';
 import { Disclosure, Figure, Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notices';
@@ -13,7 +15,7 @@ import { Hint } from '../../ui/Text';
 import { FormTexts } from '../shared/formValues';
 import { useCollection } from '../shared/session';
 
-function Answers({ check, display }: { check: FitCheck; display: Display }): ReactElement {
+function Answers({ check, display }: { check: FitCheck; display: EntryFields }): ReactElement {
   const { show, today } = useCollection();
   const { setValue } = useFormContext();
   const text = new FormTexts(show);
@@ -47,7 +49,7 @@ function Answers({ check, display }: { check: FitCheck; display: Display }): Rea
 interface Props {
   /** With the periods that saving would add. */
   readonly ledger: Ledger;
-  readonly display: Display;
+  readonly display: EntryFields;
   readonly replacedId: Id | null;
   readonly open: boolean;
 }

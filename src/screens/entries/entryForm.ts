@@ -1,14 +1,16 @@
 import { z } from 'zod';
 import { saveDisplay } from '../../domain/actions/entries';
 import { addPeriods } from '../../domain/actions/periods';
-import type { ActionContext } from '../../domain/records/changes';
-import { displayFields } from '../../domain/records/checks';
 import type { DateRange } from '../../domain/day';
 import { plannedDisplay } from '../../domain/dose/display';
-import type { Week } from '../../domain/records/light';
 import { confirmDrafts, periodsNeeded } from '../../domain/planning/periodDrafts';
 import type { Dose } from '../../domain/quantities';
-import type { Display, EntryStatus, Id, Ledger } from '../../domain/records/records';
+import type { ActionContext } from '../../domain/records/changes';
+import { entryFields } from '../../domain/records/checks';
+import type { Ledger } from '../../domain/records/ledger';
+import type { Week } from '../../domain/records/light';
+import type { EntryFields, EntryStatus } from '../../domain/records/records';
+import type { Id } from '../../domain/records/values';
 import { roomSchema, roomText, type RoomText } from '../light/lightForm';
 import { alsoCheck, type FormReaders, type FormTexts, type LevelText } from '../shared/formValues';
 
@@ -24,13 +26,13 @@ export interface EntryText extends RoomText {
   allowance: string;
 }
 
-export interface EntryValues extends Display {
+export interface EntryValues extends EntryFields {
   /** For the periods that the display lacks, in place of what a policy or a neighbour offers. */
   readonly allowance: Dose | null;
 }
 
 /** What the form does not show, such as logger links, comes from `source`. */
-export function entrySchema(read: FormReaders, source: Display | null): z.ZodType<EntryValues, EntryText> {
+export function entrySchema(read: FormReaders, source: EntryFields | null): z.ZodType<EntryValues, EntryText> {
   const own = z.object({
     status: z.enum(['planned', 'logged']),
     start: read.date.required,
@@ -52,11 +54,11 @@ export function entrySchema(read: FormReaders, source: Display | null): z.ZodTyp
       readOn: fields.displayLux === source?.displayLux ? source.readOn : null,
     };
   });
-  return alsoCheck(whole, displayFields);
+  return alsoCheck(whole, entryFields);
 }
 
 export function entryText(
-  source: Display | null,
+  source: EntryFields | null,
   dates: DateRange | null,
   week: Week | null,
   text: FormTexts,

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
 import { bulkPlan, bulkRow } from '../../domain/actions/bulk';
+import { leave } from '../../domain/actions/stay';
 import { FIRST_DAY } from '../../domain/day';
 import type { Member } from '../../domain/planning/checklist';
-import { leave } from '../../domain/actions/stay';
-import type { Id } from '../../domain/records/records';
+import type { Id } from '../../domain/records/values';
 import { exhibitionReport } from '../../formats/report/exhibitionReport';
 import { Button } from '../../ui/Button';
 import { List } from '../../ui/Screen';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { attempt, Refusal } from '../../domain/records/changes';
-import type { Id } from '../../domain/records/records';
+import type { Id } from '../../domain/records/values';
 import { type ObjectLine, readObjectLines } from '../../formats/typed/objectLines';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/fields';

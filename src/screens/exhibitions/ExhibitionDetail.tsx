@@ -57,7 +57,11 @@ const Detail = observer(function Detail({ exhibition, members }: Hung): ReactEle
     ]);
   const current = (task: Task): Promise<Member[]> => readMembers(exhibition, today, collection.queries, task);
   const calendar = async (task: Task): Promise<string> =>
-    (await import('../../formats/export/calendar')).calendarFile(exhibition, await current(task), collection.context().now);
+    (await import('../../formats/export/calendar')).calendarFile(
+      exhibition,
+      await current(task),
+      collection.context().now,
+    );
   const openExport = (): void =>
     menu('Export', [
       {

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import type { Exhibition } from '../../domain/exhibition/exhibition';
 import { needsNextPeriod } from '../../domain/actions/stay';
-import { checklistVerdict } from '../../formats/wording/entryText';
+import type { Exhibition } from '../../domain/records/records';
 import { exhibitionDates } from '../../formats/report/exhibitionReport';
+import { checklistVerdict } from '../../formats/wording/entryText';
 import { Button, IconButton } from '../../ui/Button';
 import { Ruled } from '../../ui/layout';
 import { Empty, Flag } from '../../ui/notices';

@@ -2,10 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
 import { editLedgers } from '../../domain/actions/ledgerEdit';
 import { applyReading } from '../../domain/actions/running';
-import { Refusal } from '../../domain/records/changes';
-import { lux as luxRule } from '../../domain/records/checks';
 import { stayIds } from '../../domain/actions/stay';
-import type { Id } from '../../domain/records/records';
+import { Refusal } from '../../domain/records/changes';
+import { type Id, VALID } from '../../domain/records/values';
 import { Button } from '../../ui/Button';
 import { Columns, Ruled, Section } from '../../ui/layout';
 import { Empty } from '../../ui/notices';
@@ -28,7 +27,7 @@ function Round({ exhibition, members: all }: Hung): ReactElement {
     read =>
       z.intersection(
         readingSchema(read),
-        z.object({ day: read.date.required, levels: z.array(read.level.orNull.pipe(luxRule.nullable())) }),
+        z.object({ day: read.date.required, levels: z.array(read.level.orNull.pipe(VALID.lux.nullable())) }),
       ),
     text => ({ ...READING_TEXT, day: text.date(today), levels: members.map(() => text.level(null)) }),
   );

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Day } from '../../domain/day';
 import { type Member, memberOf } from '../../domain/planning/checklist';
-import type { Exhibition } from '../../domain/exhibition/exhibition';
-import type { Id } from '../../domain/records/records';
+import type { Exhibition } from '../../domain/records/records';
+import type { Id } from '../../domain/records/values';
 import type { Queries } from '../../state/listing';
 import type { Task } from '../../state/task';
 import { Loaded } from '../shared/Page';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { type BulkPlan, bulkPlan, bulkRow, type BulkRow } from '../../domain/actions/bulk';
-import { changedRows, sameValue } from '../../domain/records/changes';
-import { checked } from '../../domain/records/checks';
-import { memberOf } from '../../domain/planning/checklist';
-import { type Exhibition, type ExhibitionFields, exhibitionFields } from '../../domain/exhibition/exhibition';
 import { reviseStay } from '../../domain/actions/revise';
 import type { StayContext } from '../../domain/actions/stay';
+import { memberOf } from '../../domain/planning/checklist';
+import { changedRows, sameValue } from '../../domain/records/changes';
+import { checked, exhibitionFields } from '../../domain/records/checks';
+import type { Exhibition, ExhibitionFields } from '../../domain/records/records';
 import { checklistVerdict, memberVerdict } from '../../formats/wording/entryText';
 import type { Task } from '../../state/task';
 import { Flag, Notice } from '../../ui/notices';

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { Refusal } from '../../domain/records/changes';
 import { LEDGER_TEMPLATE, POLICY_HEADER } from '../../formats/export/ledgerRows';
-import { isKnownHeading } from '../../formats/import/columns';
-import { recogniseTables } from '../../formats/import/mapping';
-import { openTables } from '../../formats/table/openTables';
+import { type ImportChoices, openImport } from '../../formats/import/importTables';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/choices';
 import { Figure, Section } from '../../ui/layout';
@@ -14,7 +12,7 @@ import { useCollection } from '../shared/session';
 import { useAction } from '../shared/useAction';
 import { useSharing } from '../sharing/useSharing';
 import { ColumnChoices } from './ColumnChoices';
-import { type ImportChoices, type Preview, previewImport } from './preview';
+import { type Preview, previewImport } from './preview';
 import { Problems, Stopped } from './readingParts';
 import { useReading } from './useReading';
 
@@ -55,7 +53,7 @@ export function ImportTable(): ReactElement {
   const run = useAction();
   const { reading, pick, reread } = useReading<ImportChoices, Preview>({
     open: async bytes => ({
-      mappings: recogniseTables(await openTables(bytes, isKnownHeading)),
+      mappings: await openImport(bytes),
       answers: {},
       replace: false,
     }),

@@ -1,16 +1,9 @@
-import type { Change } from '../../domain/records/changes';
 import type { Day } from '../../domain/day';
-import type { Mapping } from '../../formats/import/mapping';
-import { changesOf, mappingProblems, type Merge, mergeTables, surveyTables } from '../../formats/import/mergeTables';
-import type { Answers } from '../../formats/table/table';
+import type { Change } from '../../domain/records/changes';
+import { type ImportChoices, importTables } from '../../formats/import/importTables';
+import { changesOf, type Merge } from '../../formats/import/mergeTables';
 import type { Collection } from '../../state/collection';
 import type { Task } from '../../state/task';
-
-export interface ImportChoices {
-  readonly mappings: readonly Mapping[];
-  readonly answers: Answers;
-  readonly replace: boolean;
-}
 
 export interface Tally {
   readonly added: number;
@@ -29,30 +22,23 @@ export interface Preview extends Pick<Merge, 'problems' | 'replaceable' | 'rejec
 const LABELS = { policies: 'Policies', objects: 'Objects', periods: 'Periods', entries: 'Entries' } as const;
 const DATES_SHOWN = 4;
 
-export async function previewImport(
-  { mappings, answers, replace }: ImportChoices,
-  collection: Collection,
-  task: Task,
-): Promise<Preview> {
+export async function previewImport(choices: ImportChoices, collection: Collection, task: Task): Promise<Preview> {
   const {
     revision,
-    today,
     queries,
     library: { policies },
   } = collection;
-  const problems = mappings.flatMap(mappingProblems);
-  if (problems.length) return { problems, revision, replaceable: 0, rejected: [], changes: [], tallies: {}, dates: [] };
-
-  const tables = await task.run(surveyTables(mappings, answers, today));
-  const ledgers = await queries.ledgersByNumber(tables.flatMap(table => table.accessionNos));
-  const merge = await task
-    .begin('Checking the rows')
-    .run(mergeTables(tables, { ledgers, policies }, replace, collection.context()));
+  const { tables, ...merge } = await importTables(choices, {
+    policies,
+    ledgersFor: numbers => queries.ledgersByNumber(numbers),
+    context: collection.context(),
+    run: (work, label) => task.begin(label).run(work),
+  });
   const changes = await task.run(changesOf(merge, policies));
 
   const held = merge.drafts.flatMap(draft => draft.held ?? []);
   const before = {
-    policies: mappings.some(({ holds }) => holds === 'policies') ? policies.length : 0,
+    policies: tables.some(({ mapping: { holds } }) => holds === 'policies') ? policies.length : 0,
     objects: held.length,
     periods: held.reduce((count, ledger) => count + ledger.periods.length, 0),
     entries: held.reduce((count, ledger) => count + ledger.entries.length, 0),

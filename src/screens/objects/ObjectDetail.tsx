@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
-import type { Ledger } from '../../domain/records/records';
 import { shownPeriod } from '../../domain/limits/standing';
+import type { Ledger } from '../../domain/records/ledger';
 import { objectReport } from '../../formats/report/objectReport';
 import { Button, IconButton } from '../../ui/Button';
 import { PageTabs } from '../../ui/choices';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ledgerChanges } from '../../domain/actions/ledgerEdit';
 import { checkAccessionFree, editObject, newLedger } from '../../domain/actions/objects';
 import { objectFields } from '../../domain/records/checks';
-import type { Ledger } from '../../domain/records/records';
+import type { Ledger } from '../../domain/records/ledger';
 import { Button } from '../../ui/Button';
 import { type RouteProps, useNavigator } from '../routes';
 import { FormPage, useAppForm } from '../shared/Form';

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { Day } from '../../domain/day';
-import type { Ledger } from '../../domain/records/records';
 import { standing, type Standing } from '../../domain/limits/standing';
+import type { Ledger } from '../../domain/records/ledger';
 import type { Show } from '../../formats/wording/show';
 import { breachSentence } from '../../formats/wording/verdict';
 import { Button } from '../../ui/Button';

@@ -1,8 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { forecast } from '../../domain/limits/forecast';
 import { lifetimeOf, yearlyExposure } from '../../domain/dose/lifetime';
-import type { Ledger, Period } from '../../domain/records/records';
+import { forecast } from '../../domain/limits/forecast';
+import type { Ledger } from '../../domain/records/ledger';
+import type { Period } from '../../domain/records/records';
 import { approvalText } from '../../formats/wording/verdict';
 import { ColumnChart } from '../../ui/charts';
 import { Figure, Inline, Ruled, Section } from '../../ui/layout';

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { assignPolicy } from '../../domain/actions/library';
-import type { Id, MuseumObject, Policy } from '../../domain/records/records';
+import type { MuseumObject, Policy } from '../../domain/records/records';
+import type { Id } from '../../domain/records/values';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
 import type { RouteProps } from '../routes';

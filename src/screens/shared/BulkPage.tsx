@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { BulkPlan, BulkRow } from '../../domain/actions/bulk';
-import { type ActionContext, Refusal } from '../../domain/records/changes';
-import type { Dose } from '../../domain/quantities';
-import type { Ledger } from '../../domain/records/records';
 import { timelineOf } from '../../domain/dose/timeline';
+import type { Dose } from '../../domain/quantities';
+import { type ActionContext, Refusal } from '../../domain/records/changes';
+import type { Ledger } from '../../domain/records/ledger';
 import type { Show } from '../../formats/wording/show';
 import type { Queries } from '../../state/listing';
 import type { Task } from '../../state/task';

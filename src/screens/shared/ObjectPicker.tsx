@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { uniqueKey } from '../../domain/accession';
-import type { Id } from '../../domain/records/records';
+import type { Id } from '../../domain/records/values';
 import { Button } from '../../ui/Button';
 import { Checkbox, Segmented } from '../../ui/choices';
 import { SearchField, TextField } from '../../ui/fields';

@@ -1,7 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Entry, Id, Ledger } from '../../domain/records/records';
+import type { Ledger } from '../../domain/records/ledger';
+import type { Entry } from '../../domain/records/records';
+import type { Id } from '../../domain/records/values';
 import { Button } from '../../ui/Button';
 import { Empty, Loading } from '../../ui/notices';
 import { Screen, type ScreenProps } from '../../ui/Screen';

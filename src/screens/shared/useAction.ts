@@ -1,6 +1,7 @@
 import { editLedgers } from '../../domain/actions/ledgerEdit';
 import type { ActionContext } from '../../domain/records/changes';
-import type { Id, Ledger } from '../../domain/records/records';
+import type { Ledger } from '../../domain/records/ledger';
+import type { Id } from '../../domain/records/values';
 import type { Action, Done } from '../../state/collection';
 import { useDialogs } from '../../ui/dialogs';
 import { useCollection } from './session';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Ledger } from '../../domain/records/records';
+import type { Ledger } from '../../domain/records/ledger';
 import type { Selection } from '../../state/listing';
 import { type Query, useQuery } from './useQuery';
 

@@ -1,10 +1,10 @@
 import { toIso } from '../../domain/day';
-import type { Id } from '../../domain/records/records';
+import type { Id } from '../../domain/records/values';
 import { chunks } from '../../domain/work';
 import { BYTE_ORDER_MARK, CSV_TYPE, csvLines } from '../../formats/export/csv';
+import { fileName } from '../../formats/export/fileName';
 import { type ExportRow, LEDGER_HEADER, ledgerRows, POLICY_HEADER, policyRows } from '../../formats/export/ledgerRows';
 import { WORKBOOK_TYPE, WorkbookWriter } from '../../formats/export/workbook';
-import { fileName } from '../../formats/export/fileName';
 import type { ReportContext } from '../../formats/report/page';
 import { printReport, shareFile } from '../../platform/files';
 import type { Put } from '../../platform/fileTypes';

@@ -1,8 +1,21 @@
-import { byCreation } from '../actions/ledgerEdit';
 import { byStart } from '../day';
-import type { Ledger, RecordTypes, TableName } from './records';
+import type { Entry, LoggerImport, MuseumObject, Period, Policy, Records } from './records';
 
-export type Records<T extends TableName = TableName> = { readonly [Name in T]: readonly RecordTypes[Name][] };
+/** All that one object's figures depend on. */
+export interface Ledger {
+  readonly object: MuseumObject;
+  readonly policy: Policy | null;
+  /** In date order. */
+  readonly periods: readonly Period[];
+  /** In order of creation: by sequence, then by start. */
+  readonly entries: readonly Entry[];
+  /** At least those that the entries link to. */
+  readonly loggerImports: readonly LoggerImport[];
+}
+
+export function byCreation(a: Entry, b: Entry): number {
+  return a.sequence - b.sequence || a.start - b.start;
+}
 
 export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K, T[]> {
   const groups = new Map<K, T[]>();
