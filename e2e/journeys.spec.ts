@@ -1,9 +1,19 @@
 import { acceptance, published } from '../test/journeys/acceptance';
+import { lightIsCounted, saysWhatHappened, screensAgree } from '../test/journeys/displays';
 import { exhibitions } from '../test/journeys/exhibitions';
 import { files } from '../test/journeys/files';
 import { galleries } from '../test/journeys/galleries';
 import { test } from './user';
 
-for (const [name, journey] of Object.entries({ ...acceptance, ...published, ...galleries, ...exhibitions, ...files })) {
+for (const [name, journey] of Object.entries({
+  ...acceptance,
+  ...published,
+  ...galleries,
+  ...exhibitions,
+  ...files,
+  ...lightIsCounted,
+  ...saysWhatHappened,
+  ...screensAgree,
+})) {
   test(name, ({ user }) => journey(user));
 }

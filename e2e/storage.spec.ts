@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { addBudgetedObject, addEntry } from '../test/journeys/steps';
+import { addBudgetedObject, addEntry, fillEntry } from '../test/journeys/steps';
 import { test, userOf } from './user';
 
 const figures = page => page.getByRole('button', { name: /SAMPLE/ }).allInnerTexts();
@@ -60,4 +60,16 @@ test('a double tap on Save saves once', async ({ page, user }) => {
   await user.seeNo('Accession number already used');
   await user.tap('Back');
   expect(await user.countRows('objects')).toBe(1);
+});
+
+test('a double tap on Save does not answer the question that opens under it', async ({ page, user }) => {
+  await addBudgetedObject(user);
+  await fillEntry(user, '1 Jun 2027', '7 Jun 2032');
+  await user.see(/5 new periods/);
+  const { x, y, width, height } = await page.getByRole('button', { name: 'Save' }).boundingBox();
+  await page.mouse.click(x + width - 30, y + height / 2);
+  await page.getByRole('button', { name: 'Split and save' }).waitFor();
+  await page.mouse.click(x + width - 30, y + height / 2);
+  await user.tap('Cancel');
+  await user.holds('End date', '7 Jun 2032');
 });

@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { loggerFile } from '../test/journeys/files';
-import { addPolicy, fillAll, fillEntry, LEDGER_HEADER, newExhibition } from '../test/journeys/steps';
+import { addPolicy, fillAll, fillEntry, LEDGER_HEADER, newExhibition, startAct } from '../test/journeys/steps';
 
 /** Walks through every screen, and calls `at` with the name of each once it has its content. */
 export async function tour(user, at) {
@@ -26,7 +27,7 @@ export async function tour(user, at) {
   await stop('entry-actions', 'Take down today');
   await user.tap('New reading');
   await user.fill('Display lux', '30');
-  await stop('reading', '1 object changes');
+  await stop('reading', /^This (does not )?fit/);
   await user.tap('Save');
   await fillEntry(user, '1 Sep 2027', '30 Sep 2027', { 'Add a holiday': '6 Sep 2027' });
   await user.tap('Add this holiday');
@@ -62,7 +63,7 @@ export async function tour(user, at) {
   await user.fill('Display lux', '50');
   await stop('add-objects', /^After this/);
   await user.tap('Add to exhibition');
-  await stop('checklist', /^Last safe date/);
+  await stop('checklist', /^Latest end/);
   await user.tap('Actions');
   await user.tap('Plan a rotation');
   for (const title of [/sampler/, /dress/, /map/]) await user.tap(title, 'checkbox');
@@ -133,4 +134,36 @@ export async function tour(user, at) {
   await user.tap(/^Actions for/);
   await user.tap('Logger readings');
   await stop('logger-readings', 'Low days');
+  await user.tap('Back');
+  await user.tap(/Tue–Sun/);
+  await user.tap('Delete entry');
+  await stop('loss-question', /already received/);
+  await user.tap('Cancel');
+  await user.tap('Back');
+  await user.tap('Back');
+
+  await user.tap('Settings', 'tab');
+  await user.tap('Restore and safety copies');
+  await user.pick('Restore from a file', 'old.mlbackup', readFileSync('test/fixtures/format-1-rooms.mlbackup'));
+  await user.tap('Restore');
+  await user.see('Restored');
+  await user.tap('Back');
+  await user.tap('Objects', 'tab');
+  await stop('upgraded', /after the upgrade/);
+  await user.tap(/after the upgrade/);
+  await stop('review', '4 objects change');
+  await user.tap('Save');
+  await user.tap(/Period lengthened/);
+  await stop('ongoing-forecast', 'Planned exposure');
+  await user.tap('Entries', 'tab');
+  await stop('ongoing-entries', /Counted here/);
+  await user.tap(/Every day/);
+  await stop('ongoing-editor', /until you take it down/);
+  await user.tap('Back');
+  await user.tap('Back');
+  await user.tap('Exhibitions', 'tab');
+  await user.tap(/Long gallery/);
+  await stop('room', /needs its next period/);
+  await startAct(user, 'Close the room', { 'Last open day': '1 Apr 2027' });
+  await stop('room-closing', /^After this/);
 }

@@ -1,14 +1,8 @@
 import { expect } from '@playwright/test';
-import { addPolicy, fillAll, importTable, newExhibition } from '../test/journeys/steps';
+import { act, addPolicy, fillAll, importTable, newExhibition, startAct } from '../test/journeys/steps';
 import { test, userOf } from './user';
 
 test('a year of work, from a bare list to a new device', async ({ user, page, browser, baseURL }) => {
-  const act = async (name, fields, save) => {
-    await user.tap('Actions');
-    await user.tap(name);
-    await fillAll(user, fields);
-    await user.tap(save);
-  };
   await importTable(user, 'Object Number,Title\n1.1,Fan\n1.2,Shawl\n1.3,Map');
   await addPolicy(user, { Name: 'Textiles', Allowance: '30000', Years: '5', 'Most days on display': '60' });
   await user.tap('Choose all that match');
@@ -22,18 +16,19 @@ test('a year of work, from a bare list to a new device', async ({ user, page, br
   await user.tap('Choose all that match');
   await user.tap('Continue with 3 objects');
   await fillAll(user, { Spot: 'Case 1', 'Display lux': '50' });
-  await user.see('Every day is covered, and every stay fits.');
+  await user.see('Every day is covered.');
   await user.tap('Accept this plan');
   await user.see('All 3 objects fit.');
 
   await user.setToday('2027-06-21');
-  await act('Reading round', { 'Reading for 1.1': '40' }, 'Save readings');
+  await startAct(user, 'Reading round', { 'Reading for 1.1': '40' });
+  await user.tap('Save readings');
   await user.see('40 lux · 7 Jun 2027 – 1 Aug 2027 · 19,040 lux-hours');
   await user.setToday('2027-10-20');
-  await act('Extend', { 'New end date': '14 Nov 2027' }, 'Extend');
+  await act(user, 'Extend', { 'New end date': '14 Nov 2027' }, 'Extend');
   await user.see('50 lux · 27 Sep 2027 – 14 Nov 2027 · 19,600 lux-hours');
   await user.setToday('2027-12-10');
-  await act('Log up to a date', {}, 'Log');
+  await act(user, 'Log up to a date', {}, 'Log');
   await user.see('Logged, within its limits');
   await user.tap('Export');
   expect(await user.print(/Exhibition report/)).toContain('Read on 21 Jun 2027');

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { plannedDisplay } from '../src/domain/dose/display';
 import { toDose } from '../src/domain/quantities';
+import { plannedEntry } from '../src/domain/records/entry';
 import { blanksOf } from '../src/domain/records/field';
 import { ROOM_FIELDS } from '../src/domain/records/light';
 import { aLedger, aPeriod, aPolicy, TODAY } from './builders';
@@ -47,7 +47,7 @@ export function anyDisplay(bounds, longest = 60) {
           fc.oneof(fc.constant(null), fc.constant(null), between(0, toDose(20_000))),
         )
         .map(([light, logged, measuredTotal]) => ({
-          ...plannedDisplay(dates, light),
+          ...plannedEntry(dates, light),
           ...(dates.end <= TODAY && { status: logged ? 'logged' : 'planned', measuredTotal }),
         })),
     );

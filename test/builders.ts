@@ -1,16 +1,16 @@
-import { saveDisplay } from '../src/domain/actions/entries';
-import { withEntries, withPeriods } from '../src/domain/actions/ledgerEdit';
-import { fromIso, toIso } from '../src/domain/day';
-import { plannedDisplay } from '../src/domain/dose/display';
+import { AS_TYPED, saveEntry } from '../src/domain/actions/entries';
+import { byStart, fromIso, isOngoing, NO_END, toIso } from '../src/domain/day';
 import { toDose } from '../src/domain/quantities';
-import { blanksOf } from '../src/domain/records/field';
+import { plannedEntry } from '../src/domain/records/entry';
+import { blanksOf, namesOf, pick } from '../src/domain/records/field';
+import { byId } from '../src/domain/records/ledger';
 import { EVERY_WEEKDAY, ROOM_FIELDS } from '../src/domain/records/light';
-import { BLANK_POLICY } from '../src/domain/records/records';
+import { BLANK_DISPLAY, BLANK_ENTRY, BLANK_OBJECT, BLANK_POLICY, ENTRY_FIELDS } from '../src/domain/records/records';
 
 // Records for tests. Overrides are in the records' own units: see `day`, `toHundredths` and `toDose`.
 
 export const NOW = '2027-05-01T09:00:00.000Z';
-export const day = iso => fromIso(iso);
+export const day = iso => (iso === 'ongoing' ? NO_END : fromIso(iso));
 export const TODAY = day('2027-05-01');
 export const range = (start, end) => ({ start: day(start), end: day(end) });
 export const weekdays = names =>
@@ -18,16 +18,20 @@ export const weekdays = names =>
 
 let ids = 0;
 export const newId = () => `test-${++ids}`;
-export const aContext = (today = TODAY) => ({ today, now: `${toIso(today)}T09:00:00.000Z`, newId, showDate: toIso });
+export const aContext = (today = TODAY) => ({
+  today,
+  now: `${toIso(today)}T09:00:00.000Z`,
+  newId,
+  showDate: toIso,
+  exhibitions: [],
+  allowance: null,
+});
 
 export const anObject = (fields = {}) => ({
+  ...BLANK_OBJECT,
   id: newId(),
   accessionNo: 'A-001',
   title: 'Sampler',
-  location: null,
-  notes: null,
-  policyId: null,
-  isSample: false,
   createdAt: NOW,
   updatedAt: NOW,
   ...fields,
@@ -50,7 +54,7 @@ export const aPeriod = (year = 2027, fields = {}) => ({
 
 /** Planned, every day at 50 lux for 8 hours with no background: 400 lux-hours a day. */
 export const aDisplay = (start, end, fields = {}) => ({
-  ...plannedDisplay(range(start, end), {
+  ...plannedEntry(range(start, end), {
     ...blanksOf(ROOM_FIELDS),
     displayLux: 5000,
     displayHours: 800,
@@ -68,30 +72,51 @@ export const aPolicy = (fields = {}) => ({
   ...fields,
 });
 
-/** Each display becomes one entry in the period that holds its start. Overlaps are kept, as an import keeps them. */
+/** Each display becomes one entry in the period that holds it, if any. Overlaps are kept, as an import keeps them. */
 export function aLedger({ object = {}, policy = null, periods = [aPeriod()], displays = [], loggerImports = [] } = {}) {
   const owner = anObject({ policyId: policy?.id ?? null, ...object });
-  const entries = displays.map((display, index) => ({
-    id: newId(),
-    objectId: owner.id,
-    periodId: periods.find(period => period.start <= display.start && display.start <= period.end).id,
-    sequence: index + 1,
-    loggedAt: display.status === 'logged' ? NOW : null,
-    updatedAt: NOW,
-    ...display,
-  }));
-  const ledger = { object: owner, policy, periods: [], entries: [], loggerImports };
-  return withEntries(
-    withPeriods(
-      ledger,
-      periods.map(period => ({ ...period, objectId: owner.id })),
-    ),
+  const objectId = owner.id;
+  const entries = displays.map((display, index) => {
+    const id = display.id ?? newId();
+    const periodId = periods.find(period => period.start <= display.start && display.end <= period.end)?.id ?? null;
+    const loggedAt = display.status === 'logged' ? NOW : null;
+    const fields = pick(display, namesOf(ENTRY_FIELDS));
+    return {
+      ...BLANK_ENTRY,
+      ...fields,
+      id,
+      objectId,
+      displayId: id,
+      periodId,
+      sequence: index + 1,
+      loggedAt,
+      updatedAt: NOW,
+    };
+  });
+  return {
+    object: owner,
+    policy,
+    periods: periods.map(period => ({ ...period, objectId })).sort(byStart),
+    displays: entries
+      .map((entry, index) => ({
+        ...BLANK_DISPLAY,
+        id: entry.id,
+        objectId,
+        ending: isOngoing(entry) ? 'whenTakenDown' : 'onDate',
+        exhibitionId: displays[index].exhibitionId ?? null,
+      }))
+      .sort(byId),
     entries,
-  );
+    loggerImports,
+  };
 }
 
 /** Adds a display as the entry form does. */
-export const withDisplay = (ledger, display, today = TODAY) => saveDisplay(ledger, null, display, aContext(today));
+export const withDisplay = (ledger, fields, today = TODAY) =>
+  saveEntry(ledger, { ...AS_TYPED, fields }, aContext(today));
+
+/** One step on each of its displays. */
+export const onEachDisplay = (ledger, step) => ledger.displays.reduce((edited, { id }) => step(edited, id), ledger);
 
 /** Every day for 8 hours, with no background. */
 export const anExhibition = (fields = {}) => ({

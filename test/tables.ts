@@ -11,7 +11,7 @@ export async function importFile(content, { ledgers = [], policies = [], answers
     { mappings: await openImport(bytesOf(content)), answers, replace },
     { policies, ledgersFor: async () => ledgers, context: aContext(), run: finish },
   );
-  return { ...merge, ledgers: merge.drafts.map(draft => draft.ledger), changes: finish(changesOf(merge, policies)) };
+  return { ...merge, ledgers: merge.edits.map(({ after }) => after), changes: finish(changesOf(merge, policies)) };
 }
 
 export async function loggerOf(content, answers = {}) {

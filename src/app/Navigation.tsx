@@ -10,8 +10,8 @@ import { AddObjects } from '../screens/exhibitions/AddObjects';
 import { ChooseMembers } from '../screens/exhibitions/ChooseMembers';
 import { ExhibitionDetail } from '../screens/exhibitions/ExhibitionDetail';
 import { ExhibitionEditor } from '../screens/exhibitions/ExhibitionEditor';
-import { ExhibitionStep } from '../screens/exhibitions/ExhibitionStep';
 import { ExhibitionsTab } from '../screens/exhibitions/ExhibitionsTab';
+import { ExhibitionStep } from '../screens/exhibitions/ExhibitionStep';
 import { ReadingRound } from '../screens/exhibitions/ReadingRound';
 import { Rotation } from '../screens/exhibitions/Rotation';
 import { History } from '../screens/history/History';
@@ -21,6 +21,7 @@ import { ImportLogger } from '../screens/logger/ImportLogger';
 import { ObjectDetail } from '../screens/objects/ObjectDetail';
 import { ObjectEditor } from '../screens/objects/ObjectEditor';
 import { ObjectsTab } from '../screens/objects/ObjectsTab';
+import { Review } from '../screens/objects/Review';
 import { WeekPatternEditor } from '../screens/patterns/WeekPatternEditor';
 import { WeekPatterns } from '../screens/patterns/WeekPatterns';
 import { NextPeriods } from '../screens/periods/NextPeriods';
@@ -28,8 +29,8 @@ import { PeriodEditor } from '../screens/periods/PeriodEditor';
 import { AssignPolicy } from '../screens/policies/AssignPolicy';
 import { Policies } from '../screens/policies/Policies';
 import { PolicyEditor } from '../screens/policies/PolicyEditor';
-import { SettingsTab } from '../screens/settings/SettingsTab';
 import type { RouteProps, Routes } from '../screens/routes';
+import { SettingsTab } from '../screens/settings/SettingsTab';
 import { useColours } from '../ui/theme';
 import { TabBar } from './TabBar';
 
@@ -51,6 +52,7 @@ const SCREENS: { [Name in keyof Routes]: ComponentType<RouteProps<Name>> } = {
   ObjectDetail,
   ObjectEditor,
   PeriodEditor,
+  Review,
   NextPeriods,
   History,
   EntryEditor,

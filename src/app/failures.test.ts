@@ -34,7 +34,7 @@ test('a full database loses nothing from the forms of an object', async () => {
   await fillEntry(user, '1 Mar 2027', '10 Mar 2027');
   await saveOnFullDisk('Save', { Note: 'North wall' });
   await taps(/^Actions for/, 'New reading');
-  await saveOnFullDisk('Save', { 'From date': '5 Mar 2027', 'Display lux': '40' });
+  await saveOnFullDisk('Save', { 'From date': '5 Mar 2027', 'Display lux': '60' });
   await taps(/^Actions for/, 'Extend');
   await saveOnFullDisk('Save', { 'New end date': '20 Mar 2027' });
   await taps(/^Actions for/, 'Import a logger file');

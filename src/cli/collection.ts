@@ -2,7 +2,7 @@ import { closeSync, openSync, readSync } from 'node:fs';
 import { toIso } from '../domain/day';
 import { Refusal } from '../domain/records/changes';
 import type { Ledger } from '../domain/records/ledger';
-import type { Policy } from '../domain/records/records';
+import type { Exhibition, Policy } from '../domain/records/records';
 import type { Id } from '../domain/records/values';
 import { finish } from '../domain/work';
 import { isBackup, LineSplitter } from '../formats/backup/backupFile';
@@ -36,6 +36,7 @@ export class FileCollection {
   readonly unusedColumns = new Set<string>();
   private readonly byId = new Map<Id, Ledger>();
   private policies: readonly Policy[] = [];
+  private exhibitions: readonly Exhibition[] = [];
   private ids = 0;
 
   /** Each with its policy as the last file left it. */
@@ -53,6 +54,7 @@ export class FileCollection {
       if (this.byId.size || this.policies.length)
         throw new Refusal('A backup replaces everything, so give it as the first file.');
       this.policies = backup.records.policies;
+      this.exhibitions = backup.records.exhibitions;
       for (const ledger of backup.ledgers) this.byId.set(ledger.object.id, ledger);
     } catch (error) {
       this.problems.push(problemOf(error, file));
@@ -66,12 +68,13 @@ export class FileCollection {
       now: new Date().toISOString(),
       newId: () => String(++this.ids),
       showDate: toIso,
+      exhibitions: this.exhibitions,
     };
-    const { tables, drafts, policies, problems } = await importTables(
+    const { tables, edits, policies, problems } = await importTables(
       { mappings, answers: options, replace: Boolean(options.replace) },
       { policies: this.policies, ledgersFor: async () => this.ledgers, context, run: finish },
     );
-    for (const { ledger } of drafts) this.byId.set(ledger!.object.id, ledger!);
+    for (const { after } of edits) this.byId.set(after.object.id, after);
     for (const heading of tables.flatMap(({ mapping }) => unusedHeadings(mapping))) this.unusedColumns.add(heading);
     this.policies = policies;
     for (const problem of problems) this.problems.push({ file, ...problem });

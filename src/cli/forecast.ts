@@ -1,8 +1,8 @@
 import { type Day, toIso } from '../domain/day';
-import { lifetimeOf } from '../domain/dose/lifetime';
 import { forecast } from '../domain/limits/forecast';
+import { lifetimeOf } from '../domain/limits/lifetime';
 import { breachesOf, LIMIT_NAMES } from '../domain/limits/limits';
-import { outlook } from '../domain/limits/outlook';
+import { hasDaysOutside, outlook } from '../domain/limits/outlook';
 import { toLuxHours } from '../domain/quantities';
 import type { Ledger } from '../domain/records/ledger';
 import { chunks } from '../domain/work';
@@ -16,13 +16,16 @@ function iso(day: Day | null): string | null {
   return day === null ? null : toIso(day);
 }
 
-function figuresOf(ledger: Ledger, today: Day): object {
-  const breaches = breachesOf(ledger);
+export function commandFigures(ledger: Ledger, today: Day): object {
+  const breaches = breachesOf(ledger, today);
+  const lifetime = lifetimeOf(ledger, today);
   return {
     accessionNo: ledger.object.accessionNo,
     title: ledger.object.title,
     policy: ledger.policy?.name ?? null,
-    lifetime: toLuxHours(lifetimeOf(ledger, today).total),
+    lifetime: toLuxHours(lifetime.total),
+    received: toLuxHours(lifetime.received),
+    outsidePeriods: toLuxHours(lifetime.outsidePeriods),
     breaches: Object.fromEntries(
       LIMIT_NAMES.map(name => [name, { logged: iso(breaches[name].logged), planned: iso(breaches[name].planned) }]),
     ),
@@ -49,21 +52,22 @@ function figuresOf(ledger: Ledger, today: Day): object {
   };
 }
 
-function rowsOf(ledger: Ledger, today: Day): string[][] {
+export function commandRows(ledger: Ledger, today: Day): string[][] {
   const { accessionNo, title } = ledger.object;
   const short = title.length > TITLE_WIDTH ? `${title.slice(0, TITLE_WIDTH - 1)}…` : title;
-  if (!ledger.periods.length) return [[accessionNo, short, '', '', '', '', 'No budget period.']];
-  return ledger.periods.map(period => {
+  const periods = hasDaysOutside(ledger, today) ? [...ledger.periods, null] : ledger.periods;
+  if (!periods.length) return [[accessionNo, short, '', '', '', '', 'No budget period.']];
+  return periods.map(period => {
     const ahead = outlook(ledger, period, today);
-    const { remaining, planned } = ahead.forecast;
+    const { forecast: own } = ahead;
+    const figures = own ? [own.period.allowance, own.remaining, own.planned].map(show.dose) : ['', '', ''];
+    const received = own ? '' : ` ${show.dose(lifetimeOf(ledger, today).outsidePeriods)} received on these days.`;
     return [
       accessionNo,
       short,
-      period.label,
-      show.dose(period.allowance),
-      show.dose(remaining),
-      show.dose(planned),
-      verdictOf(ahead, ledger.policy, today, show).headline,
+      period?.label ?? '(none)',
+      ...figures,
+      verdictOf(ahead, ledger.policy, today, show).headline + received,
     ];
   });
 }
@@ -78,13 +82,13 @@ export async function forecastCommand(files: readonly string[], options: Options
     process.stdout.write('{"objects":[');
     for (const [index, page] of chunks(ledgers, 200).entries()) {
       process.stdout.write(
-        (index ? ',' : '') + JSON.stringify(page.map(ledger => figuresOf(ledger, options.today))).slice(1, -1),
+        (index ? ',' : '') + JSON.stringify(page.map(ledger => commandFigures(ledger, options.today))).slice(1, -1),
       );
     }
     process.stdout.write(`],${JSON.stringify({ unusedColumns, problems }).slice(1)}\n`);
   } else {
     const header = ['Number', 'Title', 'Period', 'Allowance', 'Remaining', 'Planned', 'Verdict'];
-    if (ledgers.length) printTable([header, ...ledgers.flatMap(ledger => rowsOf(ledger, options.today))], 3);
+    if (ledgers.length) printTable([header, ...ledgers.flatMap(ledger => commandRows(ledger, options.today))], 3);
     console.log(`\n${show.count(ledgers.length, 'object')}, as of ${toIso(options.today)}. Figures are lux-hours.`);
     if (unusedColumns.length) printTable([['Columns not used:', unusedColumns.join(', ')]]);
   }

@@ -35,6 +35,7 @@ const program = new Command('museum-light')
 fileCommand('forecast')
   .description('forecast each object in object lists, ledgers, policy tables or a backup')
   .argument('<file...>', 'CSV, TSV, workbook or backup files, read in order')
+  .option('--replace', 'let a later file replace what an earlier one says of the same days')
   .option('--today <date>', 'the day to forecast from, as YYYY-MM-DD', isoDate)
   .action(async (files, options) => (await import('./forecast')).forecastCommand(files, { today, ...options }));
 

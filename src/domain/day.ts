@@ -23,6 +23,13 @@ export const FIRST_DAY: Day = Date.UTC(FIRST_YEAR, 0, 1) / MS_PER_DAY;
 export const LAST_DAY: Day = Date.UTC(LAST_YEAR, 11, 31) / MS_PER_DAY;
 export const ALL_TIME: DateRange = { start: FIRST_DAY, end: LAST_DAY };
 
+/** The end of what is ongoing. It is after every date, so no date that a user gives can be taken for it. */
+export const NO_END: Day = LAST_DAY + 1;
+
+export function isOngoing({ end }: DateRange): boolean {
+  return end === NO_END;
+}
+
 function daysInMonth(year: number, month: number): number {
   const leap = year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
   return month === 2 && leap ? 29 : (DAYS_IN_MONTH[month - 1] ?? 0);
@@ -106,4 +113,49 @@ export function uncovered(range: DateRange, others: readonly DateRange[]): DateR
 
 export function earliest(...days: (Day | null)[]): Day | null {
   return days.reduce((first, day) => (day !== null && (first === null || day < first) ? day : first), null);
+}
+
+/** The parts of these ranges that lie within the bounds. */
+export function within<T extends DateRange>(ranges: readonly T[], bounds: DateRange): T[] {
+  const kept: T[] = [];
+  for (const range of ranges) {
+    const shared = intersection(range, bounds);
+    if (shared) kept.push(shared.start === range.start && shared.end === range.end ? range : { ...range, ...shared });
+  }
+  return kept;
+}
+
+/** Ranges in date order, with those that touch made one. */
+export function joined(ranges: readonly DateRange[]): DateRange[] {
+  const runs: { start: Day; end: Day }[] = [];
+  for (const { start, end } of ranges) {
+    const last = runs[runs.length - 1];
+    if (last?.end === start - 1) last.end = end;
+    else runs.push({ start, end });
+  }
+  return runs;
+}
+
+/** The range cut wherever one of `others`, which do not overlap, starts or ends. */
+export function cutBy(range: DateRange, others: readonly DateRange[]): DateRange[] {
+  return [...within(others, range), ...uncovered(range, others)]
+    .sort(byStart)
+    .map(({ start, end }) => ({ start, end }));
+}
+
+export function onwardsFrom(start: Day): DateRange {
+  return { start, end: NO_END };
+}
+
+export function upTo(end: Day): DateRange {
+  return { start: FIRST_DAY, end };
+}
+
+export function rangeText(range: DateRange, showDate: (day: Day) => string): string {
+  if (range.start === range.end) return showDate(range.start);
+  return `${showDate(range.start)} – ${isOngoing(range) ? 'ongoing' : showDate(range.end)}`;
+}
+
+export function hasOverlap(ranges: readonly DateRange[]): boolean {
+  return [...ranges].sort(byStart).some((range, index, all) => index > 0 && range.start <= all[index - 1]!.end);
 }

@@ -47,3 +47,9 @@ export function levelToLux(level: number, unit: LightUnit): Hundredths {
 export function luxToLevel(lux: Hundredths, unit: LightUnit): number {
   return fromHundredths(unit === 'fc' ? Math.round(lux / LUX_PER_FOOT_CANDLE) : lux);
 }
+
+/** A limit in `unit`, rounded down, so that typing the figure shown stays within it. */
+export function levelWithin(limit: Hundredths, unit: LightUnit): number {
+  const nearest = luxToLevel(limit, unit);
+  return levelToLux(nearest, unit) > limit ? fromHundredths(toHundredths(nearest) - 1) : nearest;
+}

@@ -23,3 +23,9 @@ export function chunks<T>(items: readonly T[], size: number): T[][] {
     items.slice(index * size, (index + 1) * size),
   );
 }
+
+export function* mapped<T, R>(items: readonly T[], convert: (item: T) => R): Work<R[]> {
+  const results: R[] = [];
+  for (const item of items) yield results.push(convert(item)) / items.length;
+  return results;
+}

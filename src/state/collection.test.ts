@@ -2,18 +2,21 @@ import { copyFileSync, existsSync, readFileSync, rmSync, writeFileSync } from 'n
 import { join } from 'node:path';
 import fc from 'fast-check';
 import { anyLedger, seeded } from '../../test/arbitraries';
-import { aDisplay, aLedger, anExhibition, aPeriod, aPolicy, NOW, range, TODAY } from '../../test/builders';
+import { aDisplay, aLedger, anExhibition, aPeriod, aPolicy, NOW, onEachDisplay, TODAY } from '../../test/builders';
 import { adding, aTask, backupText, device, openSession, readBackup } from '../../test/collection';
 import { dump, mainDatabase, storage, useNewFolder } from '../../test/phone/sqlite';
-import { deleteEntries } from '../domain/actions/entries';
-import { editLedgers } from '../domain/actions/ledgerEdit';
+import { deletePeriod } from '../domain/actions/deletePeriod';
+import { ledgerChanges } from '../domain/actions/ledgerEdit';
 import { changeSettings, deletePolicy, savePolicy } from '../domain/actions/library';
-import { deletePeriod, savePeriod } from '../domain/actions/periods';
-import { applyReading, logUpTo } from '../domain/actions/running';
+import { savePeriod } from '../domain/actions/periods';
+import { applyReading, deleteEntries, logDays } from '../domain/actions/running';
+import { lossesOf, UnstatedLoss } from '../domain/dose/received';
 import { standing } from '../domain/limits/standing';
 import { toDose } from '../domain/quantities';
 import { change } from '../domain/records/changes';
+import { displayOf } from '../domain/records/display';
 import { weekOf } from '../domain/records/light';
+import { STORED } from '../domain/records/stored';
 import { historyText } from '../formats/wording/history';
 import { Database } from '../storage/database';
 import { migrate, MIGRATIONS, schemaVersion, UNSAVED_TABLES } from '../storage/migrations';
@@ -24,8 +27,14 @@ let session;
 const collection = () => session.state.collection;
 const all = async () => collection().queries.ledgers(await collection().queries.ids());
 const mainFile = () => join(storage.folder, 'museum-light.db');
-const editAll = edit => async (_, context) => editLedgers('Edited', await all(), ledger => edit(ledger, context));
-const idsOf = ledger => ledger.entries.map(({ id }) => id);
+const editAll = edit => async (_, context) => {
+  const edits = (await all()).map(before => ({ before, after: edit(before, context) }));
+  return {
+    summary: 'Edited',
+    changes: edits.flatMap(({ before, after }) => ledgerChanges(before, after)),
+    stated: lossesOf(edits, TODAY),
+  };
+};
 
 async function reopen(meanwhile = () => {}) {
   await session.close();
@@ -110,11 +119,18 @@ test('backup then restore gives identical records and figures', () =>
 
 const ACTIONS = [
   editAll(() => null),
-  editAll(ledger => deletePeriod(ledger, ledger.periods[0].id)),
-  editAll(ledger => deleteEntries(ledger, idsOf(ledger))),
-  editAll((ledger, context) => logUpTo(ledger, idsOf(ledger), TODAY - 20, context)),
+  editAll((ledger, context) => deletePeriod(ledger, ledger.periods[0].id, true, context)),
+  editAll((ledger, context) => deleteEntries(ledger, ledger.entries, context)),
+  editAll((ledger, context) => logDays(ledger, ledger.entries, TODAY - 20, context)),
   editAll((ledger, context) =>
-    applyReading(ledger, idsOf(ledger), { day: TODAY, lux: 700, readBy: null, meter: null, applyBack: false }, context),
+    onEachDisplay(ledger, (held, id) =>
+      applyReading(
+        held,
+        id,
+        { day: Math.min(TODAY, displayOf(held, id).end), lux: 700, readBy: null, meter: null, applyBack: false },
+        context,
+      ),
+    ),
   ),
   editAll((ledger, context) =>
     savePeriod(ledger, ledger.periods[0].id, { ...ledger.periods[0], allowance: toDose(1) }, context),
@@ -164,7 +180,7 @@ test('history records old and new values, policy changes and undos, and outlives
   const [{ object, policy, periods }] = await all();
   await collection().undo(await collection().run(ACTIONS[5]));
   await collection().run((_, context) => savePolicy([policy], policy.id, { ...policy, restDays: 60 }, context));
-  await collection().run(editAll(ledger => deletePeriod(ledger, periods[0].id)));
+  await collection().run(editAll((ledger, context) => deletePeriod(ledger, periods[0].id, false, context)));
   const texts = (await collection().queries.history(object.id))
     .map(event => historyText(event, collection().show))
     .map(({ title, lines }) => `${title}: ${lines.at(-1)}`);
@@ -172,7 +188,7 @@ test('history records old and new values, policy changes and undos, and outlives
     'Policy assignment added: Policy: Works on paper',
     'Period 2027 added: Allowance: 15,000 lux-hours',
     'Period 2027 changed: Allowance: 15,000 lux-hours → 1 lux-hour',
-    'Undo: Period 2027 changed: Allowance: 1 lux-hour → 15,000 lux-hours',
+    'Undo: Period 2027 changed back: Allowance: 1 lux-hour → 15,000 lux-hours',
     'Policy Works on paper changed: Rest days: 30 → 60',
     'Period 2027 deleted: Allowance: 15,000 lux-hours',
   ]);
@@ -268,7 +284,9 @@ test('a newer database is refused', async () => {
 test('a migration is preceded by a copy, and one that fails leaves no trace', async () => {
   const database = await Database.open('museum-light.db');
   const keepCopy = jest.fn();
-  await expect(migrate(database, keepCopy, [...MIGRATIONS, ['CREATE TABLE added (id)', 'NONSENSE']])).rejects.toThrow();
+  await expect(
+    migrate(database, { keepCopy }, [...MIGRATIONS, ['CREATE TABLE added (id)', 'NONSENSE']]),
+  ).rejects.toThrow();
   expect([keepCopy.mock.calls.length, await schemaVersion(database), dump().added]).toEqual([
     1,
     MIGRATIONS.length,
@@ -277,9 +295,8 @@ test('a migration is preceded by a copy, and one that fails leaves no trace', as
 });
 
 test('a backup whose records contradict each other is refused', async () => {
-  await collection().run(
-    adding([aLedger({ periods: [aPeriod(2027), aPeriod(2027, range('2027-06-01', '2028-05-31'))] })]),
-  );
+  await collection().run(adding([aLedger({ periods: [aPeriod(2027), aPeriod(2028)] })]));
+  mainDatabase().exec(`UPDATE budget_periods SET start_date = '2027-01-01'`);
   await expect(readBackup(await backupText(collection()))).rejects.toThrow('do not agree');
 });
 
@@ -303,4 +320,46 @@ test('the database and backup of each format open whole', async () => {
     await session.restore(await readBackup(readFileSync(`test/fixtures/format-${version}.mlbackup`)), true, aTask());
     expect(dump(...UNSAVED_TABLES)).toEqual(opened);
   }
+});
+
+test('every field has its column, and every column its field', () => {
+  for (const { name, columns } of Object.values(STORED)) {
+    const held = mainDatabase()
+      .prepare(`SELECT name, type = 'JSON_TEXT' AS isList FROM pragma_table_info(?) ORDER BY name`)
+      .all(name);
+    expect(held).toEqual(
+      columns
+        .map(column => ({ name: column.name, isList: Number(column.isList) }))
+        .sort((a, b) => (a.name < b.name ? -1 : 1)),
+    );
+  }
+});
+
+test('a backup that lacks a column restores with that field’s blank', async () => {
+  await collection().run(everything());
+  const before = dump(...UNSAVED_TABLES);
+  mainDatabase().exec('ALTER TABLE exposure_entries DROP COLUMN service_hours');
+  const text = await backupText(collection());
+  await install();
+  await session.restore(await readBackup(text), true, aTask());
+  expect(dump(...UNSAVED_TABLES)).toEqual(before);
+});
+
+test('the write path refuses a loss that was not stated, or was stated too small', async () => {
+  await collection().run(everything());
+  const { changes, stated } = await ACTIONS[2](null, collection().context());
+  const before = dump();
+  for (const told of [undefined, [{ ...stated[0], dose: stated[0].dose - 1 }]])
+    await expect(collection().run(() => ({ summary: 'Deleted', changes, stated: told }))).rejects.toBeInstanceOf(
+      UnstatedLoss,
+    );
+  expect(dump()).toEqual(before);
+});
+
+test('a stale change that only adds rows is checked too', async () => {
+  await collection().run(adding([aLedger()]));
+  const nextYear = editAll((ledger, context) => savePeriod(ledger, null, aPeriod(2028), context));
+  const stale = await nextYear(null, collection().context());
+  await collection().run(nextYear);
+  await expect(collection().run(() => stale)).rejects.toThrow('have changed');
 });

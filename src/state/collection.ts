@@ -91,16 +91,17 @@ export class Collection {
       now: this.device.now().toISOString(),
       newId: this.device.newId,
       showDate: this.show.date,
+      exhibitions: this.library.exhibitions,
     };
   }
 
   /** Null when the action found nothing to change. */
   run(action: Action, task = new Task(this.device)): Promise<Done | null> {
     return this.write(async () => {
-      const { summary, changes } = await action(this.queries, this.context(), task);
+      const { summary, changes, stated } = await action(this.queries, this.context(), task);
       if (!changes.length) return null;
       const written = await this.commit(task.begin('Saving'), (sql, context) =>
-        writeChanges(sql, changes, null, context),
+        writeChanges(sql, { changes, stated }, null, context),
       );
       const done = { ...written, summary };
       runInAction(() => (this.latest = done));
@@ -112,7 +113,7 @@ export class Collection {
     return this.write(async () => {
       if (done !== this.latest) throw new Refusal('Only the latest action can be undone');
       await this.commit(task.begin('Undoing'), (sql, context) =>
-        writeChanges(sql, reversed(done.changes), done, context),
+        writeChanges(sql, { changes: reversed(done.changes) }, done, context),
       );
     });
   }
@@ -129,9 +130,9 @@ export class Collection {
     job: (sql: Sql, context: WriteContext) => Promise<T>,
     state?: DeviceState,
   ): Promise<T> {
-    const { now, today } = this.context();
+    const { now, today, showDate } = this.context();
     const [result, library] = await this.database.transaction(async sql => {
-      const written = await job(sql, { reader: this.reader, today, now, onProgress: task.step });
+      const written = await job(sql, { reader: this.reader, today, now, showDate, onProgress: task.step });
       await writeDeviceState(sql, {
         unsavedSince: this.library.deviceState.unsavedSince ?? now,
         uncopiedSince: now,

@@ -1,4 +1,5 @@
 import { makeObservable, observableRef, reaction, runInAction } from 'mobx';
+import { localDay } from '../domain/day';
 import { Refusal } from '../domain/records/changes';
 import type { Settings } from '../domain/records/records';
 import type { Backup } from '../formats/backup/backupReader';
@@ -7,6 +8,7 @@ import { Database } from '../storage/database';
 import { migrate, schemaVersion } from '../storage/migrations';
 import { SafetyCopies } from '../storage/safetyCopies';
 import { select, upsert } from '../storage/tables';
+import { upgradeRecords } from '../storage/upgradeRecords';
 import { writeBackup } from '../storage/wholeDatabase';
 import { makeDailyCopy, restore } from './backups';
 import { Collection, readLibrary } from './collection';
@@ -88,13 +90,13 @@ export class Session {
   }
 
   private async load(database: Database): Promise<Collection> {
-    await migrate(database, () => {
-      if (!this.copies) throw new Error('No safety copy could be made before the upgrade.');
-      return this.copies.make(
-        (at, put) => writeBackup(database, at, put),
-        'migration',
-        this.device.now().toISOString(),
-      );
+    const now = this.device.now();
+    await migrate(database, {
+      keepCopy: () => {
+        if (!this.copies) throw new Error('No safety copy could be made before the upgrade.');
+        return this.copies.make((at, put) => writeBackup(database, at, put), 'migration', now.toISOString());
+      },
+      upgradeRecords: (sql, from) => upgradeRecords(sql, from, localDay(now)),
     });
     const library = await database.read(async sql => {
       if (!(await select(sql, 'settings')).length) await upsert(sql, 'settings', [firstSettings(this.device)]);

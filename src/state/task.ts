@@ -44,13 +44,4 @@ export class Task {
       await this.step(next.value);
     }
   }
-
-  async map<T, R>(items: readonly T[], convert: (item: T) => R): Promise<R[]> {
-    const results: R[] = [];
-    for (const item of items) {
-      results.push(convert(item));
-      await this.step(results.length / items.length);
-    }
-    return results;
-  }
 }

@@ -1,5 +1,5 @@
-import { assembleLedgers, type Ledger } from '../domain/records/ledger';
-import type { LoggerImport } from '../domain/records/records';
+import { assembleLedgers, type Ledger, LEDGER_TABLES } from '../domain/records/ledger';
+import type { LoggerImport, Records } from '../domain/records/records';
 import type { Id } from '../domain/records/values';
 import type { Sql } from './database';
 import { IN_LIST, select } from './tables';
@@ -15,28 +15,27 @@ export class LedgerReader {
   /** In the order of `ids`, without those that do not exist. */
   async read(sql: Sql, ids: readonly Id[]): Promise<Ledger[]> {
     const list = JSON.stringify(ids);
-    const [found, periods, entries, policies] = await Promise.all([
+    const [objects, periods, displays, entries] = await Promise.all([
       select(sql, 'objects', `WHERE id ${IN_LIST}`, list),
       select(sql, 'periods', `WHERE object_id ${IN_LIST}`, list),
+      select(sql, 'displays', `WHERE object_id ${IN_LIST}`, list),
       select(sql, 'entries', `WHERE object_id ${IN_LIST}`, list),
-      select(sql, 'policies'),
     ]);
+    const held = new Map(objects.map(object => [object.id, object]));
+    return this.assemble(sql, { objects: ids.flatMap(id => held.get(id) ?? []), periods, displays, entries });
+  }
+
+  /** Makes ledgers of these rows, with the policies and logger imports that the database holds for them. */
+  async assemble(sql: Sql, rows: Records<'objects' | (typeof LEDGER_TABLES)[number]>): Promise<Ledger[]> {
     if (this.imports.size > KEPT_IMPORTS) this.forget();
     const loggerImports: LoggerImport[] = [];
-    for (const id of new Set(entries.flatMap(entry => entry.loggerImportIds))) {
+    for (const id of new Set(rows.entries.flatMap(entry => entry.loggerImportIds))) {
       const logger = this.imports.get(id) ?? (await select(sql, 'loggerImports', 'WHERE id = ?', id))[0];
       if (!logger) continue;
       this.imports.set(id, logger);
       loggerImports.push(logger);
     }
-    const byId = new Map(found.map(object => [object.id, object]));
-    return assembleLedgers({
-      objects: ids.flatMap(id => byId.get(id) ?? []),
-      periods,
-      entries,
-      policies,
-      loggerImports,
-    });
+    return assembleLedgers({ ...rows, loggerImports, policies: await select(sql, 'policies') });
   }
 
   forget(): void {

@@ -1,5 +1,5 @@
 import { Refusal } from '../domain/records/changes';
-import type { Database } from './database';
+import type { Database, Sql } from './database';
 
 const WEEK = `open_weekdays INTEGER NOT NULL, display_hours INTEGER NOT NULL, hours_by_weekday JSON_TEXT NOT NULL, holidays JSON_TEXT NOT NULL`;
 const ROOM = `${WEEK}, background_lux INTEGER NOT NULL, service_lux INTEGER NOT NULL, service_hours JSON_TEXT NOT NULL,
@@ -49,6 +49,34 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     `CREATE INDEX index_by_expiry ON object_index (valid_until)`,
     `CREATE TABLE device_state (name TEXT PRIMARY KEY, value TEXT)`,
   ],
+  // Each entry starts as a display of its own, which `upgradeRecords` then joins up.
+  [
+    `ALTER TABLE objects ADD COLUMN sample_edited INTEGER NOT NULL DEFAULT 0`,
+    `CREATE TABLE displays (id TEXT PRIMARY KEY, object_id TEXT NOT NULL REFERENCES objects ON DELETE CASCADE,
+      exhibition_id TEXT REFERENCES exhibitions, spot TEXT, ending TEXT NOT NULL, starts_with_exhibition INTEGER NOT NULL,
+      taken_down INTEGER NOT NULL, review TEXT)`,
+    `INSERT INTO displays SELECT id, object_id, exhibition_id, spot, 'onDate', 0, 0, NULL FROM exposure_entries`,
+    `CREATE INDEX displays_by_object ON displays (object_id)`,
+    `CREATE INDEX displays_by_exhibition ON displays (exhibition_id, object_id) WHERE exhibition_id IS NOT NULL`,
+    `CREATE INDEX displays_to_review ON displays (object_id) WHERE review IS NOT NULL`,
+    `ALTER TABLE exposure_entries RENAME TO old_entries`,
+    `CREATE TABLE exposure_entries (id TEXT PRIMARY KEY, object_id TEXT NOT NULL REFERENCES objects ON DELETE CASCADE,
+      display_id TEXT NOT NULL REFERENCES displays ON DELETE CASCADE, period_id TEXT REFERENCES budget_periods ON DELETE SET NULL,
+      sequence INTEGER NOT NULL, status TEXT NOT NULL, start_date TEXT NOT NULL, end_date TEXT, display_lux INTEGER NOT NULL, ${ROOM},
+      measured_total INTEGER, logger_import_ids JSON_TEXT NOT NULL, confirmed_low_days JSON_TEXT NOT NULL,
+      imported_logger_days JSON_TEXT NOT NULL, read_on TEXT, read_by TEXT, meter TEXT, note TEXT, edited_by_hand JSON_TEXT NOT NULL,
+      logged_at TEXT, updated_at TEXT NOT NULL)`,
+    `INSERT INTO exposure_entries SELECT id, object_id, id, period_id, sequence, status, start_date, end_date, display_lux, open_weekdays,
+      display_hours, hours_by_weekday, holidays, background_lux, service_lux, service_hours, daylight_lux, daylight_hours, extra_light,
+      measured_total, logger_import_ids, confirmed_low_days, imported_logger_days, read_on, read_by, meter, note, '[]', logged_at,
+      updated_at FROM old_entries`,
+    `DROP TABLE old_entries`,
+    `CREATE INDEX entries_by_object ON exposure_entries (object_id)`,
+    `CREATE INDEX entries_by_display ON exposure_entries (display_id)`,
+    `CREATE INDEX entries_by_period ON exposure_entries (period_id)`,
+    `CREATE INDEX entries_by_update ON exposure_entries (updated_at) WHERE open_weekdays > 0`,
+    `CREATE INDEX entries_with_loggers ON exposure_entries (logger_import_ids, object_id) WHERE logger_import_ids <> '[]'`,
+  ],
 ];
 
 /** What a backup leaves out: a cache that is worked out again from the records, and facts about this device. */
@@ -58,20 +86,27 @@ export function schemaVersion(database: Database): Promise<number> {
   return database.read(sql => sql.value<number>('PRAGMA user_version'));
 }
 
-/** Each migration commits together with its version number. `keepCopy` runs first if there is anything to lose. */
+export interface Upgrade {
+  /** Runs first, if there is anything to lose. */
+  readonly keepCopy: () => Promise<void>;
+  /** Brings the records up to date once the schema is. It is given the version that they were stored in. */
+  readonly upgradeRecords: (sql: Sql, from: number) => Promise<void>;
+}
+
+/** The schema, the records and the version number commit together. */
 export async function migrate(
   database: Database,
-  keepCopy: () => Promise<void>,
+  { keepCopy, upgradeRecords }: Upgrade,
   migrations = MIGRATIONS,
 ): Promise<void> {
   const version = await schemaVersion(database);
   if (version > migrations.length)
     throw new Refusal('These records were saved by a newer version of Museum Light. Update the app to open them.');
-  if (version > 0 && version < migrations.length) await keepCopy();
-  for (let next = version + 1; next <= migrations.length; next++) {
-    await database.transaction(async sql => {
-      for (const statement of migrations[next - 1]!) await sql.run(statement);
-      await sql.run(`PRAGMA user_version = ${next}`);
-    });
-  }
+  if (version === migrations.length) return;
+  if (version > 0) await keepCopy();
+  await database.transaction(async sql => {
+    for (const statement of migrations.slice(version).flat()) await sql.run(statement);
+    if (version > 0) await upgradeRecords(sql, version);
+    await sql.run(`PRAGMA user_version = ${migrations.length}`);
+  });
 }

@@ -1,4 +1,4 @@
-import { type DateRange, toIso } from '../domain/day';
+import { type Day, toIso } from '../domain/day';
 import type { HistoryEvent } from '../domain/records/history';
 import type { Ledger } from '../domain/records/ledger';
 import type { Entry } from '../domain/records/records';
@@ -71,7 +71,12 @@ export class Queries {
   }
 
   idsInExhibition(exhibitionId: Id): Promise<Id[]> {
-    return this.inOrder('SELECT object_id FROM exposure_entries WHERE exhibition_id = ?', exhibitionId);
+    return this.inOrder('SELECT object_id FROM displays WHERE exhibition_id = ?', exhibitionId);
+  }
+
+  /** Objects with a display that the upgrade has still to tell or ask about. */
+  idsToReview(): Promise<Id[]> {
+    return this.inOrder('SELECT object_id FROM displays WHERE review IS NOT NULL');
   }
 
   idsWithLogger(importId: Id): Promise<Id[]> {
@@ -81,17 +86,15 @@ export class Queries {
     );
   }
 
-  /** Objects whose last period ends within these dates. */
-  idsWithLastPeriodEnding({ start, end }: DateRange): Promise<Id[]> {
+  idsWithLastPeriodEndingBy(day: Day): Promise<Id[]> {
     return this.inOrder(
-      'SELECT object_id FROM budget_periods GROUP BY object_id HAVING max(end_date) BETWEEN ? AND ?',
-      toIso(start),
-      toIso(end),
+      'SELECT object_id FROM budget_periods GROUP BY object_id HAVING max(end_date) <= ?',
+      toIso(day),
     );
   }
 
-  /** The display that was saved last. A new entry starts from its week. */
-  async lastDisplay(): Promise<Entry | null> {
+  /** The entry on display that was saved last. A new entry starts from its week. */
+  async lastEntry(): Promise<Entry | null> {
     const [entry] = await this.database.read(sql =>
       select(sql, 'entries', 'WHERE open_weekdays > 0 ORDER BY updated_at DESC LIMIT 1'),
     );

@@ -16,6 +16,8 @@ export interface ScreenProps {
   readonly top?: ReactNode;
   /** Stays above the keyboard. */
   readonly footer?: ReactNode;
+  /** A line above the footer's buttons. */
+  readonly aboveFooter?: ReactNode;
   /** The body is a `List` or a `Body` of its own. */
   readonly scrollsItself?: boolean;
   readonly children?: ReactNode;
@@ -36,6 +38,7 @@ export function Screen({
   actions,
   top,
   footer,
+  aboveFooter,
   scrollsItself,
   children,
 }: ScreenProps): ReactElement {
@@ -74,6 +77,7 @@ export function Screen({
       {footer ? (
         <View style={[bar, { paddingBottom: bottom, borderTopWidth: 1 }]}>
           <View style={[READABLE, styles.footer]}>
+            {aboveFooter}
             <Inline>{footer}</Inline>
           </View>
         </View>
@@ -123,6 +127,6 @@ const styles = StyleSheet.create({
   top: { paddingHorizontal: SPACE.l },
   body: { padding: SPACE.l, gap: SPACE.l },
   listPart: { paddingTop: SPACE.m, paddingBottom: SPACE.xs, gap: SPACE.m },
-  footer: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  footer: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s, gap: SPACE.s },
   list: { flex: 1 },
 });

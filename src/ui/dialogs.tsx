@@ -1,21 +1,14 @@
 import { createContext, type ReactElement, type ReactNode, useContext, useMemo, useState } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
-import { Button } from './Button';
+import { Asking, type Question, type Ticked } from './Asking';
 import type { ChoiceProps } from './choices';
-import { Inline, Row, type RowProps, Stack } from './layout';
+import { Row, type RowProps } from './layout';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
 import { Toast, type ToastMessage } from './Toast';
 
-export interface Question {
-  readonly title: string;
-  readonly text: string;
-  readonly confirm: string;
-  readonly cancel?: string;
-  readonly destructive?: boolean;
-}
-
 export interface Dialogs {
+  /** Resolves to the ticks, or to null if the user declines. */
+  readonly ask: (question: Question) => Promise<Ticked | null>;
   readonly confirm: (question: Question) => Promise<boolean>;
   readonly menu: (title: string, items: readonly (RowProps | false | null)[]) => void;
   readonly choose: <T>(choice: ChoiceProps<T>) => void;
@@ -59,7 +52,16 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
           (item, index) => item && <Row key={index} trailing={null} {...item} onPress={closeThen(item.onPress)} />,
         ),
       );
+    const ask: Dialogs['ask'] = question =>
+      new Promise(answer =>
+        open(
+          question.title,
+          <Asking question={question} onAnswer={ticked => closeThen(() => answer(ticked))()} />,
+          () => answer(null),
+        ),
+      );
     return {
+      ask,
       menu,
       toast: setToast,
       cover: setCover,
@@ -73,28 +75,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
             onPress: () => onChange(option.value),
           })),
         ),
-      confirm: ({ title, text, confirm, cancel = 'Cancel', destructive }) =>
-        new Promise(answer => {
-          const buttons = (
-            <Inline>
-              <Button grow label={cancel} onPress={closeThen(() => answer(false))} />
-              <Button
-                grow
-                kind={destructive ? 'destructive' : 'primary'}
-                label={confirm}
-                onPress={closeThen(() => answer(true))}
-              />
-            </Inline>
-          );
-          open(
-            title,
-            <Stack gap="l">
-              <Text>{text}</Text>
-              {buttons}
-            </Stack>,
-            () => answer(false),
-          );
-        }),
+      confirm: async question => (await ask(question)) !== null,
     };
   }, []);
 

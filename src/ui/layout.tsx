@@ -118,15 +118,18 @@ export function Figure({
   );
 }
 
-/** `open` forces it open, such as when it holds an error. */
+/** `open` forces it open, such as when it holds an error. It also opens whenever `content` changes to some text. */
 export function Disclosure({
   label,
   children,
   initiallyOpen = false,
   open: forced,
-}: Children & { label: string; initiallyOpen?: boolean; open?: boolean }): ReactElement {
+  content = '',
+}: Children & { label: string; initiallyOpen?: boolean; open?: boolean; content?: string }): ReactElement {
   const [opened, setOpened] = useState(initiallyOpen);
-  if (forced && !opened) setOpened(true);
+  const [seen, setSeen] = useState(content);
+  if (content !== seen) setSeen(content);
+  if (!opened && (forced || (content && content !== seen))) setOpened(true);
   return (
     <View>
       <Tap aria-expanded={opened} onPress={() => setOpened(!opened)}>

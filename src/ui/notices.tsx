@@ -67,7 +67,7 @@ export function Flag({ text, tone = 'red' }: { text: string; tone?: Tone }): Rea
   return (
     <Beside gap="xs">
       <Icon name={TONE_ICONS[tone]} colour={tone} size={16} />
-      <Text kind="small" colour={tone} role={tone === 'plum' ? 'alert' : undefined}>
+      <Text kind="small" colour={tone} style={styles.shrinks} role={tone === 'plum' ? 'alert' : undefined}>
         {text}
       </Text>
     </Beside>
@@ -108,6 +108,7 @@ export function Loading(): ReactElement {
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: SPACE.m, padding: SPACE.m, borderRadius: RADIUS.control },
   words: { flex: 1, minWidth: 0, gap: SPACE.xs },
+  shrinks: { flexShrink: 1 },
   badge: { paddingHorizontal: SPACE.s, paddingVertical: 2, borderRadius: RADIUS.bar, flexShrink: 1 },
   empty: { paddingVertical: SPACE.xl * 2, gap: SPACE.m, width: '100%', maxWidth: 360, alignSelf: 'center' },
   centre: { alignItems: 'center', gap: SPACE.m, paddingBottom: SPACE.m },

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { addAllObjects, fillAll, importTable, newExhibition, printList } from './steps';
+import { act, addAllObjects, fillAll, importTable, newExhibition, printList } from './steps';
 
 /** The same user, with a count of taps and field entries. */
 function counting(user) {
@@ -11,14 +11,6 @@ function counting(user) {
     };
   }
   return counted;
-}
-
-async function act(user, name, fields, save) {
-  await user.tap('Actions');
-  await user.tap(name);
-  await fillAll(user, fields);
-  await user.see(/objects? changes?/);
-  await user.tap(save);
 }
 
 export const exhibitions = {
@@ -33,7 +25,7 @@ export const exhibitions = {
     await user.tap('+ 2 weeks');
     await user.see('After this: 1 of 40 objects does not fit.');
     await user.tap('Extend');
-    await user.see('Last safe date: 7 May 2027 · Highest: 42 lux');
+    await user.see('Latest end: 7 May 2027 · Level that fits from today: 26 lux');
     await act(user, 'Log up to a date', {}, 'Log');
     await user.see('Exhibition logged');
     await user.tap('Export');
@@ -52,17 +44,19 @@ export const exhibitions = {
       Array.from({ length: 30 }, (_, index) => `N.${index}, Bowl, glazed, 50`).join('\n'),
     );
     await user.tap('Continue with 30 objects');
+    await user.tap('Since 1 Jan 2027', 'radio');
     await user.fill('Allowance for new periods', '150000');
-    await user.see('After this: All 30 objects fit.');
+    await user.see('After this: All 30 objects fit until 31 Dec 2027.');
     await user.tap('Add to exhibition');
-    await user.see('All 30 objects fit.');
+    await user.see('All 30 objects fit until 31 Dec 2027.');
     assert.ok(user.steps <= 20, `${user.steps} steps`);
 
     await user.setToday('2027-11-15');
     await user.tap('Add the next periods');
     await user.see('30 objects change');
     await user.tap('Add periods');
-    await user.see('50 lux · 1 Jan 2027 – 31 Dec 2028 · 292,400 lux-hours');
+    await user.see('All 30 objects fit until 31 Dec 2028.');
+    await user.see('50 lux · 1 Jan 2027 – ongoing · 127,600 lux-hours so far');
     await user.seeNo('Add the next periods');
   },
   async 'readings, a closure day, an event and an early close reach the ledgers, and deleting keeps what is logged'(
@@ -108,12 +102,12 @@ export const exhibitions = {
     await user.tap('Plan a rotation');
     await user.tap('Paste numbers', 'radio');
     await user.fill('Accession numbers', 'p.2, P.1\nX.9');
-    await user.tap('Choose these');
     await user.see('Not in the collection: X.9');
     await user.tap('Continue with 2 objects');
     await fillAll(user, { Spot: 'North wall', 'Display lux': '50' });
     await user.see('Left uncovered: 26 Jul 2027 – 29 Aug 2027.');
     await user.tap('Accept this plan');
+    await user.see('North wall is empty: 26 Jul 2027 – 29 Aug 2027.');
     await user.tap('Timeline', 'tab');
     await user.see('7 Jun 2027 – 20 Jun 2027');
     await user.see('21 Jun 2027 – 25 Jul 2027');

@@ -37,6 +37,8 @@ export const files = {
     await user.tap(/^Actions for/);
     await user.tap('Logger readings');
     await user.tap(/2 Mar 2027/, 'checkbox');
+    await user.see('A.1 loses 376 lux-hours that it has already received, 2 Mar 2027.');
+    await user.tap('Save anyway');
     await user.figure('Measured by logger on 2 days', '1,544');
     await user.tap('Remove this import');
     await user.tap('Remove');
@@ -132,7 +134,7 @@ export const files = {
     const refusals = [
       [text.slice(0, -200), /cut off/],
       [text.replace('Map', 'Mop'), /checksum does not match/],
-      [text.replace('"version":1', '"version":99'), /newer version/],
+      [text.replace(/"version":\d+/, '"version":99'), /newer version/],
       [ONE_ENTRY, /not a Museum Light backup/],
     ];
     for (const [content, reason] of refusals) {

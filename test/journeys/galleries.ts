@@ -55,7 +55,7 @@ export const galleries = {
     await fillEntry(user, '1 Jun 2027', '30 Jul 2027');
     await user.see('This does not fit. Over the allowance for 2027 by 9,000 lux-hours.');
     await user.tap('What fits?');
-    await user.see('Highest light level: 31 lux');
+    await user.see('Level that fits: 31 lux');
     await user.see('Most hours a day: 5 hours');
     await user.figure('Earliest start', 'None');
     await user.tap('Latest end date: 7 Jul 2027');
@@ -95,7 +95,7 @@ export const galleries = {
     await fillEntry(user, '1 Jan 2010', '30 Apr 2027');
     await user.tap('Logged', 'radio');
     await user.tap('Save');
-    await user.see(/split over 18 periods.*2010 to 2026 will be created, with 150,000 lux-hours each/);
+    await user.see(/split into 18 entries.*17 new periods, 2010 to 2026: 150,000 lux-hours each/);
     await user.tap('Split and save');
     await user.tap('Periods', 'tab');
     await user.figure('Lifetime total', '2,531,600 lux-hours');
@@ -103,12 +103,12 @@ export const galleries = {
   async 'a permanent display takes one step a year'(user) {
     await importTable(
       user,
-      `${LEDGER_HEADER}\nA.1,Map,2026-06-01,2027-05-31,150000,planned,2026-06-01,2027-05-31,50,8,Mon-Sun,0`,
+      `${LEDGER_HEADER}\nA.1,Map,2026-06-01,2027-05-31,150000,planned,2026-06-01,ongoing,50,8,Mon-Sun,0`,
     );
     await user.see('134,000 received, not yet logged: 89% in all');
     await user.tap('More');
     await user.tap(/^Next periods/);
-    await user.see('New period 2027–28: 150,000 lux-hours · 146,400 lux-hours more');
+    await user.see('New period 2027–28: 150,000 lux-hours');
     await user.tap('Add periods');
     await user.see('Next periods added');
     await user.setToday('2027-06-10');
@@ -161,6 +161,8 @@ export const galleries = {
     await user.see('Hand-coloured estate map');
     await user.tap('Settings', 'tab');
     await user.tap(/Remove the sample collection/);
+    await user.tap('Keep what I have changed', 'checkbox');
+    await user.tap('Remove');
     await user.tap('Objects', 'tab');
     await user.see('No objects yet');
   },
@@ -185,6 +187,9 @@ export const galleries = {
     await user.fill('Allowance', '15.000');
     await user.see('15.000 could mean 15000 or 15. Type the one you mean.');
     await user.tap('Delete period');
+    await user.seeNo(/loses/);
+    await user.tap('Also delete its 1 entry', 'checkbox');
+    await user.see(/loses 20,000 lux-hours/);
     await user.tap('Delete');
     await user.see('Add a budget period');
   },

@@ -100,3 +100,78 @@ export function printList(allowances) {
     ...allowances.map((allowance, index) => `P.${index + 1},Print ${index + 1},2027-01-01,2027-12-31,${allowance}`),
   ].join('\n');
 }
+
+/** Rows of `[number, year, allowance, status, start, end]`, at 50 lux for 8 hours every day. They may stop early. */
+export function ledgerOf(...rows) {
+  const lines = rows.map(([number, year, allowance, ...entry]) =>
+    [
+      number,
+      `Print ${number}`,
+      year && `${year}-01-01`,
+      year && `${year}-12-31`,
+      allowance,
+      ...(entry.length ? [...entry, 50, 8, 'Mon-Sun', 0] : []),
+    ].join(),
+  );
+  return [LEDGER_HEADER, ...lines].join('\n');
+}
+
+export async function openEntries(user, number) {
+  await user.tap('Objects', 'tab');
+  await user.tap(new RegExp(`Print ${number}`));
+  await user.tap('Entries', 'tab');
+}
+
+/** A step from the ⋯ menu of the last entry. One with a form is saved once its preview shows `preview`. */
+export async function step(user, name, fields, preview) {
+  await user.tap(/^Actions for/);
+  await user.tap(name);
+  if (!fields) return;
+  await fillAll(user, fields);
+  await user.see(preview);
+  await user.tap('Save');
+  await user.seeNo(/^Now /);
+}
+
+export async function startAct(user, name, fields) {
+  await user.tap('Actions');
+  await user.tap(name);
+  await fillAll(user, fields);
+}
+
+/** One of an exhibition's actions, saved once its preview is there. */
+export async function act(user, name, fields, save) {
+  await startAct(user, name, fields);
+  await user.see(/objects? changes?/);
+  await user.tap(save);
+}
+
+export async function chooseToAdd(user, titles, part) {
+  await user.tap('Add objects');
+  for (const title of titles) await user.tap(new RegExp(title), 'checkbox');
+  await user.tap(/^Continue with/);
+  await user.fill('Display lux', '50');
+  if (!part) return;
+  await user.tap('Only for part of the show');
+  await fillAll(user, part);
+}
+
+export async function addChosen(user, titles, part) {
+  await chooseToAdd(user, titles, part);
+  await user.see(/^After this/);
+  await user.tap('Add to exhibition');
+  await user.see('Objects added');
+}
+
+export async function addNextPeriods(user) {
+  await user.tap('More');
+  await user.tap(/^Next periods/);
+  await user.see(/objects? changes?/);
+  await user.tap('Add periods');
+  await user.see('Next periods added');
+}
+
+export async function discard(user) {
+  await user.tap('Back');
+  await user.tap('Discard');
+}

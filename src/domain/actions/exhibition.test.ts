@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { anyLedger, anyLight, seeded } from '../../../test/arbitraries';
+import { anyLedger, anyLight, anyPolicy, seeded } from '../../../test/arbitraries';
 import {
   aContext,
   aDisplay,
@@ -12,20 +12,27 @@ import {
   withDisplay,
 } from '../../../test/builders';
 import { daysOf, slowFitCheck } from '../../../test/oracle';
-import { withPeriodsFor } from './bulk';
-import { saveDisplay } from './entries';
-import { renew } from './renewal';
-import { logUpTo } from './running';
 import { weekdayOf } from '../day';
-import { plannedDisplay } from '../dose/display';
 import { forecast } from '../limits/forecast';
 import { toDose } from '../quantities';
-import { reviseStay } from './revise';
+import { displaysIn } from '../records/display';
+import { plannedEntry } from '../records/entry';
+import { finish } from '../work';
+import { AS_TYPED, saveEntry } from './entries';
+import { reviseExhibition } from './exhibitions';
+import { savePeriod, withPeriodsFor } from './periods';
 import { planRotation } from './rotation';
-import { addStay, roomDisplay, stayIds } from './stay';
+import { logUpTo } from './running';
+import { addStay, roomEntry } from './stay';
 
 const context = { ...aContext(), allowance: toDose(15_000) };
-const whole = lux => ({ lux, start: null, end: null, spot: null });
+const whole = lux => ({ lux, start: null, end: null, spot: null, endsOngoing: true });
+
+function revised(ledger, exhibition, changed) {
+  const choices = { changed, endsOwnDates: false, onlyFromToday: false };
+  return finish(reviseExhibition('Saved', { exhibition, ledgers: [ledger] }, choices, context)).rows[0];
+}
+
 const figures = ledger => ledger.periods.map(period => forecast(ledger, period, TODAY));
 const between = (min, max) => fc.noBias(fc.integer({ min, max }));
 
@@ -40,10 +47,10 @@ test('an exhibition, however it is revised, gives the figures of the same entry 
     );
   fc.assert(
     fc.property(shows, shows, between(0, 9000), (first, second, lux) => {
-      const byHand = show => figures(withDisplay(empty, plannedDisplay(show, { ...show, displayLux: lux })));
+      const byHand = show => figures(withDisplay(empty, plannedEntry(show, { ...show, displayLux: lux })));
       const added = addStay(empty, first, whole(lux), context);
       expect(figures(added)).toEqual(byHand(first));
-      expect(figures(reviseStay(added, first, second, context))).toEqual(byHand(second));
+      expect(figures(revised(added, first, second).after)).toEqual(byHand(second));
     }),
     seeded(300),
   );
@@ -52,11 +59,15 @@ test('an exhibition, however it is revised, gives the figures of the same entry 
 test('logged days and edits made by hand survive a bulk change', () => {
   const show = anExhibition(range('2027-04-01', '2027-05-31'));
   let ledger = addStay(aLedger(), show, whole(5000), context);
-  ledger = logUpTo(ledger, stayIds(ledger, show), TODAY, context);
+  ledger = logUpTo(ledger, ledger.displays[0].id, TODAY, context);
   const [logged, planned] = ledger.entries;
-  ledger = saveDisplay(ledger, planned.id, { ...planned, displayHours: 400 }, context);
-  const revised = { ...show, displayHours: 1000, backgroundLux: 200, holidays: [day('2027-04-05'), day('2027-05-03')] };
-  expect(reviseStay(ledger, show, revised, context).entries).toEqual([
+  ledger = saveEntry(
+    ledger,
+    { ...AS_TYPED, entryId: planned.id, fields: { ...planned, displayHours: 400 } },
+    { ...context, exhibitions: [show] },
+  );
+  const changed = { displayHours: 1000, backgroundLux: 200, holidays: [day('2027-05-03')] };
+  expect(revised(ledger, show, changed).after.entries).toEqual([
     logged,
     expect.objectContaining({ displayHours: 400, backgroundLux: 200, holidays: [day('2027-05-03')] }),
   ]);
@@ -65,16 +76,22 @@ test('logged days and edits made by hand survive a bulk change', () => {
 test('an extension that clashes is refused by name', () => {
   const show = anExhibition(range('2027-06-01', '2027-06-10'));
   const ledger = addStay(aLedger({ displays: [aDisplay('2027-06-15', '2027-06-20')] }), show, whole(5000), context);
-  expect(() => reviseStay(ledger, show, { ...show, end: day('2027-06-24') }, context)).toThrow(
-    'Overlaps the planned entry 2027-06-15 – 2027-06-20',
-  );
+  expect(revised(ledger, show, { end: day('2027-06-24') }).leftOut).toEqual([
+    'It keeps its dates. Overlaps the planned entry 2027-06-15 – 2027-06-20',
+  ]);
 });
 
 test('a rotation has no overlap, every stay fits, and none could run to the next changeover', () => {
   let stayCount = 0;
   fc.assert(
     fc.property(
-      fc.array(anyLedger({ entriesPerPeriod: 1 }), { minLength: 1, maxLength: 4 }),
+      fc.array(
+        anyLedger({
+          entriesPerPeriod: 1,
+          policy: fc.option(anyPolicy.map(limits => ({ ...limits, periodAllowance: context.allowance }))),
+        }),
+        { minLength: 1, maxLength: 4 },
+      ),
       between(0, 6),
       between(10, 160),
       (ledgers, changeover, days) => {
@@ -84,26 +101,22 @@ test('a rotation has no overlap, every stay fits, and none could run to the next
           end: show.end,
           spot: 'Wall',
           changeover,
-          taken: [],
           objects: ledgers.map(ledger => ({ ledger, lux: 5000 })),
         };
-        const { stays, uncovered, rows } = planRotation(show, request, context);
+        const { stays, uncovered, rows } = planRotation({ exhibition: show, ledgers: [] }, request, context);
         expect([...stays, ...uncovered].flatMap(daysOf).sort((a, b) => a - b)).toEqual(daysOf(show));
         for (const { ledger, start, end } of stays) {
           const fits = last =>
             slowFitCheck(withPeriodsFor(ledger, show, context.allowance, context))(
-              roomDisplay(show, { start, end: last }, 5000, 'Wall'),
+              roomEntry(show, { start, end: last }, 5000),
             );
           expect(fits(end)).toBe(true);
           if (start > show.start) expect(weekdayOf(start)).toBe(changeover);
           if (end < show.end)
             expect([weekdayOf(end + 1), fits(Math.min(end + 7, show.end))]).toEqual([changeover, false]);
-          expect(
-            rows
-              .find(row => row.before === ledger)
-              .after.entries.filter(entry => entry.spot)
-              .flatMap(daysOf),
-          ).toEqual(daysOf({ start, end }));
+          expect(displaysIn(rows.find(row => row.before === ledger).after, show).flatMap(daysOf)).toEqual(
+            daysOf({ start, end }),
+          );
         }
         stayCount += stays.length;
       },
@@ -113,12 +126,9 @@ test('a rotation has no overlap, every stay fits, and none could run to the next
   expect(stayCount).toBeGreaterThan(50);
 });
 
-test('a permanent room’s event is counted when the object’s own next period continues the display', () => {
+test('a permanent room’s event is counted in a period that is added later', () => {
   const show = anExhibition({ end: null, extraLight: [{ day: day('2028-02-01'), lux: 10_000, hours: 300 }] });
-  const ledger = renew(addStay(aLedger(), show, whole(5000), context), aPeriod(2028), true, {
-    ...context,
-    exhibitions: [show],
-  });
+  const ledger = savePeriod(addStay(aLedger(), show, whole(5000), context), null, aPeriod(2028), context);
   expect(figures(ledger)[1].planned).toBe(toDose(366 * 400 + 300));
 });
 
@@ -127,8 +137,8 @@ test('planning a spot again never leaves two objects in it', () => {
   const hanging = addStay(aLedger(), show, { ...whole(5000), spot: 'Wall' }, context);
   const objects = [aLedger(), hanging].map(ledger => ({ ledger, lux: 5000 }));
   const { rows } = planRotation(
-    show,
-    { start: show.start, end: show.end, spot: 'Wall', changeover: 0, taken: [], objects },
+    { exhibition: show, ledgers: [hanging] },
+    { start: show.start, end: show.end, spot: 'Wall', changeover: 0, objects },
     context,
   );
   expect(rows.map(row => row.after.entries.length)).toEqual([1, 0]);

@@ -1,9 +1,16 @@
 import { uniqueKey } from '../accession';
-import { type ActionContext, type Change, change, changedRows, type ChangeSet, Refusal } from '../records/changes';
+import {
+  type ActionContext,
+  type Change,
+  change,
+  changedRows,
+  type ChangeSet,
+  found,
+  Refusal,
+} from '../records/changes';
 import { checked, policyFields, RECORD_CHECKS, weekPatternFields } from '../records/checks';
 import type { MuseumObject, Policy, PolicyFields, Settings, WeekPattern, WeekPatternFields } from '../records/records';
 import type { Id } from '../records/values';
-import { found } from './ledgerEdit';
 
 /** What the whole collection shares: policies, week patterns and settings. */
 

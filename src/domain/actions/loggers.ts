@@ -1,42 +1,72 @@
-import { type DateRange, type Day, overlaps } from '../day';
-import type { ActionContext } from '../records/changes';
+import { contains, type DateRange, type Day, overlaps } from '../day';
+import type { LoggerDay } from '../dose/loggerDays';
+import { type ActionContext, change } from '../records/changes';
+import { sortedDays } from '../records/datedLight';
 import type { Ledger } from '../records/ledger';
-import type { LoggerImport } from '../records/records';
+import type { Entry, LoggerImport } from '../records/records';
 import type { Id } from '../records/values';
+import { type BulkPlan, bulkPlan, bulkRow } from './bulk';
 import { replaceEntries } from './ledgerEdit';
 
 /** Links the import to those of these entries that its days touch or adjoin, since a reading can hold past midnight. */
 export function linkLogger(
   ledger: Ledger,
-  entryIds: readonly Id[],
+  entries: readonly Entry[],
   logger: LoggerImport,
   days: DateRange,
-  { now }: ActionContext,
+  context: ActionContext,
 ): Ledger {
   const reach = { start: days.start - 1, end: days.end + 1 };
   const loggerImports = [...ledger.loggerImports.filter(({ id }) => id !== logger.id), logger];
-  return replaceEntries({ ...ledger, loggerImports }, entryIds, entry =>
-    overlaps(entry, reach) && !entry.loggerImportIds.includes(logger.id)
-      ? { ...entry, loggerImportIds: [...entry.loggerImportIds, logger.id], updatedAt: now }
-      : entry,
+  return replaceEntries(
+    { ...ledger, loggerImports },
+    entries,
+    entry =>
+      overlaps(entry, reach) && !entry.loggerImportIds.includes(logger.id)
+        ? { ...entry, loggerImportIds: [...entry.loggerImportIds, logger.id] }
+        : entry,
+    context,
   );
 }
 
 /** Low days were confirmed for the readings as they were, so they must be confirmed again. */
-export function unlinkLogger(ledger: Ledger, importId: Id, { now }: ActionContext): Ledger {
-  const linked = ledger.entries.filter(entry => entry.loggerImportIds.includes(importId)).map(({ id }) => id);
-  return replaceEntries(ledger, linked, entry => ({
+export function unlinkLogger(ledger: Ledger, importId: Id, context: ActionContext): Ledger {
+  const linked = ledger.entries.filter(entry => entry.loggerImportIds.includes(importId));
+  const unlink = (entry: Entry): Entry => ({
     ...entry,
     loggerImportIds: entry.loggerImportIds.filter(id => id !== importId),
     confirmedLowDays: [],
-    updatedAt: now,
-  }));
+  });
+  return replaceEntries(ledger, linked, unlink, context);
 }
 
-export function setConfirmedLowDays(ledger: Ledger, entryId: Id, days: readonly Day[], { now }: ActionContext): Ledger {
-  return replaceEntries(ledger, [entryId], entry => ({
-    ...entry,
-    confirmedLowDays: [...days].sort((a, b) => a - b),
-    updatedAt: now,
-  }));
+export function setConfirmedLowDays(ledger: Ledger, id: Id, days: readonly Day[], context: ActionContext): Ledger {
+  return replaceEntries(ledger, [{ id }], entry => ({ ...entry, confirmedLowDays: sortedDays(days) }), context);
+}
+
+/** Stores a file's readings once, and links them to the entries of each target. `days` are those that it has readings on. */
+export function importLogger(
+  targets: readonly { readonly ledger: Ledger; readonly entries: readonly Entry[] }[],
+  file: Omit<LoggerImport, 'id' | 'importedAt'>,
+  days: readonly LoggerDay[],
+  context: ActionContext,
+): BulkPlan {
+  const known = targets
+    .flatMap(({ ledger }) => ledger.loggerImports)
+    .find(({ readings }) => readings === file.readings);
+  const logger = known ?? { ...file, id: context.newId(), importedAt: context.now };
+  const touches = targets.some(({ entries }) => entries.some(entry => days.some(({ day }) => contains(entry, day))));
+  const rows = targets.map(({ ledger, entries }) =>
+    bulkRow(ledger, held =>
+      touches
+        ? linkLogger(held, entries, logger, { start: days[0]!.day, end: days[days.length - 1]!.day }, context)
+        : held,
+    ),
+  );
+  return bulkPlan(
+    'Logger file imported',
+    rows,
+    context,
+    touches && !known ? [change('loggerImports', null, logger)] : [],
+  );
 }

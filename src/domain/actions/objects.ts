@@ -22,7 +22,7 @@ export function checkAccessionFree(holder: MuseumObject | null | undefined, edit
 
 export function newLedger(fields: Description, policy: Policy | null, { newId, now }: ActionContext): Ledger {
   const object = { ...BLANK_OBJECT, ...tidied(fields, policy), id: newId(), createdAt: now, updatedAt: now };
-  return { object, policy, periods: [], entries: [], loggerImports: [] };
+  return { object, policy, periods: [], displays: [], entries: [], loggerImports: [] };
 }
 
 export function editObject(ledger: Ledger, fields: Description, policy: Policy | null, { now }: ActionContext): Ledger {

@@ -1,13 +1,21 @@
-import { type Day, overlaps } from '../day';
-import { type ActionContext, Refusal } from '../records/changes';
+import { type DateRange, type Day, overlaps, rangeText } from '../day';
+import { goesWithoutPeriods } from '../limits/judge';
+import { nextPeriods, type PeriodDraft, periodsNeeded } from '../planning/periodDrafts';
+import type { Dose } from '../quantities';
+import { type ActionContext, found, Refusal } from '../records/changes';
 import { checked, periodFields } from '../records/checks';
 import type { Ledger } from '../records/ledger';
 import type { Period, PeriodFields } from '../records/records';
 import type { Id } from '../records/values';
-import { found, nameEntry, showRange, withPeriods } from './ledgerEdit';
+import { mapped, type Work } from '../work';
+import { type BulkPlan, bulkPlan, bulkRow } from './bulk';
+import { nameEntry, withPeriods } from './ledgerEdit';
+import { settled } from './settle';
 
-/** Adds a period, or changes the one with this id. */
-export function savePeriod(
+/** Periods only lay budgets over time. None of this starts, continues or ends a display. */
+
+/** Adds a period, or changes the one with this id. The ledger is left for the caller to settle. */
+export function withPeriod(
   ledger: Ledger,
   id: Id | null,
   input: PeriodFields,
@@ -21,13 +29,13 @@ export function savePeriod(
   const clash = others.find(other => overlaps(other, fields));
   if (clash) {
     throw new Refusal(
-      `Overlaps the period ${clash.label} (${showRange(clash, context)})`,
+      `Overlaps the period ${clash.label} (${rangeText(clash, context.showDate)})`,
       clash.start > fields.start ? 'end' : 'start',
     );
   }
-  const outside = ledger.entries.find(
-    entry => entry.periodId === id && (entry.start < fields.start || entry.end > fields.end),
-  );
+  const outside =
+    old &&
+    ledger.entries.find(entry => entry.periodId === id && (entry.start < fields.start || entry.end > fields.end));
   if (outside) {
     throw new Refusal(
       `These dates leave out ${nameEntry(outside, context)}`,
@@ -44,20 +52,59 @@ export function savePeriod(
   return withPeriods(ledger, [...others, period]);
 }
 
-export function addPeriods(ledger: Ledger, periods: readonly PeriodFields[], context: ActionContext): Ledger {
-  return periods.reduce((edited, fields) => savePeriod(edited, null, fields, context), ledger);
+/** It takes in the days of its dates that had no period. */
+export function savePeriod(ledger: Ledger, id: Id | null, fields: PeriodFields, context: ActionContext): Ledger {
+  return settled(withPeriod(ledger, id, fields, context), context);
 }
 
-/** What later periods carried over from it is no longer kept anywhere else, so their marks are cleared. */
-export function deletePeriod(ledger: Ledger, id: Id): Ledger {
-  const { start } = found(ledger.periods, id);
-  return {
-    ...ledger,
-    periods: ledger.periods
-      .filter(period => period.id !== id)
-      .map(period =>
-        period.start > start && period.priorCarriedOver ? { ...period, priorCarriedOver: false } : period,
-      ),
-    entries: ledger.entries.filter(entry => entry.periodId !== id),
-  };
+/** Adds those that have an allowance. */
+export function withDrafts(ledger: Ledger, drafts: readonly PeriodDraft[], context: ActionContext): Ledger {
+  return drafts.reduce(
+    (edited, { allowance, ...draft }) =>
+      allowance === null ? edited : withPeriod(edited, null, { ...draft, allowance }, context),
+    ledger,
+  );
+}
+
+function withAllowance(ledger: Ledger, drafts: readonly PeriodDraft[], allowance: Dose | null): PeriodDraft[] {
+  return drafts.map(draft => ({
+    ...draft,
+    allowance: draft.allowance ?? (goesWithoutPeriods(ledger) ? null : allowance),
+  }));
+}
+
+/** Adds the periods that these dates lack. `allowance` is for those that neither a policy nor a neighbour gives one. */
+export function withPeriodsFor(
+  ledger: Ledger,
+  range: DateRange,
+  allowance: Dose | null,
+  context: ActionContext,
+): Ledger {
+  return withDrafts(ledger, withAllowance(ledger, periodsNeeded(ledger, range), allowance), context);
+}
+
+/** What a user adds to the periods that are offered. */
+export interface Approval {
+  readonly allowance: Dose | null;
+  readonly approvedBy: string | null;
+}
+
+/** Adds them all, or refuses if one has no allowance. */
+export function addPeriods(
+  ledger: Ledger,
+  offered: readonly PeriodDraft[],
+  { allowance, approvedBy }: Approval,
+  context: ActionContext,
+): Ledger {
+  const drafts = offered.map(draft => {
+    if ((draft.allowance ?? allowance) === null)
+      throw new Refusal(`The new period ${draft.label} needs an allowance`, 'allowance');
+    return { ...draft, allowance: draft.allowance ?? allowance, approvedBy: approvedBy ?? draft.approvedBy };
+  });
+  return settled(withDrafts(ledger, drafts, context), context);
+}
+
+export function* renewPeriods(ledgers: readonly Ledger[], approval: Approval, context: ActionContext): Work<BulkPlan> {
+  const renew = (ledger: Ledger): Ledger => addPeriods(ledger, nextPeriods(ledger, context.today), approval, context);
+  return bulkPlan('Next periods added', yield* mapped(ledgers, ledger => bulkRow(ledger, renew)), context);
 }

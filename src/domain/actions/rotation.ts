@@ -1,24 +1,26 @@
 import { type DateRange, type Day, uncovered, weekdayOf } from '../day';
 import { FitCheck } from '../limits/fit';
+import { goesWithoutPeriods, lastPossibleEnd } from '../limits/judge';
+import { sameSpot, tenanciesOf, type Tenancy } from '../planning/spots';
 import type { Hundredths } from '../quantities';
 import { Refusal } from '../records/changes';
+import { ENTRY_TOO_LONG } from '../records/checks';
+import { datesOf } from '../records/display';
 import type { Ledger } from '../records/ledger';
-import type { Exhibition } from '../records/records';
-import { bulkRow, type BulkRow, withPeriodsFor } from './bulk';
-import { endOn } from './running';
-import { addStay, roomDisplay, type StayContext, stayIds, stayOf } from './stay';
+import { type BulkPlan, bulkPlan, bulkRow, type BulkRow } from './bulk';
+import type { PlanContext } from './days';
+import type { Hanging } from './exhibitions';
+import { withPeriodsFor } from './periods';
+import { addStay, freedFrom, roomEntry } from './stay';
 
 export interface RotationRequest extends DateRange {
   readonly spot: string;
   /** The weekday on which an object can go up in another's place. Monday is 0. */
   readonly changeover: number;
   readonly objects: readonly { readonly ledger: Ledger; readonly lux: Hundredths }[];
-  /** When other objects already hang in this spot. */
-  readonly taken: readonly DateRange[];
 }
 
-export interface Rotation {
-  readonly rows: readonly BulkRow[];
+export interface Rotation extends BulkPlan {
   readonly stays: readonly (DateRange & { readonly ledger: Ledger })[];
   readonly uncovered: readonly DateRange[];
 }
@@ -36,53 +38,77 @@ function possibleEnds({ start, end }: DateRange, weekday: number): Day[] {
 
 /**
  * At each changeover, the first waiting object that can hang goes up for the longest stay that fits. A week in which none
- * can is left uncovered. An object that is already in the exhibition gives up its planned days from the rotation's start.
+ * can is left uncovered. Every chosen object gives up its planned days in the exhibition from the rotation's start.
  */
-export function planRotation(exhibition: Exhibition, request: RotationRequest, context: StayContext): Rotation {
-  const { spot, changeover } = request;
-  const rows = new Map<Ledger, BulkRow>();
-  const freed = (ledger: Ledger): Ledger => endOn(ledger, stayIds(ledger, exhibition), request.start - 1, context);
-  const waiting = request.objects.flatMap(({ ledger, lux }) => {
-    const trial = bulkRow(ledger, each => withPeriodsFor(freed(each), request, context.allowance, context));
-    rows.set(ledger, {
-      ...trial,
-      after: ledger,
-      changes: [],
-      refusal: trial.refusal ?? new Refusal('No dates are left on which it fits'),
-    });
-    return trial.refusal ? [] : { ledger, lux, check: new FitCheck(trial.after) };
+export function planRotation(
+  { exhibition, ledgers }: Hanging,
+  request: RotationRequest,
+  context: PlanContext,
+): Rotation {
+  const { changeover } = request;
+  if (request.start < exhibition.start || request.end > datesOf(exhibition).end)
+    throw new Refusal('Choose dates within the exhibition', request.start < exhibition.start ? 'start' : 'end');
+  if (request.end > lastPossibleEnd(request.start, request.start)) throw new Refusal(ENTRY_TOO_LONG, 'end');
+  const waiting = request.objects.map(({ ledger, lux }) => {
+    const freed = freedFrom(ledger, exhibition, request.start, context);
+    return {
+      ledger,
+      lux,
+      freed,
+      check: new FitCheck(withPeriodsFor(freed, request, context.allowance, context), context.today),
+    };
   });
+  const chosen = new Set(waiting.map(({ ledger }) => ledger.object.id));
+  const inSpot = (some: readonly Ledger[]): Tenancy[] =>
+    some.flatMap(tenanciesOf).filter(tenancy => sameSpot(tenancy, { exhibitionId: exhibition.id, spot: request.spot }));
+  const spot = inSpot(ledgers)[0]?.spot ?? request.spot;
+  const taken = inSpot([
+    ...ledgers.filter(({ object }) => !chosen.has(object.id)),
+    ...waiting.map(({ freed }) => freed),
+  ]);
 
+  const rows = new Map<Ledger, BulkRow>();
   const stays: Rotation['stays'][number][] = [];
   const hang = ({ start, end: last }: DateRange): Day | null => {
-    for (const [index, { ledger, lux, check }] of waiting.entries()) {
+    for (const [index, { ledger, lux, freed, check }] of waiting.entries()) {
       const end = possibleEnds({ start, end: last }, changeover).find(day =>
-        check.fits(roomDisplay(exhibition, { start, end: day }, lux, spot)),
+        check.fits([roomEntry(exhibition, { start, end: day }, lux)]),
       );
       if (end === undefined) continue;
-      const row = bulkRow(ledger, each => addStay(freed(each), exhibition, { start, end, lux, spot }, context));
-      rows.set(ledger, row);
-      if (row.refusal) continue;
+      // The stays that open and close the exhibition are planned to do so, and follow it if its dates change.
+      const dates = { start: start === exhibition.start ? null : start, end: end === exhibition.end ? null : end };
+      rows.set(
+        ledger,
+        bulkRow(ledger, () => addStay(freed, exhibition, { ...dates, lux, spot, endsOngoing: false }, context)),
+      );
       waiting.splice(index, 1);
       stays.push({ ledger, start, end });
       return end;
     }
     return null;
   };
-  for (const free of uncovered(request, request.taken)) {
+  for (const free of uncovered(request, taken)) {
     for (let start = free.start; start <= free.end && waiting.length;) {
       const end = hang({ start, end: free.end });
       start = end === null ? nextChangeover(start, changeover) : end + 1;
     }
   }
-  // One that hung in this spot under an earlier plan, and now gets no stay, must not keep days that others have taken.
-  for (const { ledger } of waiting) {
-    if (
-      stayOf(ledger, exhibition).some(
-        entry => entry.spot === spot && entry.status === 'planned' && entry.end >= request.start,
-      )
-    )
-      rows.set(ledger, bulkRow(ledger, freed));
+  const empty = uncovered(request, [...taken, ...stays]);
+  for (const { ledger, freed, check } of waiting) {
+    const lacksAllowance = !goesWithoutPeriods(ledger) && uncovered(request, check.ledger.periods).length > 0;
+    rows.set(
+      ledger,
+      bulkRow(ledger, (_, leaveOut) => {
+        if (lacksAllowance) throw new Refusal('It needs an allowance for these dates', 'allowance');
+        leaveOut(
+          empty.length
+            ? 'It gets no stay: it fits on none of the dates that are left'
+            : 'It gets no stay: the others cover every day',
+        );
+        return freed;
+      }),
+    );
   }
-  return { rows: [...rows.values()], stays, uncovered: uncovered(request, [...request.taken, ...stays]) };
+  const inOrder = request.objects.map(({ ledger }) => rows.get(ledger)!);
+  return { ...bulkPlan('Rotation saved', inOrder, context), stays, uncovered: empty };
 }

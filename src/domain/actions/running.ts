@@ -1,15 +1,27 @@
-import type { Day } from '../day';
-import { datedDetails } from '../dose/display';
+import {
+  type DateRange,
+  type Day,
+  earliest,
+  FIRST_DAY,
+  intersection,
+  isOngoing,
+  NO_END,
+  onwardsFrom,
+  rangeText,
+  upTo,
+} from '../day';
 import type { Hundredths } from '../quantities';
 import { type ActionContext, Refusal } from '../records/changes';
 import { checked, entryFields } from '../records/checks';
+import { displayOf, displaysOf, type WholeDisplay } from '../records/display';
 import type { Ledger } from '../records/ledger';
-import type { Entry } from '../records/records';
+import type { Display, Entry } from '../records/records';
 import type { Id } from '../records/values';
-import { addToDisplay, saveDisplay, splitAt } from './entries';
-import { found, nameEntry, replaceEntries } from './ledgerEdit';
+import { editDays, placed, type PlanContext, redated, removeDays, roomOfDisplay } from './days';
+import { patchDisplay } from './ledgerEdit';
+import { OWN_END, settled } from './settle';
 
-/** Steps on a display under way. Each takes the ids of its parts, and leaves the logged ones as they are. */
+/** Steps on a whole display, however periods, readings and logging have cut it. */
 
 export interface Reading {
   readonly day: Day;
@@ -20,65 +32,79 @@ export interface Reading {
   readonly applyBack: boolean;
 }
 
-function replacePlanned(ledger: Ledger, ids: readonly Id[], replace: (entry: Entry) => readonly Entry[]): Ledger {
-  return replaceEntries(ledger, ids, entry => (entry.status === 'planned' ? replace(entry) : entry));
-}
+/** A level is often read while a show is hung. Much earlier than that, the date is a slip. */
+const HANGING_DAYS = 60;
 
-export function logUpTo(ledger: Ledger, ids: readonly Id[], day: Day, context: ActionContext): Ledger {
+export function logDays(ledger: Ledger, entries: readonly Entry[], day: Day, context: ActionContext): Ledger {
   if (day > context.today) throw new Refusal('Days after today cannot be logged', 'day');
-  const logged = (entry: Entry): Entry => ({
-    ...entry,
-    status: 'logged',
-    loggedAt: context.now,
-    updatedAt: context.now,
-  });
-  return replacePlanned(ledger, ids, entry => {
-    const { before, from } = splitAt(ledger, entry, day + 1, context);
-    return [...before.map(logged), ...from];
-  });
-}
-
-/** Earlier days keep the old level, and so do later parts that have a more recent reading. */
-export function applyReading(ledger: Ledger, ids: readonly Id[], reading: Reading, context: ActionContext): Ledger {
-  const { day, lux, readBy, meter, applyBack } = reading;
-  const read = (entry: Entry): Entry => {
-    const fields = checked(entryFields, { ...entry, displayLux: lux, readOn: day, readBy, meter });
-    return { ...entry, ...fields, updatedAt: context.now };
-  };
-  return replacePlanned(ledger, ids, entry => {
-    if (entry.readOn !== null && entry.readOn > day && entry.start > day) return [entry];
-    const { before, from } = splitAt(ledger, entry, applyBack ? entry.start : day, context);
-    return [...before, ...from.map(read)];
-  });
-}
-
-/** Drops the planned days after `day`. */
-export function endOn(ledger: Ledger, ids: readonly Id[], day: Day, context: ActionContext): Ledger {
-  return replacePlanned(ledger, ids, entry => {
-    if (entry.end <= day) return [entry];
-    if (entry.measuredTotal !== null) {
-      throw new Refusal(`Edit ${nameEntry(entry, context)} itself: its measured total must be entered again`, 'day');
-    }
-    return entry.start > day ? [] : [{ ...entry, end: day, updatedAt: context.now }];
-  });
-}
-
-/** Ends the display on `day` and logs it. */
-export function takeDown(ledger: Ledger, ids: readonly Id[], day: Day, context: ActionContext): Ledger {
-  return logUpTo(endOn(ledger, ids, day, context), ids, day, context);
-}
-
-/** Carries a display on from its last part, `id`. Days that are logged or measured stay as they are. */
-export function extendTo(ledger: Ledger, id: Id, end: Day, context: ActionContext): Ledger {
-  const last = found(ledger.entries, id);
-  if (end <= last.end) throw new Refusal(`Choose a date after ${context.showDate(last.end)}`, 'end');
-  if (last.status === 'planned' && last.measuredTotal === null)
-    return saveDisplay(ledger, id, { ...last, end }, context);
-  const details = datedDetails(last, day => day > last.end);
-  return addToDisplay(
-    ledger,
-    last,
-    { ...last, ...details, status: 'planned', measuredTotal: null, start: last.end + 1, end },
+  return settled(
+    editDays(ledger, entries, upTo(day), part => ({ ...part, status: 'logged' }), context),
     context,
   );
+}
+
+export function logUpTo(ledger: Ledger, id: Id, day: Day, context: ActionContext): Ledger {
+  return logDays(ledger, displayOf(ledger, id).entries, day, context);
+}
+
+/** It sets the level until the next reading. On logged days that is a correction, which changes no status or typed total. */
+export function applyReading(ledger: Ledger, id: Id, reading: Reading, context: ActionContext): Ledger {
+  const { day, lux, readBy, meter, applyBack } = reading;
+  const { today, showDate } = context;
+  const display = displayOf(ledger, id);
+  const { entries } = display;
+  if (day > today) throw new Refusal('A reading cannot be dated after today', 'day');
+  if (day > display.end || day < Math.min(display.start, today) - HANGING_DAYS)
+    throw new Refusal(`It was not on display then: its dates are ${rangeText(display, showDate)}`, 'day');
+  const next = earliest(...entries.map(({ readOn }) => (readOn !== null && readOn > day ? readOn : null)));
+  const days = intersection(display, { start: day, end: next === null ? NO_END : next - 1 });
+  if (!days) throw new Refusal(`The reading of ${showDate(next!)} is later, and holds for all its days`, 'day');
+  const read = (part: Entry): Entry => ({
+    ...part,
+    ...checked(entryFields, { ...part, displayLux: lux, readOn: day, readBy, meter }),
+  });
+  const onwards = editDays(ledger, entries, days, read, context);
+  const unlogged = applyBack ? displayOf(onwards, id).entries.filter(({ status }) => status === 'planned') : [];
+  return settled(editDays(onwards, unlogged, upTo(day - 1), read, context), context);
+}
+
+/** How a display ends once its own action has given it this last day, or none. */
+export function ownEnding(display: Display, end: Day, context: ActionContext): Partial<Display> {
+  if (end !== NO_END) return OWN_END;
+  return { ...OWN_END, ending: roomOfDisplay(display, context)?.end === null ? 'withExhibition' : 'whenTakenDown' };
+}
+
+/** Gives the display a last day of its own, earlier or later. With `NO_END` it runs on until it is taken down. */
+export function endOn(ledger: Ledger, id: Id, end: Day, context: PlanContext): Ledger {
+  const display = displayOf(ledger, id);
+  if (end < display.start)
+    throw new Refusal(`Its first day is ${context.showDate(display.start)}, so it cannot end before that`, 'day');
+  const ended = redated(ledger, id, { start: display.start, end }, context);
+  return placed(ledger, patchDisplay(ended, id, ownEnding(display, end, context)), context);
+}
+
+/** Fixes its last day, and logs it. */
+export function takeDown(ledger: Ledger, id: Id, day: Day, context: PlanContext): Ledger {
+  if (day > context.today)
+    throw new Refusal('That is after today. To plan its last day, choose “End on a date”', 'day');
+  return patchDisplay(logUpTo(endOn(ledger, id, day, context), id, day, context), id, { takenDown: true });
+}
+
+/** The ongoing display that could end the day before these dates, to make room for them. */
+export function ongoingDuring(ledger: Ledger, dates: DateRange, exceptId?: Id): WholeDisplay | null {
+  if (!ledger.entries.some(isOngoing)) return null;
+  const canEnd = ({ id, start, entries }: WholeDisplay): boolean =>
+    id !== exceptId &&
+    start < dates.start &&
+    entries.every(entry => entry.end < dates.start || (entry.status === 'planned' && entry.measuredTotal === null));
+  return displaysOf(ledger).filter(isOngoing).filter(canEnd).pop() ?? null;
+}
+
+export function makeRoomFor(ledger: Ledger, dates: DateRange, exceptId: Id | undefined, context: PlanContext): Ledger {
+  const ongoing = ongoingDuring(ledger, dates, exceptId);
+  return ongoing ? endOn(ledger, ongoing.id, dates.start - 1, context) : ledger;
+}
+
+export function deleteEntries(ledger: Ledger, entries: readonly Entry[], context: ActionContext): Ledger {
+  return removeDays(ledger, entries, onwardsFrom(FIRST_DAY), context);
 }

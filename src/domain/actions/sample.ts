@@ -1,10 +1,11 @@
 import { addMonths, calendarDate } from '../day';
-import { plannedDisplay } from '../dose/display';
 import { periodLabel } from '../planning/periodDrafts';
 import { toDose, toHundredths } from '../quantities';
 import type { ActionContext, ChangeSet } from '../records/changes';
+import { plannedEntry } from '../records/entry';
+import type { Ledger } from '../records/ledger';
 import { BLANK_ENTRY, type EntryStatus } from '../records/records';
-import { saveDisplay } from './entries';
+import { AS_TYPED, saveEntry } from './entries';
 import { ledgerChanges } from './ledgerEdit';
 import { newLedger } from './objects';
 import { savePeriod } from './periods';
@@ -54,13 +55,21 @@ export function sampleCollection(context: ActionContext): ChangeSet {
     };
     let ledger = savePeriod({ ...bare, object: { ...bare.object, isSample: true } }, null, period, context);
     for (const [status, first, last, lux] of displays) {
-      const display = plannedDisplay(
+      const display = plannedEntry(
         { start: today + first, end: today + last },
         { ...room, displayLux: toHundredths(lux) },
       );
-      ledger = saveDisplay(ledger, null, { ...display, status }, context);
+      ledger = saveEntry(ledger, { ...AS_TYPED, fields: { ...display, status } }, { ...context, allowance: null });
     }
     return ledgerChanges(null, ledger);
   });
   return { summary: 'Sample collection loaded', changes };
+}
+
+/** With `keepsEdited`, one that a user has changed stays, as an ordinary object. */
+export function withoutSample(ledger: Ledger, keepsEdited: boolean): Ledger | null {
+  const { object } = ledger;
+  return keepsEdited && object.sampleEdited
+    ? { ...ledger, object: { ...object, isSample: false, sampleEdited: false } }
+    : null;
 }

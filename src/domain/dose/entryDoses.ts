@@ -18,6 +18,11 @@ export interface EntryTotals extends Readonly<Record<DosePart, Dose>> {
   readonly measuredDays: number;
 }
 
+export function addedTotals(a: EntryTotals, b: EntryTotals): EntryTotals {
+  const sums = Object.entries(a).map(([name, value]) => [name, value + b[name as 'total']]);
+  return { ...Object.fromEntries(sums), basis: a.basis === 'estimate' ? b.basis : a.basis };
+}
+
 const NONE: readonly never[] = [];
 
 /** What one entry or proposed display adds, over the days that it owns. Cost follows its exceptional days only. */

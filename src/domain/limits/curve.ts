@@ -1,5 +1,5 @@
-import { type DateRange, type Day, dayCount } from '../day';
-import { isLogged, isPlanned, runningDose, type Stretch, timelineOf, within } from '../dose/timeline';
+import { type DateRange, type Day, dayCount, within } from '../day';
+import { isLogged, isPlanned, runningDose, type Stretch, timelineOf } from '../dose/timeline';
 import type { Dose } from '../quantities';
 import type { Ledger } from '../records/ledger';
 import type { DayDose } from '../records/values';
@@ -31,14 +31,14 @@ function curve(stretches: readonly Stretch[], base: Dose, span: DateRange, landm
 }
 
 /** The lines of the cumulative chart, sampled so that ten years draw as quickly as two months. */
-export function curvesOf(ledger: Ledger, { period, logged, reachDate, overDate }: Forecast): Curves {
-  const stretches = within(timelineOf(ledger).stretches, period);
+export function curvesOf(ledger: Ledger, { period, logged, reachDate, overDate }: Forecast, today: Day): Curves {
+  const stretches = within(timelineOf(ledger, today).stretches, period);
   const loggedDays = stretches.filter(isLogged);
-  const plannedDays = stretches.filter(isPlanned);
+  const plans = stretches.filter(isPlanned);
   const landmarks = [reachDate, overDate].filter(day => day !== null);
-  const planStart = plannedDays[0]?.start;
+  const planStart = plans[0]?.start;
   const loggedEnd = Math.max(loggedDays[loggedDays.length - 1]?.end ?? period.start, (planStart ?? period.start) - 1);
-  const plan = planStart === undefined ? null : { start: planStart, end: plannedDays[plannedDays.length - 1]!.end };
+  const plan = planStart === undefined ? null : { start: planStart, end: plans[plans.length - 1]!.end };
   return {
     logged: curve(
       loggedDays,
@@ -46,6 +46,6 @@ export function curvesOf(ledger: Ledger, { period, logged, reachDate, overDate }
       { start: period.start, end: stretches.length ? loggedEnd : period.end },
       landmarks,
     ),
-    planned: plan ? curve(plannedDays, period.prior + logged, plan, landmarks) : [],
+    planned: plan ? curve(plans, period.prior + logged, plan, landmarks) : [],
   };
 }

@@ -1,137 +1,68 @@
-import { byStart, type DateRange, type Day, dayCount, earliest, LAST_DAY, overlaps, uncovered } from '../day';
+import { byStart, type DateRange, type Day, isOngoing, overlaps, uncovered } from '../day';
 import { EntryDoses } from '../dose/entryDoses';
-import { firstDayReaching, type RunningTotal, totalOver } from '../dose/runningTotal';
-import { runningDose, type Stretch, timelineOf, timesUp, within } from '../dose/timeline';
-import { type Dose, MAX_ENTRY_DAYS } from '../quantities';
+import { horizonOf, isLogged, layOut, type Stretch, timelineOf } from '../dose/timeline';
+import { isAllLogged, type WholeDisplay } from '../records/display';
 import type { Ledger } from '../records/ledger';
-import { isOnDisplay } from '../records/light';
-import type { Entry, EntryFields, Period } from '../records/records';
-import type { Id } from '../records/values';
-import {
-  exposureOf,
-  firstDayAbove,
-  firstPriorAbove,
-  type Tally,
-  tallyOf,
-  WINDOW_LIMITS,
-  type WindowLimit,
-} from './exposure';
-import { limitedLux, type LimitName, shortRests } from './limits';
+import type { Entry, EntryFields } from '../records/records';
+import { type Fit, Judge, type Obstacle } from './judge';
 
-/** Why a display does not fit, and the first day on which that shows. */
-export type Obstacle = { readonly day: Day } & (
-  | { readonly kind: 'overlap'; readonly entry: Entry }
-  | { readonly kind: 'noPeriod'; readonly range: DateRange }
-  | { readonly kind: 'tooLong' }
-  | { readonly kind: 'allowance'; readonly period: Period; readonly overBy: Dose }
-  | { readonly kind: 'limit'; readonly limit: LimitName }
-);
+/** The verdict's two doors: for entries that are recorded, and for days that are only proposed. */
 
-/** What stops a display from being recorded at all. Limits and allowances never do. */
-export function placementObstacle(ledger: Pick<Ledger, 'periods' | 'entries'>, range: DateRange): Obstacle | null {
-  const [entry] = ledger.entries.filter(other => overlaps(other, range)).sort(byStart);
-  if (entry) return { kind: 'overlap', entry, day: Math.max(entry.start, range.start) };
-  const [gap] = uncovered(range, ledger.periods);
-  if (gap) return { kind: 'noPeriod', range: gap, day: gap.start };
-  const long =
-    dayCount(range) > MAX_ENTRY_DAYS && within(ledger.periods, range).find(part => dayCount(part) > MAX_ENTRY_DAYS);
-  return long ? { kind: 'tooLong', day: long.start + MAX_ENTRY_DAYS } : null;
+function clashOf(ranges: readonly DateRange[], entries: readonly Entry[]): Obstacle[] {
+  for (const range of ranges) {
+    const [entry] = entries.filter(other => other !== range && overlaps(other, range)).sort(byStart);
+    if (entry) return [{ kind: 'overlap', entry, day: Math.max(entry.start, range.start) }];
+  }
+  return [];
 }
 
-/** Tests proposed displays against one object's record, which is added up once however many are tried. */
+/** The verdict on whole displays. Once all their days are logged, other plans no longer count against them. */
+export function fitOf(ledger: Ledger, displays: readonly WholeDisplay[], today: Day): Fit {
+  if (!displays.length) return { obstacles: [], until: null };
+  const { stretches, hasOverlap } = timelineOf(ledger, today);
+  const ids = new Set(displays.map(({ id }) => id));
+  const isOwn = ({ doses }: Stretch<Entry>): boolean => ids.has(doses.entry.displayId);
+  const finished = displays.every(isAllLogged);
+  const others = stretches.filter(days => !isOwn(days) && (!finished || isLogged(days)));
+  const clashes = hasOverlap
+    ? clashOf(
+        displays.flatMap(({ entries }) => entries),
+        ledger.entries,
+      )
+    : [];
+  return new Judge(ledger, others, today).fit(stretches.filter(isOwn), clashes);
+}
+
+/** Tests proposed displays against one object's record. */
 export class FitCheck {
   /** The record without the entries that the proposal replaces. */
   readonly ledger: Ledger;
-  readonly displays: readonly DateRange[];
-  private readonly stretches: readonly Stretch[];
-  private readonly recorded: RunningTotal;
-  private readonly tallies: { readonly name: WindowLimit; readonly without: Tally }[] = [];
+  readonly today: Day;
+  readonly judge: Judge;
+  private readonly others: readonly Stretch[];
 
-  constructor(ledger: Ledger, replacedIds: readonly Id[] = []) {
-    this.ledger = { ...ledger, entries: ledger.entries.filter(entry => !replacedIds.includes(entry.id)) };
-    this.stretches = timelineOf(this.ledger).stretches;
-    this.displays = timesUp(this.stretches);
-    this.recorded = runningDose(this.stretches);
-    const exposure = exposureOf(ledger.periods, this.stretches);
-    for (const name of WINDOW_LIMITS) {
-      const without = ledger.policy && tallyOf(exposure, ledger.policy, name);
-      if (without) this.tallies.push({ name, without });
-    }
+  constructor(ledger: Ledger, today: Day, replaced: readonly Pick<Entry, 'id'>[] = []) {
+    const ids = new Set(replaced.map(({ id }) => id));
+    this.ledger = { ...ledger, entries: ledger.entries.filter(({ id }) => !ids.has(id)) };
+    this.today = today;
+    this.others = layOut(this.ledger, today).stretches;
+    this.judge = new Judge(this.ledger, this.others, today);
   }
 
-  /** All that stops it, earliest first. Several parts, in date order, are tested together as one proposal. */
-  obstacles(...parts: EntryFields[]): Obstacle[] {
-    const placement = parts.flatMap(part => placementObstacle(this.ledger, part) ?? []);
-    if (placement.length) return placement;
-    const own = this.stretchesOf(parts);
-    return [...this.tooBright(parts), ...this.tooSoon(parts), ...this.overAllowance(own), ...this.overWindow(own)].sort(
-      (a, b) => a.day - b.day,
-    );
-  }
-
-  fits(...parts: EntryFields[]): boolean {
-    return this.tooSoon(parts).length === 0 && this.fitsApartFromRest(...parts);
-  }
-
-  /** Rest is the one limit that a later end can mend, by closing the gap. */
-  fitsApartFromRest(...parts: EntryFields[]): boolean {
-    if (this.tooBright(parts).length || parts.some(part => placementObstacle(this.ledger, part))) return false;
-    const own = this.stretchesOf(parts);
-    return this.overAllowance(own).length === 0 && this.overWindow(own).length === 0;
-  }
-
-  private stretchesOf(parts: readonly EntryFields[]): Stretch[] {
-    return parts.map(part => ({
-      start: part.start,
-      end: part.end,
-      doses: new EntryDoses(part, this.ledger.loggerImports),
-    }));
-  }
-
-  private tooBright(parts: readonly EntryFields[]): Obstacle[] {
-    const bright = parts.find(part => limitedLux(part) > (this.ledger.policy?.maxLux ?? Infinity));
-    return bright ? [{ kind: 'limit', limit: 'maxLux', day: bright.start }] : [];
-  }
-
-  /** Every rest that the proposal begins or ends is new or shortened, so each must be long enough. */
-  private tooSoon(parts: readonly EntryFields[]): Obstacle[] {
-    if (!this.ledger.policy?.restDays) return [];
-    const own: DateRange[] = parts.filter(isOnDisplay);
-    const rest = shortRests([...this.displays, ...own].sort(byStart), this.ledger.policy).find(({ start, end }) =>
-      own.some(part => part.end === start - 1 || part.start === end + 1),
-    );
-    return rest ? [{ kind: 'limit', limit: 'rest', day: rest.end + 1 }] : [];
-  }
-
-  private overAllowance(own: readonly Stretch[]): Obstacle[] {
-    const obstacles: Obstacle[] = [];
-    for (const period of this.ledger.periods) {
-      const days = within(own, period);
-      if (!days.length) continue;
-      const added = runningDose(days);
-      const left = period.allowance - period.prior - totalOver(this.recorded, period);
-      const day = firstDayReaching(days, added, left + 1);
-      if (day !== null) obstacles.push({ kind: 'allowance', period, overBy: added(period.end) - left, day });
-    }
-    return obstacles;
-  }
-
-  private overWindow(own: readonly Stretch[]): Obstacle[] {
-    const { policy, periods } = this.ledger;
-    if (!policy || !this.tallies.length || !own[0]) return [];
-    const onwards = { start: own[0].start, end: LAST_DAY };
-    const exposure = exposureOf(periods, [...this.stretches, ...own].sort(byStart));
-    return this.tallies.flatMap(({ name, without }): Obstacle[] => {
-      const tally = tallyOf(exposure, policy, name)!;
-      const day = earliest(
-        firstDayAbove(
-          tally,
-          own.filter(stretch => tally.checked.includes(stretch)),
-        ),
-        firstDayAbove(tally, within(without.checked, onwards), later => tally.on(later) > without.on(later)),
-        firstPriorAbove(tally, onwards, later => tally.atStartOf(later) > without.atStartOf(later)),
-      );
-      return day === null ? [] : [{ kind: 'limit', limit: name, day }];
+  /** The parts of one display, in date order. */
+  fit(parts: readonly EntryFields[]): Fit {
+    const { periods, entries, loggerImports } = this.ledger;
+    const clashes = clashOf(parts, entries);
+    const own = parts.flatMap(part => {
+      const end = isOngoing(part) ? Math.max(part.start, horizonOf(periods, parts[0]!.start, this.today)) : part.end;
+      const days = { start: part.start, end };
+      const doses = new EntryDoses(part, loggerImports, clashes.length ? uncovered(days, this.others) : [days]);
+      return doses.owned.map(range => ({ start: range.start, end: range.end, doses }));
     });
+    return this.judge.fit(own, clashes);
+  }
+
+  fits(parts: readonly EntryFields[]): boolean {
+    return !this.fit(parts).obstacles.length;
   }
 }

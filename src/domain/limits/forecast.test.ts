@@ -1,18 +1,29 @@
 import fc from 'fast-check';
 import { anyDisplay, anyLedger, anyPolicy, seeded } from '../../../test/arbitraries';
-import { aContext, aDisplay, aLedger, aPeriod, aPolicy, day, range, TODAY, withDisplay } from '../../../test/builders';
+import {
+  aContext,
+  aDisplay,
+  aLedger,
+  aPeriod,
+  aPolicy,
+  day,
+  onEachDisplay,
+  range,
+  TODAY,
+  withDisplay,
+} from '../../../test/builders';
 import { expand, slowBreaches, slowForecast } from '../../../test/oracle';
+import { deletePeriod } from '../actions/deletePeriod';
 import { applyReading, logUpTo } from '../actions/running';
-import { deletePeriod } from '../actions/periods';
-import { forecast } from './forecast';
-import { breachesOf } from './limits';
+import { timelineOf } from '../dose/timeline';
 import { periodsNeeded } from '../planning/periodDrafts';
 import { toDose } from '../quantities';
+import { budgetState } from './budget';
+import { forecast } from './forecast';
+import { breachesOf } from './limits';
 import { standing } from './standing';
-import { timelineOf } from '../dose/timeline';
 
-const totalOf = ledger => timelineOf(ledger).entries.reduce((sum, { total }) => sum + total, 0);
-const idsOf = ledger => ledger.entries.map(({ id }) => id);
+const totalOf = ledger => [...timelineOf(ledger, TODAY).entries.values()].reduce((sum, { total }) => sum + total, 0);
 
 test('every forecast equals the day-by-day procedure', () => {
   fc.assert(
@@ -28,7 +39,7 @@ test('every limit breaks on the day that counting day by day finds', () => {
   fc.assert(
     fc.property(
       anyLedger({ policy: anyPolicy }),
-      ledger => void expect(breachesOf(ledger)).toEqual(slowBreaches(ledger)),
+      ledger => void expect(breachesOf(ledger, TODAY)).toEqual(slowBreaches(ledger)),
     ),
     seeded(300),
   );
@@ -37,7 +48,7 @@ test('every limit breaks on the day that counting day by day finds', () => {
 test('splitting at a date changes no total', () => {
   fc.assert(
     fc.property(anyLedger(), fc.integer({ min: TODAY - 300, max: TODAY }), (ledger, cut) => {
-      const logged = logUpTo(ledger, idsOf(ledger), cut, aContext());
+      const logged = onEachDisplay(ledger, (held, id) => logUpTo(held, id, cut, aContext()));
       expect(totalOf(logged)).toBe(totalOf(ledger));
       expect(logged.entries.filter(entry => entry.status === 'planned' && entry.start <= cut)).toEqual([]);
     }),
@@ -75,15 +86,33 @@ test.each([
 ])('a new reading with applyBack %s gives %d', (applyBack, luxHours) => {
   const ledger = aLedger({ displays: [aDisplay('2027-04-21', '2027-05-10')] });
   const reading = { day: TODAY, lux: 10_000, readBy: null, meter: null, applyBack };
-  expect(totalOf(applyReading(ledger, idsOf(ledger), reading, aContext()))).toBe(toDose(luxHours));
+  expect(totalOf(applyReading(ledger, ledger.displays[0].id, reading, aContext()))).toBe(toDose(luxHours));
 });
 
-test('deleting a period clears the carried-over marks of later ones', () => {
-  const ledger = aLedger({ periods: [aPeriod(2026), aPeriod(2027, { prior: toDose(500), priorCarriedOver: true })] });
-  expect(deletePeriod(ledger, ledger.periods[0].id).periods).toMatchObject([
-    { label: '2027', prior: toDose(500), priorCarriedOver: false },
-  ]);
-});
+test.each([
+  ['its entries', true, 0, false],
+  ['its prior exposure', false, toDose(100), false],
+  ['no light', false, 0, true],
+])(
+  'deleting a period with %s leaves later carried-over marks as they should be',
+  (_, withDays, prior, priorCarriedOver) => {
+    const ledger = aLedger({
+      periods: [aPeriod(2026, { prior }), aPeriod(2027, { prior: toDose(500), priorCarriedOver: true })],
+      displays: [aDisplay('2026-03-01', '2026-03-10')],
+    });
+    expect(deletePeriod(ledger, ledger.periods[0].id, withDays, aContext())).toMatchObject({
+      periods: [{ label: '2027', priorCarriedOver }],
+      entries: withDays ? [] : [{ periodId: null }],
+    });
+  },
+);
+
+test.each([
+  [749, 'green'],
+  [750, 'amber'],
+  [999, 'amber'],
+  [1000, 'red'],
+])('%d of 1,000 is %s', (used, state) => expect(budgetState(used, 1000)).toBe(state));
 
 test.each([
   [

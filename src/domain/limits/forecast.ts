@@ -1,6 +1,6 @@
-import type { Day } from '../day';
+import { type Day, within } from '../day';
 import { firstDayReaching, totalOver } from '../dose/runningTotal';
-import { isLogged, isPlanned, runningDose, type Stretch, timelineOf, within } from '../dose/timeline';
+import { isLogged, isPlanned, runningDose, type Stretch, timelineOf } from '../dose/timeline';
 import type { Dose } from '../quantities';
 import type { Ledger } from '../records/ledger';
 import type { Period } from '../records/records';
@@ -31,23 +31,23 @@ function openDaysIn(stretches: readonly Stretch[]): number {
 }
 
 export function forecast(ledger: Ledger, period: Period, today: Day): Forecast {
-  const stretches = within(timelineOf(ledger).stretches, period);
+  const stretches = within(timelineOf(ledger, today).stretches, period);
   const loggedDays = stretches.filter(isLogged);
-  const plannedDays = stretches.filter(isPlanned);
+  const plans = stretches.filter(isPlanned);
   const loggedThrough = runningDose(loggedDays);
-  const plannedThrough = runningDose(plannedDays);
+  const plannedThrough = runningDose(plans);
   const logged = loggedThrough(period.end);
   const planned = plannedThrough(period.end);
   const afterPrior = period.allowance - period.prior;
   const remaining = afterPrior - logged;
 
   let reachDate: Day | null = null;
-  if (remaining > 0) reachDate = firstDayReaching(plannedDays, plannedThrough, remaining);
+  if (remaining > 0) reachDate = firstDayReaching(plans, plannedThrough, remaining);
   else if (afterPrior > 0) reachDate = firstDayReaching(loggedDays, loggedThrough, afterPrior);
 
-  const overDate = firstDayReaching(plannedDays, plannedThrough, remaining + 1);
-  const safeDays = overDate === null ? null : within(plannedDays, { start: period.start, end: overDate - 1 });
-  const plannedOpenDays = openDaysIn(plannedDays);
+  const overDate = firstDayReaching(plans, plannedThrough, remaining + 1);
+  const safeDays = overDate === null ? null : within(plans, { start: period.start, end: overDate - 1 });
+  const plannedOpenDays = openDaysIn(plans);
   return {
     period,
     logged,

@@ -1,5 +1,5 @@
-import { type Day, dayCount, LAST_DAY } from '../day';
-import { isPlanned, type Stretch, timelineOf, timesUp, within } from '../dose/timeline';
+import { type Day, dayCount, LAST_DAY, within } from '../day';
+import { isPlanned, type Stretch, timelineOf, timesUp } from '../dose/timeline';
 import type { Ledger } from '../records/ledger';
 import type { Policy } from '../records/records';
 import { exposureOf, peakOf, tallyOf } from './exposure';
@@ -30,7 +30,7 @@ export interface LimitUse {
 type Use = Pick<LimitUse, 'limit' | 'now' | 'planned'>;
 
 function useOf(ledger: Ledger, policy: Policy, name: LimitName, today: Day): Use | null {
-  const { stretches } = timelineOf(ledger);
+  const { stretches } = timelineOf(ledger, today);
   const ahead = (days: readonly Stretch[]): Stretch[] =>
     within(days, { start: today + 1, end: LAST_DAY }).filter(isPlanned);
   const begun = stretches.filter(({ start }) => start <= today);
@@ -63,7 +63,7 @@ function useOf(ledger: Ledger, policy: Policy, name: LimitName, today: Day): Use
 export function limitUses(ledger: Ledger, today: Day): LimitUse[] {
   const { policy } = ledger;
   if (!policy) return [];
-  const breaches: Breaches = breachesOf(ledger);
+  const breaches: Breaches = breachesOf(ledger, today);
   return LIMIT_NAMES.flatMap(name => {
     const use = useOf(ledger, policy, name, today);
     return use ? [{ name, ...use, breaches: breaches[name] }] : [];

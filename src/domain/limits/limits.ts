@@ -1,6 +1,6 @@
-import { ALL_TIME, contains, type DateRange, type Day, dayCount, earliest } from '../day';
+import { ALL_TIME, contains, type DateRange, type Day, dayCount, earliest, within } from '../day';
 import type { EntryDoses } from '../dose/entryDoses';
-import { isLogged, isPlanned, type Stretch, timelineOf, timesUp, within } from '../dose/timeline';
+import { isLogged, isPlanned, type Stretch, timelineOf, timesUp } from '../dose/timeline';
 import type { Hundredths } from '../quantities';
 import type { Ledger } from '../records/ledger';
 import { isOnDisplay, type Light } from '../records/light';
@@ -39,6 +39,11 @@ export function limitedLux(light: Light): Hundredths {
   return Math.max(light.backgroundLux, isOnDisplay(light) ? light.displayLux : 0);
 }
 
+export function firstTooBright(days: readonly Stretch[], policy: Policy | null): Day | null {
+  const maxLux = policy?.maxLux ?? null;
+  return maxLux === null ? null : (days.find(({ doses }) => limitedLux(doses.entry) > maxLux)?.start ?? null);
+}
+
 /** The gaps between these times on display, which are in date order. Those that touch have none. */
 export function restsBetween(times: readonly DateRange[]): DateRange[] {
   return times
@@ -54,10 +59,10 @@ export function shortRests(times: readonly DateRange[], policy: Policy | null): 
 }
 
 /** Breaches on days within `bounds`. What came before still counts towards them. */
-export function breachesOf(ledger: Ledger, bounds: DateRange = ALL_TIME): Breaches {
+export function breachesOf(ledger: Ledger, today: Day, bounds: DateRange = ALL_TIME): Breaches {
   const { policy } = ledger;
   if (!policy) return NO_BREACHES;
-  const { stretches } = timelineOf(ledger);
+  const { stretches } = timelineOf(ledger, today);
   const firstOf = (days: readonly Stretch[], find: (days: Stretch[]) => Day | null | undefined): FirstBreaches => {
     const bounded = within(days, bounds);
     return { logged: find(bounded.filter(isLogged)) ?? null, planned: find(bounded.filter(isPlanned)) ?? null };
@@ -66,7 +71,7 @@ export function breachesOf(ledger: Ledger, bounds: DateRange = ALL_TIME): Breach
   const breaches = { ...NO_BREACHES };
   const { maxLux, restDays } = policy;
   if (maxLux !== null) {
-    breaches.maxLux = firstOf(stretches, days => days.find(({ doses }) => limitedLux(doses.entry) > maxLux)?.start);
+    breaches.maxLux = firstOf(stretches, days => firstTooBright(days, policy));
   }
   if (restDays !== null) {
     const tooSoon = shortRests(timesUp(stretches), policy).map(rest => rest.end + 1);

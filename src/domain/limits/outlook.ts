@@ -1,17 +1,27 @@
-import { contains, type Day, earliest } from '../day';
-import { isPlanned, timelineOf, timesUp } from '../dose/timeline';
+import { contains, type DateRange, type Day, earliest, LAST_DAY, within } from '../day';
+import { isPlanned, outsideOf, type Stretch, timelineOf, timesUp } from '../dose/timeline';
+import { displaysOf, isAllLogged, isUpOn } from '../records/display';
 import type { Ledger } from '../records/ledger';
-import type { Period } from '../records/records';
+import type { Entry, Period } from '../records/records';
+import { fitOf } from './fit';
 import { type Forecast, forecast } from './forecast';
+import { type Fit, goesWithoutPeriods, type Obstacle } from './judge';
 import { type Breach, breachesOf, type BrighterSource, brighterSources, firstBreach } from './limits';
 
-/** A period's forecast together with what the object's policy says of it. */
+/** A period's forecast, with the verdict on every display that still has days to log in it, wherever else it reaches. */
 export interface Outlook {
-  readonly forecast: Forecast;
+  /** Null for the days that no period covers. */
+  readonly forecast: Forecast | null;
+  /** This period's forecast if its plan goes over, or else that of the first later period that these displays break. */
+  readonly over: Forecast | null;
   readonly loggedBreach: Breach | null;
-  /** It may lie in the next period, when a display runs on into it. */
+  /** It may lie in a later period. */
   readonly plannedBreach: Breach | null;
-  /** The first planned day that is over the allowance or breaks a limit. */
+  /** All else that stops these displays: an earlier overrun, an overlap, days with no allowance. */
+  readonly others: readonly Obstacle[];
+  readonly until: Fit['until'];
+  readonly hasPlans: boolean;
+  /** The first planned day that is over an allowance or breaks a limit. */
   readonly firstUnsafeDay: Day | null;
   /** The earlier of the last safe date and the day before the first planned breach. Null if no planned day is safe. */
   readonly takeDownBy: Day | null;
@@ -20,30 +30,67 @@ export interface Outlook {
   readonly brighter: readonly BrighterSource[];
 }
 
-export function outlook(ledger: Ledger, period: Period, today: Day): Outlook {
-  const { entries, stretches } = timelineOf(ledger);
-  const figures = forecast(ledger, period, today);
-  const displays = ledger.policy || figures.overDate !== null ? timesUp(stretches) : [];
-  const end = displays.find(display => contains(display, period.end))?.end ?? period.end;
-  const breaches = breachesOf(ledger, { start: period.start, end });
+/** What lies in the period or, with none, outside all of them. */
+export function stretchesIn(ledger: Ledger, period: Period | null, today: Day): Stretch<Entry>[] {
+  const { stretches } = timelineOf(ledger, today);
+  return period ? within(stretches, period) : outsideOf(ledger.periods, stretches);
+}
+
+export function outlook(ledger: Ledger, period: Period | null, today: Day): Outlook {
+  const days = stretchesIn(ledger, period, today);
+  const bounds = period ?? { start: days[0]?.start ?? LAST_DAY, end: days[days.length - 1]?.end ?? LAST_DAY };
+  const ids = new Set(days.map(({ doses }) => doses.entry.displayId));
+  const displays = displaysOf({ ...ledger, displays: ledger.displays.filter(({ id }) => ids.has(id)) });
+  const { obstacles, until } = fitOf(ledger, period ? displays.filter(each => !isAllLogged(each)) : displays, today);
+
+  const figures = period && forecast(ledger, period, today);
+  const [laterOver = null] = obstacles
+    .flatMap(each => (each.kind === 'allowance' && each.day > bounds.end ? forecast(ledger, each.period, today) : []))
+    .filter(({ overDate }) => overDate !== null);
+  const over = figures && figures.overDate !== null ? figures : laterOver;
+  const breaches = breachesOf(ledger, today, bounds);
+  const [laterBreach = null] = obstacles.flatMap(each => (each.kind === 'limit' && each.day > bounds.end ? each : []));
   const loggedBreach = firstBreach(breaches, 'logged');
-  const plannedBreach = firstBreach(breaches, 'planned');
-  const firstUnsafeDay = earliest(figures.overDate, plannedBreach?.day ?? null);
-  const hasSafeDay =
-    firstUnsafeDay !== null &&
-    stretches.some(days => isPlanned(days) && days.end >= period.start && days.start < firstUnsafeDay);
+  const plannedBreach = firstBreach(breaches, 'planned') ?? laterBreach;
+  const isTold = (obstacle: Obstacle): boolean =>
+    obstacle.kind === 'allowance'
+      ? obstacle.period === period || obstacle.period === over?.period
+      : obstacle.kind === 'limit' &&
+        (obstacle.limit === plannedBreach?.limit || obstacle.limit === loggedBreach?.limit);
+
+  const firstUnsafeDay = earliest(over?.overDate ?? null, plannedBreach?.day ?? null);
+  const planned = days.filter(isPlanned);
+  const hasSafeDay = firstUnsafeDay !== null && planned.some(({ start }) => start < firstUnsafeDay);
   return {
     forecast: figures,
-    loggedBreach: loggedBreach && loggedBreach.day <= period.end ? loggedBreach : null,
+    over,
+    loggedBreach,
     plannedBreach,
+    others: obstacles.filter(obstacle => !isTold(obstacle)),
+    until,
+    hasPlans: planned.length > 0,
     firstUnsafeDay,
-    takeDownBy: hasSafeDay ? earliest(figures.lastSafeDate, plannedBreach && plannedBreach.day - 1) : null,
+    takeDownBy: hasSafeDay ? earliest(over?.lastSafeDate ?? null, firstUnsafeDay - 1) : null,
     stillUp:
       firstUnsafeDay !== null &&
-      displays.some(display => contains(display, firstUnsafeDay) && contains(display, today)),
-    brighter: brighterSources(
-      entries.filter(({ entry }) => entry.periodId === period.id),
-      ledger.policy,
-    ),
+      timesUp(timelineOf(ledger, today).stretches).some(
+        time => contains(time, today) && contains(time, firstUnsafeDay),
+      ) &&
+      displaysOf(ledger).some(display => isUpOn(display, today)),
+    brighter: brighterSources([...new Set(days.map(({ doses }) => doses))], ledger.policy),
   };
+}
+
+/** The first days with light that lack the allowance that they need. An ongoing display's count once they have come. */
+export function unbudgetedDays(ledger: Ledger, today: Day): DateRange | null {
+  if (goesWithoutPeriods(ledger) || ledger.entries.every(({ periodId }) => periodId !== null)) return null;
+  const ids = new Set(stretchesIn(ledger, null, today).map(({ doses }) => doses.entry.displayId));
+  const displays = ids.size ? displaysOf(ledger).filter(({ id }) => ids.has(id)) : [];
+  return fitOf(ledger, displays, today).obstacles.find(obstacle => obstacle.kind === 'noPeriod')?.range ?? null;
+}
+
+/** Whether days outside the periods are worth a page of their own. The far end of an ongoing display is not. */
+export function hasDaysOutside(ledger: Ledger, today: Day): boolean {
+  const days = stretchesIn(ledger, null, today);
+  return days.length > 0 && (goesWithoutPeriods(ledger) || unbudgetedDays(ledger, today) !== null);
 }

@@ -1,11 +1,14 @@
-import { contains, type Day, LAST_DAY } from '../day';
+import { contains, type DateRange, type Day, isOngoing, LAST_DAY } from '../day';
+import { displaysOf, isAllLogged, isEndedNotLogged, isUpOn, type WholeDisplay } from '../records/display';
 import type { Ledger } from '../records/ledger';
-import { isOnDisplay } from '../records/light';
 import type { Period } from '../records/records';
 import { type Budget, budgetOf } from './budget';
 import { dayBeforeWindow } from './exposure';
+import { fitOf } from './fit';
 import { type Forecast, forecast } from './forecast';
+import { goesWithoutPeriods, type Obstacle } from './judge';
 import { type Breach, breachesOf, firstBreach } from './limits';
+import { unbudgetedDays } from './outlook';
 
 export type PeriodTiming = 'current' | 'next' | 'past';
 
@@ -17,8 +20,13 @@ export interface Standing {
   /** A logged breach that still bears on the shown period. Older ones stay on the object's own page. */
   readonly loggedBreach: Breach | null;
   readonly plannedBreach: Breach | null;
+  /** What stops its displays that still have days to log, wherever they lie. */
+  readonly obstacles: readonly Obstacle[];
+  readonly unbudgeted: DateRange | null;
   /** What it has received, logged or not, over the shown period's allowance. Null without a period. */
   readonly shareUsed: number | null;
+  /** The latest display whose last day has passed with days unlogged. */
+  readonly ended: WholeDisplay | null;
   readonly onDisplayNow: boolean;
   readonly endedNotLogged: boolean;
   readonly overOrDue: boolean;
@@ -42,16 +50,23 @@ function validUntil({ periods, entries }: Ledger, today: Day): Day {
   for (const { start, end } of [...periods, ...entries]) {
     if (end >= today) until = Math.min(until, start > today ? start - 1 : end);
   }
-  return entries.some(entry => entry.status === 'planned' && contains(entry, today)) ? today : until;
+  const movesDaily = entries.some(entry => entry.status === 'planned' && contains(entry, today));
+  // How far an ongoing display is planned, and the window of an object without periods, move on with today.
+  return movesDaily || entries.some(isOngoing) || (!periods.length && entries.length) ? today : until;
 }
 
-function breachesBearingOn(ledger: Ledger, period: Period | null): Pick<Standing, 'loggedBreach' | 'plannedBreach'> {
-  const all = breachesOf(ledger);
+function breachesBearingOn(
+  ledger: Ledger,
+  period: Period | null,
+  today: Day,
+): Pick<Standing, 'loggedBreach' | 'plannedBreach'> {
+  const all = breachesOf(ledger, today);
   const plannedBreach = firstBreach(all, 'planned');
   const first = firstBreach(all, 'logged');
-  if (!first || !period) return { loggedBreach: null, plannedBreach };
-  const start = dayBeforeWindow(period.start, ledger.policy?.rollingYears ?? 0);
-  const recent = first.day >= start ? all : { ...breachesOf(ledger, { start, end: LAST_DAY }), lifetime: all.lifetime };
+  if (!first) return { loggedBreach: null, plannedBreach };
+  const start = dayBeforeWindow(period?.start ?? today, ledger.policy?.rollingYears ?? 0);
+  const recent =
+    first.day >= start ? all : { ...breachesOf(ledger, today, { start, end: LAST_DAY }), lifetime: all.lifetime };
   return { loggedBreach: firstBreach(recent, 'logged'), plannedBreach };
 }
 
@@ -65,17 +80,28 @@ export function standing(ledger: Ledger, today: Day): Standing {
     ? { timing: timingOf(figures.period, today), forecast: figures, budget: budgetOf(figures) }
     : null;
   const overPeriod = forecasts.find(each => each.alreadyReached || !each.planFits) ?? null;
-  const { loggedBreach, plannedBreach } = breachesBearingOn(ledger, period);
+  const { loggedBreach, plannedBreach } = breachesBearingOn(ledger, period, today);
+  const displays = displaysOf(ledger);
+  const { obstacles } = fitOf(
+    ledger,
+    displays.filter(display => !isAllLogged(display)),
+    today,
+  );
+  const ended = displays.filter(display => isEndedNotLogged(display, today)).pop() ?? null;
+  const overElsewhere = obstacles.find(({ kind }) => kind === 'allowance' || kind === 'limit');
   return {
     shown,
     overPeriod,
     loggedBreach,
     plannedBreach,
+    obstacles,
+    unbudgeted: unbudgetedDays(ledger, today),
+    ended,
     shareUsed: shown && shown.budget.received / shown.budget.allowance,
-    onDisplayNow: ledger.entries.some(entry => isOnDisplay(entry) && contains(entry, today)),
-    endedNotLogged: ledger.entries.some(entry => entry.status === 'planned' && entry.end < today),
-    overOrDue: Boolean(overPeriod ?? loggedBreach ?? plannedBreach),
-    noCurrentPeriod: shown?.timing !== 'current',
+    onDisplayNow: displays.some(display => isUpOn(display, today)),
+    endedNotLogged: ended !== null,
+    overOrDue: Boolean(overPeriod ?? loggedBreach ?? plannedBreach ?? overElsewhere),
+    noCurrentPeriod: shown?.timing !== 'current' && !goesWithoutPeriods(ledger),
     validUntil: validUntil(ledger, today),
   };
 }

@@ -1,100 +1,121 @@
-import { stayOf } from '../actions/stay';
-import { type DateRange, type Day, earliest, overlaps } from '../day';
-import { dosesOf, timelineOf, timesUp } from '../dose/timeline';
-import { FitCheck, type Obstacle } from '../limits/fit';
+import { type DateRange, type Day, isOngoing, NO_END, overlaps, uncovered } from '../day';
+import { countedDoses } from '../dose/split';
+import { dosesOf, plannedDays } from '../dose/timeline';
+import { FitCheck, fitOf } from '../limits/fit';
 import { forecast } from '../limits/forecast';
-import { breachesOf, type BrighterSource, brighterSources, firstBreach } from '../limits/limits';
-import type { Dose, Hundredths } from '../quantities';
+import { type Fit, goesWithoutPeriods, lastPossibleEnd } from '../limits/judge';
+import { type BrighterSource, brighterSources } from '../limits/limits';
+import type { Dose, Hundredths, LightUnit } from '../quantities';
+import { datesOf, displaysIn, isAllLogged, type WholeDisplay } from '../records/display';
 import type { Ledger } from '../records/ledger';
 import type { Entry, Exhibition } from '../records/records';
-import { highestLux, latestEnd } from './whatFits';
+import { mapped, type Work } from '../work';
+import { daysAfter } from './newDays';
+import { type Answer, highestLux, latestEnd } from './whatFits';
 
 /** One object's line in the checklist. */
-export interface Member {
+export interface Member extends Fit {
   readonly ledger: Ledger;
+  /** In date order. */
+  readonly displays: readonly WholeDisplay[];
   readonly entries: readonly Entry[];
   readonly dates: DateRange;
-  /** When it hangs. */
-  readonly stays: readonly DateRange[];
   readonly spot: string | null;
   /** The level that holds today, or else the nearest. */
   readonly lux: Hundredths;
+  /** Up to today, where it is ongoing. */
   readonly dose: Dose;
   readonly allLogged: boolean;
-  /** The first thing that stops it. Null when it fits. */
-  readonly obstacle: Obstacle | null;
+  /** A display that should have moved with the exhibition's dates, and could not. */
+  readonly leftBehind: WholeDisplay | null;
   readonly brighter: readonly BrighterSource[];
 }
 
 export interface Margins {
-  readonly lastSafeDate: Day | null;
-  readonly highestLux: Hundredths | null;
+  readonly latestEnd: Answer;
+  readonly highestLux: Answer;
 }
 
-function plannedCheck(ledger: Ledger, entries: readonly Entry[]): [FitCheck, ...Entry[]] {
-  const planned = entries.filter(({ status }) => status === 'planned');
-  return [
-    new FitCheck(
-      ledger,
-      planned.map(({ id }) => id),
-    ),
-    ...planned,
-  ];
-}
+/** How long before an ongoing display's periods end the next ones are asked for. */
+const NOTICE_DAYS = 60;
 
-/** What its logged days have already broken. */
-function loggedObstacle(ledger: Ledger, logged: readonly Entry[], today: Day): Obstacle | null {
-  for (const entry of logged) {
-    const breach = firstBreach(breachesOf(ledger, entry), 'logged');
-    if (breach) return { kind: 'limit', ...breach };
-    const period = ledger.periods.find(each => overlaps(each, entry))!;
-    const { remaining, reachDate } = forecast(ledger, period, today);
-    if (remaining < 0) return { kind: 'allowance', period, overBy: -remaining, day: earliest(reachDate, entry.end)! };
-  }
-  return null;
+function isLeftBehind(display: WholeDisplay, exhibition: Exhibition): boolean {
+  const dates = datesOf(exhibition);
+  return (
+    (display.ending === 'withExhibition' && display.end !== dates.end) ||
+    (display.startsWithExhibition && display.start !== dates.start) ||
+    (!overlaps(display, dates) && !isAllLogged(display))
+  );
 }
 
 /** Null for an object that is not in the exhibition. */
 export function memberOf(ledger: Ledger, exhibition: Exhibition, today: Day): Member | null {
-  const entries = stayOf(ledger, exhibition);
-  const [first] = entries;
-  const last = entries[entries.length - 1];
-  if (!first || !last) return null;
-  const [check, ...planned] = plannedCheck(ledger, entries);
-  const doses = entries.map(entry => dosesOf(ledger, entry));
-  const dates = { start: first.start, end: last.end };
-  const stays = timesUp(timelineOf(ledger).stretches.filter(stretch => entries.includes(stretch.doses.entry)));
+  const displays = displaysIn(ledger, exhibition);
+  const last = displays[displays.length - 1];
+  if (!last) return null;
+  const entries = displays.flatMap(display => display.entries);
+  const doses = entries.map(entry => countedDoses(ledger, entry, today));
   return {
+    ...fitOf(ledger, displays, today),
     ledger,
+    displays,
     entries,
-    dates,
-    stays: stays.length ? stays : [dates],
+    dates: { start: displays[0]!.start, end: last.end },
     spot: last.spot,
-    lux: (entries.find(({ end }) => end >= today) ?? last).displayLux,
+    lux: (entries.find(({ end }) => end >= today) ?? last.last).displayLux,
     dose: doses.reduce((sum, { total }) => sum + total, 0),
-    allLogged: !planned.length,
-    obstacle:
-      check.obstacles(...planned)[0] ??
-      loggedObstacle(
-        ledger,
-        entries.filter(({ status }) => status === 'logged'),
-        today,
-      ),
-    brighter: brighterSources(doses, ledger.policy),
+    allLogged: isAllLogged({ entries }),
+    leftBehind: displays.find(display => isLeftBehind(display, exhibition)) ?? null,
+    brighter: brighterSources(
+      entries.map(entry => dosesOf(ledger, entry, today)),
+      ledger.policy,
+    ),
   };
 }
 
-/** For its planned days. Null once all are logged. */
-export function marginsOf({ ledger, entries, allLogged }: Member): Margins | null {
-  if (allLogged) return null;
-  const proposal = plannedCheck(ledger, entries);
-  return { lastSafeDate: latestEnd(...proposal), highestLux: highestLux(...proposal) };
+export function* membersOf(ledgers: readonly Ledger[], exhibition: Exhibition, today: Day): Work<Member[]> {
+  return (yield* mapped(ledgers, ledger => memberOf(ledger, exhibition, today) ?? [])).flat();
+}
+
+export function memberFits({ obstacles, leftBehind }: Member): boolean {
+  return !obstacles.length && !leftBehind;
+}
+
+/** The days for which an ongoing display should have its periods by now. */
+export function noticeFor(start: Day, today: Day): DateRange {
+  return { start: Math.max(start, today), end: Math.max(start, today + NOTICE_DAYS) };
+}
+
+/** An ongoing display has run past its periods, or soon will. */
+export function needsNextPeriod(ledger: Ledger, display: DateRange, today: Day): boolean {
+  if (!isOngoing(display) || goesWithoutPeriods(ledger)) return false;
+  return uncovered(noticeFor(display.start, today), ledger.periods).length > 0;
+}
+
+/** For the display that is up, or else the next. Null when none has planned days left. */
+export function marginsOf(
+  { ledger, displays }: Member,
+  exhibition: Exhibition,
+  today: Day,
+  unit: LightUnit,
+): Margins | null {
+  const display = displays.find(
+    ({ end, last }) => end >= today && last.status === 'planned' && last.measuredTotal === null,
+  );
+  if (!display) return null;
+  const check = new FitCheck(ledger, today, display.entries);
+  const onwards = isOngoing(display) ? [] : [daysAfter(display.last, NO_END, exhibition)];
+  return {
+    latestEnd: latestEnd(check, [...display.entries, ...onwards], lastPossibleEnd(display.start, today)),
+    highestLux: highestLux(check, display.entries, unit),
+  };
 }
 
 /** Those that do not fit, soonest first; then those that fit, by how much of an allowance they take up. */
 export function worstFirst(members: readonly Member[], today: Day): Member[] {
   const fullest = ({ ledger, dates }: Member): number =>
     Math.max(
+      0,
       ...ledger.periods
         .filter(period => overlaps(period, dates))
         .map(period => {
@@ -102,18 +123,24 @@ export function worstFirst(members: readonly Member[], today: Day): Member[] {
           return 1 - (remaining - planned) / period.allowance;
         }),
     );
+  const dayOf = ({ obstacles, leftBehind }: Member): Day => obstacles[0]?.day ?? leftBehind?.start ?? NO_END;
   return members
-    .map(member => ({ member, day: member.obstacle?.day ?? Number.MAX_SAFE_INTEGER, share: fullest(member) }))
+    .map(member => ({ member, day: dayOf(member), share: fullest(member) }))
     .sort((a, b) => a.day - b.day || b.share - a.share)
     .map(({ member }) => member);
 }
 
-/** The dates that a timeline must span. */
-export function spanOf(exhibition: Exhibition, members: readonly Member[]): DateRange {
-  return members.reduce<DateRange>(
-    (span, { dates }) => ({ start: Math.min(span.start, dates.start), end: Math.max(span.end, dates.end) }),
-    { start: exhibition.start, end: exhibition.end ?? exhibition.start },
-  );
+/** The dates that a timeline must span. What is ongoing is drawn to a year from now. */
+export function spanOf(exhibition: Exhibition, members: readonly Member[], today: Day): DateRange {
+  return members
+    .flatMap(({ displays }) => displays)
+    .reduce<DateRange>(
+      (span, display) => ({
+        start: Math.min(span.start, display.start),
+        end: Math.max(span.end, plannedDays(display, today).end),
+      }),
+      { start: exhibition.start, end: exhibition.end ?? exhibition.start },
+    );
 }
 
 /** Each spot's objects together, in the order in which they hang. */

@@ -1,4 +1,14 @@
-import { addMonths, calendarDate, type DateRange, type Day, dayCount, toIso, uncovered, yearRange } from '../day';
+import {
+  addMonths,
+  calendarDate,
+  type DateRange,
+  type Day,
+  dayCount,
+  overlaps,
+  toIso,
+  uncovered,
+  yearRange,
+} from '../day';
 import type { Dose } from '../quantities';
 import { Refusal } from '../records/changes';
 import type { Ledger } from '../records/ledger';
@@ -87,18 +97,14 @@ export function periodsNeeded(ledger: Ledger, range: DateRange): PeriodDraft[] {
   return uncovered(range, ledger.periods).flatMap(gap => draftsForGap(ledger, gap));
 }
 
-/** The period after the object's last one, or its first. */
-export function nextPeriod(ledger: Ledger, today: Day): PeriodDraft {
+/**
+ * The period after the object's last one, or its first. If that is already over, those up to today's follow it, and one
+ * in the past is left out unless light fell in it.
+ */
+export function nextPeriods(ledger: Ledger, today: Day): PeriodDraft[] {
   const last = ledger.periods[ledger.periods.length - 1];
-  const day = last ? last.end + 1 : today;
-  return draftsForGap(ledger, { start: day, end: day })[0]!;
-}
-
-/** Drafts as confirmed: `typedAllowance` fills those that have none. */
-export function confirmDrafts(drafts: readonly PeriodDraft[], typedAllowance: Dose | null): PeriodFields[] {
-  return drafts.map(draft => {
-    const allowance = draft.allowance ?? typedAllowance;
-    if (allowance === null) throw new Refusal(`The new period ${draft.label} needs an allowance`, 'allowance');
-    return { ...draft, allowance };
-  });
+  const start = Math.max(last ? last.end + 1 : today, today - MOST_DAYS);
+  return draftsForGap(ledger, { start, end: Math.max(start, today) }).filter(
+    draft => draft.end >= today || ledger.entries.some(entry => overlaps(entry, draft)),
+  );
 }

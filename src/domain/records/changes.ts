@@ -1,5 +1,6 @@
 import type { Day } from '../day';
-import type { RecordTypes, TableName } from './records';
+import type { Dose } from '../quantities';
+import type { Exhibition, RecordTypes, TableName } from './records';
 import type { Id, Timestamp } from './values';
 
 export interface ChangeTo<T extends TableName> {
@@ -17,6 +18,8 @@ export interface ChangeSet {
   /** What happened, for the toast and for Undo: "Entry deleted". */
   readonly summary: string;
   readonly changes: readonly Change[];
+  /** The losses of received light that the user has been told of. The write path refuses any other. */
+  readonly stated?: readonly { readonly objectId: Id; readonly dose: Dose }[];
 }
 
 /** What an action may know beyond the records. */
@@ -26,6 +29,7 @@ export interface ActionContext {
   readonly newId: () => Id;
   /** A day in the user's date format, for messages. */
   readonly showDate: (day: Day) => string;
+  readonly exhibitions: readonly Exhibition[];
 }
 
 /** Thrown by an action that a rule forbids. The message is for the user; `field` says where a form shows it. */
@@ -86,4 +90,10 @@ export function attempt<T>(action: () => T): T | Refusal {
     if (error instanceof Refusal) return error;
     throw error;
   }
+}
+
+export function found<T extends { readonly id: Id }>(rows: readonly T[], id: Id): T {
+  const row = rows.find(candidate => candidate.id === id);
+  if (!row) throw new Refusal('This record has been deleted. Go back to see what is there now.');
+  return row;
 }

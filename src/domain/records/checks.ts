@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type DateRange, dayCount } from '../day';
+import { type DateRange, dayCount, isOngoing } from '../day';
 import { HOURS_IN_DAY, MAX_ENTRY_DAYS } from '../quantities';
 import { Refusal } from './changes';
 import { schemaOf } from './field';
@@ -20,6 +20,8 @@ import {
 
 /** The rules that tie a record's fields together. Forms, exhibitions, imports and restores all pass through them. */
 
+export const ENTRY_TOO_LONG = 'An entry can be at most 3,660 days long';
+
 function report(context: z.RefinementCtx, field: string, message: string): void {
   context.addIssue({ code: 'custom', path: [field], message });
 }
@@ -37,7 +39,7 @@ function checkHours(room: Room, context: z.RefinementCtx): void {
 }
 
 function checkLength(range: DateRange, context: z.RefinementCtx): void {
-  if (dayCount(range) > MAX_ENTRY_DAYS) report(context, 'end', 'An entry can be at most 3,660 days long');
+  if (!isOngoing(range) && dayCount(range) > MAX_ENTRY_DAYS) report(context, 'end', ENTRY_TOO_LONG);
 }
 
 function checkWindow(policy: PolicyFields, context: z.RefinementCtx): void {
@@ -67,6 +69,7 @@ export const RECORD_CHECKS: { readonly [Table in TableName]: z.ZodType<RecordTyp
   loggerImports: schemaOf(RECORDS.loggerImports),
   objects: schemaOf(RECORDS.objects),
   periods: schemaOf(RECORDS.periods).superRefine(checkDateOrder),
+  displays: schemaOf(RECORDS.displays),
   entries: schemaOf(RECORDS.entries).superRefine(checkDateOrder).superRefine(checkHours).superRefine(checkLength),
 };
 

@@ -12,6 +12,8 @@ export type FieldKind =
   /** A dose that keeps all four decimals. */
   | 'exactDose'
   | 'day'
+  /** A day, or `NO_END`. */
+  | 'lastDay'
   | 'days'
   | 'weekdays'
   /** Seven values, with null where a weekday has none of its own. */
@@ -61,8 +63,8 @@ export function blanksOf<F extends Fields>(fields: F): Pick<RecordOf<F>, Blanks<
   return Object.fromEntries(blanks.map(([name, { blank }]) => [name, blank])) as never;
 }
 
-export function namesOf<F extends Fields>(fields: F): (keyof F & string)[] {
-  return Object.keys(fields);
+export function namesOf<F extends object>(fields: F): (keyof F & string)[] {
+  return Object.keys(fields) as (keyof F & string)[];
 }
 
 export function pick<T, Name extends keyof T>(record: T, names: readonly Name[]): Pick<T, Name> {

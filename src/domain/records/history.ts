@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { toIso } from '../day';
+import { type DateRange, NO_END, toIso } from '../day';
+import type { Loss } from '../dose/received';
 import { type Change, sameValue } from './changes';
 import type { Fields } from './field';
 import { RECORDS } from './records';
@@ -16,7 +17,7 @@ export const historyEvent = z.tuple([
   VALID.id.nullable(),
   VALID.timestamp,
   z.literal([0, 1]),
-  z.enum(['periods', 'entries', 'policies', 'objects']),
+  z.enum(['periods', 'entries', 'policies', 'objects', 'received']),
   z.string(),
   z.enum(['added', 'changed', 'deleted']),
   z.array(z.tuple([z.string(), cell, cell])),
@@ -28,7 +29,11 @@ function isEmpty(stored: StoredCell): boolean {
   return Array.isArray(stored) ? stored.every(isEmpty) : !stored;
 }
 
-function subjectOf(change: Change): string | null {
+function datesText({ start, end }: DateRange): string {
+  return `${toIso(start)}/${end === NO_END ? '' : toIso(end)}`;
+}
+
+function subjectOf(change: Change, plannedToo: boolean): string | null {
   switch (change.table) {
     case 'periods':
       return (change.after ?? change.before)!.label;
@@ -36,25 +41,32 @@ function subjectOf(change: Change): string | null {
       return (change.after ?? change.before)!.name;
     case 'objects':
       return '';
-    case 'entries': {
-      const { start, end } = (change.after ?? change.before)!;
-      return change.before?.status === 'logged' || change.after?.status === 'logged'
-        ? `${toIso(start)}/${toIso(end)}`
+    case 'entries':
+      return plannedToo || change.before?.status === 'logged' || change.after?.status === 'logged'
+        ? datesText((change.after ?? change.before)!)
         : null;
-    }
     default:
       return null;
   }
 }
 
-/** What a change adds to the history: periods, logged entries, policies and their assignment. */
-export function historyOf(
-  change: Change,
-  at: Timestamp,
-  undo: boolean,
-  policyName: (id: Id) => string,
-): HistoryEvent | null {
-  const subject = subjectOf(change);
+/** When and how a change was made. */
+export interface Occasion {
+  readonly at: Timestamp;
+  readonly undo: boolean;
+  readonly policyName: (id: Id) => string;
+}
+
+export function lossEvent({ objectId, dose, days }: Loss, { at, undo }: Occasion): HistoryEvent {
+  return [objectId, null, at, undo ? 1 : 0, 'received', days ? datesText(days) : '', 'deleted', [['dose', dose, null]]];
+}
+
+/**
+ * What a change adds to the history: periods, logged entries, policies and their assignment. Planned entries are recorded
+ * where their object loses light that it had received.
+ */
+export function historyOf(change: Change, { at, undo, policyName }: Occasion, losesLight = false): HistoryEvent | null {
+  const subject = subjectOf(change, losesLight);
   if (subject === null) return null;
   const { table, before, after } = change;
   const fields: HistoryEvent[7] = [];
@@ -63,7 +75,8 @@ export function historyOf(
     const cells = [before, after].map(record => record && storedCell(record, column));
     const [old = null, now = null] =
       column.field === 'policyId' ? cells.map(id => id && policyName(String(id))) : cells;
-    if (before && after ? !sameValue(old, now) : !isEmpty(old ?? now)) fields.push([column.field, old, now]);
+    if (before && after ? !sameValue(old, now) : !isEmpty(old ?? now) && column.field !== 'label')
+      fields.push([column.field, old, now]);
   }
   if (!fields.length) return null;
   const record = (after ?? before)!;

@@ -1,5 +1,6 @@
 import { byStart } from '../day';
-import type { Entry, LoggerImport, MuseumObject, Period, Policy, Records } from './records';
+import type { Display, Entry, LoggerImport, MuseumObject, Period, Policy, Records } from './records';
+import type { Id } from './values';
 
 /** All that one object's figures depend on. */
 export interface Ledger {
@@ -7,10 +8,18 @@ export interface Ledger {
   readonly policy: Policy | null;
   /** In date order. */
   readonly periods: readonly Period[];
+  readonly displays: readonly Display[];
   /** In order of creation: by sequence, then by start. */
   readonly entries: readonly Entry[];
   /** At least those that the entries link to. */
   readonly loggerImports: readonly LoggerImport[];
+}
+
+/** The tables whose rows belong to one object, parents first. */
+export const LEDGER_TABLES = ['periods', 'displays', 'entries'] as const;
+
+export function byId(a: { id: Id }, b: { id: Id }): number {
+  return a.id < b.id ? -1 : 1;
 }
 
 export function byCreation(a: Entry, b: Entry): number {
@@ -29,9 +38,10 @@ export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K,
 
 /** Sorts rows into one ledger for each object, in the order of the objects. */
 export function assembleLedgers(
-  records: Records<'objects' | 'periods' | 'entries' | 'policies' | 'loggerImports'>,
+  records: Records<'objects' | 'periods' | 'displays' | 'entries' | 'policies' | 'loggerImports'>,
 ): Ledger[] {
   const periods = groupBy(records.periods, period => period.objectId);
+  const displays = groupBy(records.displays, display => display.objectId);
   const entries = groupBy(records.entries, entry => entry.objectId);
   const policies = new Map(records.policies.map(policy => [policy.id, policy]));
   const imports = new Map(records.loggerImports.map(logger => [logger.id, logger]));
@@ -41,6 +51,7 @@ export function assembleLedgers(
       object,
       policy: policies.get(object.policyId ?? '') ?? null,
       periods: (periods.get(object.id) ?? []).sort(byStart),
+      displays: (displays.get(object.id) ?? []).sort(byId),
       entries: own,
       loggerImports: [...new Set(own.flatMap(entry => entry.loggerImportIds))].flatMap(id => imports.get(id) ?? []),
     };

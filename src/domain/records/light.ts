@@ -50,6 +50,11 @@ export const ROOM_FIELDS = {
 /** When the display lights are on. */
 export const WEEK_FIELDS = pick(ROOM_FIELDS, ['displayHours', 'openWeekdays', 'holidays', 'hoursByWeekday']);
 
+/** All of a room's light that has no date. */
+export const WEEKLY_FIELDS = namesOf(ROOM_FIELDS).filter(
+  (name): name is Exclude<keyof Room, 'holidays' | 'extraLight'> => name !== 'holidays' && name !== 'extraLight',
+);
+
 export type Week = RecordOf<typeof WEEK_FIELDS>;
 export type Room = RecordOf<typeof ROOM_FIELDS>;
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { NO_END } from '../day';
 import { isPacked } from '../dose/readings';
 import { blanksOf, field, type RecordOf, UNSEEN } from './field';
-import { ROOM_FIELDS, WEEK_FIELDS } from './light';
+import { ROOM_FIELDS, WEEK_FIELDS, WEEKLY_FIELDS } from './light';
 import { bounded, type DayDose, listOf, optionalText, requiredText, VALID } from './values';
 
 /**
@@ -11,6 +12,7 @@ import { bounded, type DayDose, listOf, optionalText, requiredText, VALID } from
 
 const id = field('text', VALID.id, UNSEEN);
 const link = field('text', VALID.id.nullable(), { blank: null, ...UNSEEN });
+const flag = field('flag', z.boolean(), { blank: false, ...UNSEEN });
 const moment = field('text', VALID.timestamp, UNSEEN);
 const approvedBy = field('text', optionalText('Approved by'), {
   blank: null,
@@ -32,7 +34,7 @@ export const OBJECT_FIELDS = {
 };
 
 const BUDGET_FIELDS = {
-  label: field('text', requiredText('Label'), { history: null, heading: 'Period' }),
+  label: field('text', requiredText('Label'), { history: 'Label', heading: 'Period' }),
   start: field('day', VALID.day, { history: 'Start', heading: 'Period start', needed: true }),
   end: field('day', VALID.day, { history: 'End', heading: 'Period end', needed: true }),
   allowance: field('dose', VALID.allowance, { history: 'Allowance', heading: 'Allowance (lux-hours)', needed: true }),
@@ -54,7 +56,8 @@ export const ENTRY_FIELDS = {
     needed: true,
   }),
   start: field('day', VALID.day, { history: 'Start', heading: 'Start date', needed: true }),
-  end: field('day', VALID.day, { history: 'End', heading: 'End date', needed: true }),
+  /** `NO_END` on the last entry of an ongoing display, whose days are worked out on reading. */
+  end: field('lastDay', VALID.day.or(z.literal(NO_END)), { history: 'End', heading: 'End date', needed: true }),
   displayLux: field('lux', VALID.lux, { history: 'Display light', heading: 'Display lux', needed: true }),
   ...ROOM_FIELDS,
   /** A total typed in from a dosimeter or a borrower's report. It replaces estimates and logger days. */
@@ -77,9 +80,6 @@ export const ENTRY_FIELDS = {
   readBy: field('text', optionalText('Read by'), { blank: null, history: 'Read by', heading: 'Read by' }),
   meter: field('text', optionalText('Meter'), { blank: null, history: 'Meter', heading: 'Meter' }),
   note: field('text', optionalText('Note', 30_000), { blank: null, history: 'Note', heading: 'Entry note' }),
-  exhibitionId: link,
-  /** The place on the wall that the objects of a rotation share. */
-  spot: field('text', optionalText('Spot'), { blank: null, ...UNSEEN }),
 };
 
 export const EXHIBITION_FIELDS = {
@@ -165,7 +165,9 @@ export const RECORDS = {
     id,
     ...OBJECT_FIELDS,
     /** Part of the sample collection, which is removed in one step. */
-    isSample: field('flag', z.boolean(), { blank: false, ...UNSEEN }),
+    isSample: flag,
+    /** A sample that a user has changed, and that may now hold real records. */
+    sampleEdited: flag,
     createdAt: moment,
     updatedAt: moment,
   },
@@ -178,13 +180,30 @@ export const RECORDS = {
     approvedBy,
     createdAt: moment,
   },
+  displays: {
+    id,
+    objectId: id,
+    exhibitionId: link,
+    /** The place on the wall that the objects of a rotation share. */
+    spot: field('text', optionalText('Spot'), { blank: null, ...UNSEEN }),
+    /** One that ends with a permanent room is ongoing too. */
+    ending: field('text', z.enum(['onDate', 'withExhibition', 'whenTakenDown']), { blank: 'onDate', ...UNSEEN }),
+    startsWithExhibition: flag,
+    takenDown: flag,
+    /** What the upgrade from format 1 has still to tell or to ask. */
+    review: field('text', z.enum(['madeOngoing', 'endUnknown']).nullable(), { blank: null, ...UNSEEN }),
+  },
   entries: {
     id,
     objectId: id,
-    periodId: id,
+    displayId: id,
+    /** Null outside every period, and on an ongoing entry, which runs through them all. */
+    periodId: link,
     /** Order of creation within the object. Both parts of a split keep the original's. */
     sequence: field('count', z.int().min(0), UNSEEN),
     ...ENTRY_FIELDS,
+    /** The fields that no longer follow its exhibition's room. */
+    editedByHand: field('names', listOf(z.enum(WEEKLY_FIELDS)), { blank: [], ...UNSEEN }),
     loggedAt: field('text', VALID.timestamp.nullable(), { blank: null, ...UNSEEN }),
     updatedAt: moment,
   },
@@ -205,7 +224,9 @@ export type Exhibition = RecordTypes['exhibitions'];
 export type LoggerImport = RecordTypes['loggerImports'];
 export type MuseumObject = RecordTypes['objects'];
 export type Period = RecordTypes['periods'];
-/** The part of a display that lies in one period. */
+/** One unbroken time that an object is up, or in lit storage. Its dates are those of its entries. */
+export type Display = RecordTypes['displays'];
+/** A part of a display, cut by periods, readings and logging. */
 export type Entry = RecordTypes['entries'];
 
 export type ObjectFields = RecordOf<typeof OBJECT_FIELDS>;
@@ -220,6 +241,6 @@ export type DateFormat = Settings['dateFormat'];
 export type PaperSize = Settings['paperSize'];
 
 export const BLANK_OBJECT = blanksOf(RECORDS.objects);
-export const BLANK_PERIOD = blanksOf(RECORDS.periods);
+export const BLANK_DISPLAY = blanksOf(RECORDS.displays);
 export const BLANK_ENTRY = blanksOf(RECORDS.entries);
 export const BLANK_POLICY = blanksOf(RECORDS.policies);

@@ -1,4 +1,4 @@
-import { type Day, fromIso, toIso } from '../day';
+import { type Day, fromIso, NO_END, toIso } from '../day';
 import type { FieldKind, Fields } from './field';
 import type { ExtraLight } from './light';
 import { RECORDS, type RecordTypes, TABLE_NAMES, type TableName } from './records';
@@ -41,6 +41,10 @@ const CODECS: Record<FieldKind, Codec> = {
   day: [
     (day: Day | null) => (day === null ? null : toIso(day)),
     (cell: unknown) => (cell === null ? null : readDay(cell)),
+  ],
+  lastDay: [
+    (day: Day) => (day === NO_END ? null : toIso(day)),
+    (cell: unknown) => (cell === null ? NO_END : readDay(cell)),
   ],
   days: [(days: Day[]) => days.map(toIso), (cells: string[]) => cells.map(readDay), true],
   extras: [

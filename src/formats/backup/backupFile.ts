@@ -13,7 +13,7 @@ export interface BackupHeader {
   readonly createdAt: Timestamp;
 }
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export class Checksum {
   private sum = 0;

@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { uniqueKey } from '../../domain/accession';
+import { upgraded } from '../../domain/actions/upgrade';
+import { tenanciesOf } from '../../domain/planning/spots';
 import { Refusal, sameValue } from '../../domain/records/changes';
 import { checked, RECORD_CHECKS } from '../../domain/records/checks';
 import { HISTORY_COLUMNS, type HistoryEvent, historyEvent } from '../../domain/records/history';
-import { assembleLedgers, type Ledger } from '../../domain/records/ledger';
+import { assembleLedgers, type Ledger, LEDGER_TABLES } from '../../domain/records/ledger';
 import { type Records, TABLE_NAMES, type TableName } from '../../domain/records/records';
 import { recordReader, STORED, type StoredRow } from '../../domain/records/stored';
-import { VALID } from '../../domain/records/values';
-import type { Work } from '../../domain/work';
+import { isConsistent } from '../../domain/records/validity';
+import { type Id, VALID } from '../../domain/records/values';
+import { mapped, type Work } from '../../domain/work';
 import { BACKUP_START, type BackupHeader, Checksum, FORMAT_VERSION } from './backupFile';
 
 export interface Backup extends BackupHeader {
@@ -18,21 +21,6 @@ export interface Backup extends BackupHeader {
 
 const NOT_A_BACKUP = 'This file is not a Museum Light backup.';
 const damaged = (reason: string): Refusal => new Refusal(`This backup is damaged: ${reason}.`);
-
-function checkLedger({ object, policy, periods, entries }: Ledger, ids: Record<TableName, Set<string>>): void {
-  const sound =
-    (object.policyId === null || policy !== null) &&
-    periods.every((period, index) => period.start > (periods[index - 1]?.end ?? -Infinity)) &&
-    entries.every(
-      entry =>
-        periods.some(
-          period => period.id === entry.periodId && period.start <= entry.start && entry.end <= period.end,
-        ) &&
-        (entry.exhibitionId === null || ids.exhibitions.has(entry.exhibitionId)) &&
-        entry.loggerImportIds.every(id => ids.loggerImports.has(id)),
-    );
-  if (!sound) throw damaged(`the records of ${object.accessionNo} do not agree with each other`);
-}
 
 /** Takes a backup a line at a time, and gives nothing back until the whole of it has been checked. */
 export class BackupReader {
@@ -69,30 +57,39 @@ export class BackupReader {
     if (this.fault) throw this.fault;
     if (this.tables.size <= TABLE_NAMES.length || this.tables.get('settings')!.length !== 1)
       throw damaged('a table is missing');
-    const records = Object.fromEntries(TABLE_NAMES.map(table => [table, this.tables.get(table)])) as unknown as Records;
-    const ids = {} as Record<TableName, Set<string>>;
+    const held = Object.fromEntries(TABLE_NAMES.map(table => [table, this.tables.get(table)])) as unknown as Records;
+    const ids = {} as Record<TableName, Set<Id>>;
     for (const table of TABLE_NAMES) {
-      ids[table] = new Set(records[table].map(({ id }) => id));
-      if (ids[table].size < records[table].length) throw damaged('a record stands twice');
+      ids[table] = new Set(held[table].map(({ id }) => id));
+      if (ids[table].size < held[table].length) throw damaged('a record stands twice');
       yield 0;
     }
     const history = this.tables.get('history') as HistoryEvent[];
-    const owned = (id: string | null): boolean => id === null || ids.objects.has(id);
+    const owned = (id: Id | null): boolean => id === null || ids.objects.has(id);
     if (
-      ![records.periods, records.entries].every(rows => rows.every(row => owned(row.objectId))) ||
+      !LEDGER_TABLES.every(table => held[table].every(row => owned(row.objectId))) ||
       !history.every(([id]) => owned(id))
-    ) {
+    )
       throw damaged('a record has no object');
-    }
     yield 0;
-    const ledgers = assembleLedgers(records);
+    const { version } = this.header;
     const numbers = new Set<string>();
-    for (const [index, ledger] of ledgers.entries()) {
-      checkLedger(ledger, ids);
-      if (numbers.add(uniqueKey(ledger.object.accessionNo)).size <= index)
-        throw damaged(`${ledger.object.accessionNo} stands twice`);
-      if (index % 500 === 0) yield index / ledgers.length;
-    }
+    const stored = assembleLedgers(held);
+    const around = { exhibitions: held.exhibitions, tenancies: stored.flatMap(tenanciesOf) };
+    const ledgers = yield* mapped(stored, ledger => {
+      const { accessionNo } = ledger.object;
+      if (!isConsistent(ledger, ids.exhibitions))
+        throw damaged(`the records of ${accessionNo} do not agree with each other`);
+      if (numbers.has(uniqueKey(accessionNo))) throw damaged(`${accessionNo} stands twice`);
+      numbers.add(uniqueKey(accessionNo));
+      return upgraded(ledger, version, around);
+    });
+    const records = {
+      ...held,
+      objects: ledgers.map(({ object }) => object),
+      displays: ledgers.flatMap(({ displays }) => displays),
+      entries: ledgers.flatMap(({ entries }) => entries),
+    };
     return { ...this.header, records, ledgers, history };
   }
 
@@ -106,17 +103,33 @@ export class BackupReader {
     }
   }
 
-  /** Columns are read by name, and one that an older format lacks gets its blank. */
   private startTable({ table: name, columns }: { table: string; columns: string[] }): void {
     const table = TABLE_NAMES.find(each => STORED[each].name === name);
-    const expected = table
-      ? columns.every(column => STORED[table].columns.some(known => known.name === column))
-      : name === 'history' && sameValue(columns, HISTORY_COLUMNS);
-    if (!expected || this.tables.has(table ?? 'history')) throw new Refusal(`the table ${name} is not as expected`);
-    const rows: unknown[] = [];
-    this.tables.set(table ?? 'history', rows);
-    const read = table && recordReader(table, columns);
-    this.addRow = row =>
-      rows.push(read ? checked<unknown>(RECORD_CHECKS[table], read(row)) : checked(historyEvent, row));
+    const unexpected = new Refusal(`the table ${name} is not as expected`);
+    if (this.tables.has(table ?? 'history')) throw unexpected;
+    if (!table) {
+      if (name !== 'history' || !sameValue(columns, HISTORY_COLUMNS)) throw unexpected;
+      const events: HistoryEvent[] = [];
+      this.tables.set('history', events);
+      this.addRow = row => events.push(checked(historyEvent, row));
+      return;
+    }
+    // As in the database's migration, each entry of format 1 starts as a display of its own, with the same id.
+    const holdsDisplays = table === 'entries' && this.header!.version === 1;
+    const tables: TableName[] = holdsDisplays ? ['displays', 'entries'] : [table];
+    const isKnown = (column: string): boolean =>
+      tables.some(each => STORED[each].columns.some(known => known.name === column));
+    if (!columns.every(isKnown)) throw unexpected;
+    const adders = tables.map(each => this.adderFor(each, holdsDisplays ? [...columns, 'display_id'] : columns));
+    const id = columns.indexOf('id');
+    this.addRow = row => adders.forEach(add => add(holdsDisplays ? [...row, row[id]!] : row));
+  }
+
+  /** Columns are read by name, and a field that has none gets its blank. */
+  private adderFor(table: TableName, columns: readonly string[]): (row: StoredRow) => void {
+    const records: unknown[] = [];
+    const read = recordReader(table, columns);
+    this.tables.set(table, records);
+    return row => records.push(checked<unknown>(RECORD_CHECKS[table], read(row)));
   }
 }

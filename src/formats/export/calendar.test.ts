@@ -1,8 +1,9 @@
 import ICAL from 'ical.js';
 import { aContext, aLedger, anExhibition, day, TODAY } from '../../../test/builders';
-import { memberOf } from '../../domain/planning/checklist';
-import { reviseStay } from '../../domain/actions/revise';
+import { reviseExhibition } from '../../domain/actions/exhibitions';
 import { addStay } from '../../domain/actions/stay';
+import { memberOf } from '../../domain/planning/checklist';
+import { finish } from '../../domain/work';
 import { calendarFile } from './calendar';
 
 const context = { ...aContext(), allowance: null };
@@ -39,7 +40,9 @@ test('an independent library reads the events, and a later file moves them', () 
   const longer = { ...show, end: day('2027-09-14') };
   const second = eventsOf(
     longer,
-    ledgers.map(ledger => reviseStay(ledger, show, longer, context)),
+    finish(reviseExhibition('', { exhibition: show, ledgers }, { changed: longer }, context)).rows.map(
+      ({ after }) => after,
+    ),
     '2027-05-02T09:00:00Z',
   );
   expect(second.map(({ uid }) => uid)).toEqual(first.map(({ uid }) => uid));

@@ -1,6 +1,5 @@
 import { createEvents, type DateArray, type EventAttributes } from 'ics';
-import { runsToTheEnd } from '../../domain/actions/stay';
-import { calendarDate, type Day } from '../../domain/day';
+import { calendarDate, type Day, isOngoing } from '../../domain/day';
 import type { Member } from '../../domain/planning/checklist';
 import type { Exhibition } from '../../domain/records/records';
 import type { Timestamp } from '../../domain/records/values';
@@ -37,13 +36,12 @@ export function calendarFile(exhibition: Exhibition, members: readonly Member[],
   };
 
   const stays = members.flatMap(member =>
-    member.stays.map((dates, index) => ({ ...dates, member, key: `${member.ledger.object.id}-${index}` })),
+    member.displays.map((display, index) => ({ ...display, member, key: `${member.ledger.object.id}-${index}` })),
   );
   type Stay = (typeof stays)[number];
   const follows = (next: Stay, stay: Stay): boolean =>
-    next.member.spot !== null && next.member.spot === stay.member.spot && next.start === stay.end + 1;
-  const closes = ({ member, end }: Stay): boolean =>
-    end === member.dates.end && runsToTheEnd(member.ledger, exhibition);
+    next.spot !== null && next.spot === stay.spot && next.start === stay.end + 1;
+  const closes = (stay: Stay): boolean => stay.end === exhibition.end;
   const names = (some: readonly Stay[]): string[] => some.map(({ member }) => nameOf(member));
 
   add(
@@ -56,13 +54,13 @@ export function calendarFile(exhibition: Exhibition, members: readonly Member[],
     const previous = stays.find(other => follows(stay, other));
     const { accessionNo } = stay.member.ledger.object;
     if (previous)
-      add(`${stay.key}-up`, stay.start, `Changeover: ${stay.member.spot}, ${exhibition.name}`, [
+      add(`${stay.key}-up`, stay.start, `Changeover: ${stay.spot}, ${exhibition.name}`, [
         `Down: ${nameOf(previous.member)}`,
         `Up: ${nameOf(stay.member)}`,
       ]);
     else if (stay.start !== exhibition.start)
       add(`${stay.key}-up`, stay.start, `Install ${accessionNo}: ${exhibition.name}`, names([stay]));
-    if (!closes(stay) && !stays.some(other => follows(other, stay)))
+    if (!closes(stay) && !isOngoing(stay) && !stays.some(other => follows(other, stay)))
       add(`${stay.key}-down`, stay.end, `Take down ${accessionNo}: ${exhibition.name}`, names([stay]));
   }
   if (exhibition.end !== null)

@@ -1,7 +1,9 @@
-import { type Day, toIso } from '../../domain/day';
+import { type Day, isOngoing, NO_END, toIso } from '../../domain/day';
 import { DOSE_PARTS } from '../../domain/dose/dayDose';
-import { timelineOf } from '../../domain/dose/timeline';
+import { countedDoses } from '../../domain/dose/split';
+import { dosesOf } from '../../domain/dose/timeline';
 import { fromHundredths, toLuxHours } from '../../domain/quantities';
+import type { ActionContext } from '../../domain/records/changes';
 import type { Ledger } from '../../domain/records/ledger';
 import { type ExtraLight, opensOn, WEEKDAYS } from '../../domain/records/light';
 import type { Entry, Period, Policy } from '../../domain/records/records';
@@ -40,6 +42,8 @@ function cellOf({ kind }: LedgerColumn, value: unknown): ExportCell {
   switch (kind) {
     case 'day':
       return { day: value as Day };
+    case 'lastDay':
+      return value === NO_END ? 'ongoing' : { day: value as Day };
     case 'days':
       return (value as Day[]).map(toIso).join(' ');
     case 'lux':
@@ -92,9 +96,13 @@ function unusedOf(entry: Entry): object {
 
 /**
  * One row for each entry, in order of creation, and one for each period or object that has none. With `onlyExhibition`,
- * just that exhibition's entries.
+ * just that exhibition's entries. An ongoing entry names no period, and its totals run up to today.
  */
-export function ledgerRows(ledger: Ledger, exhibitionName: (id: Id) => string, onlyExhibition?: Id): ExportRow[] {
+export function ledgerRows(
+  ledger: Ledger,
+  { today, exhibitions }: Pick<ActionContext, 'today' | 'exhibitions'>,
+  onlyExhibition?: Id,
+): ExportRow[] {
   const object = { ...ledger.object, policyId: ledger.policy?.name };
   const cells = (period?: Period, entry?: object): ExportCell[] => {
     const records: Record<string, object | undefined> = {
@@ -106,27 +114,29 @@ export function ledgerRows(ledger: Ledger, exhibitionName: (id: Id) => string, o
       cellOf(column, (records[column.group] as Record<string, unknown> | undefined)?.[column.field]),
     );
   };
-  const rows = timelineOf(ledger)
-    .entries.filter(({ entry }) => !onlyExhibition || entry.exhibitionId === onlyExhibition)
-    .map(doses => {
-      const { entry } = doses;
+  const shows = new Map(ledger.displays.map(({ id, exhibitionId }) => [id, exhibitionId]));
+  const rows = ledger.entries
+    .filter(({ displayId }) => !onlyExhibition || shows.get(displayId) === onlyExhibition)
+    .map(entry => {
+      const doses = countedDoses(ledger, entry, today);
       const totals = doses.totals();
       return [
         ...cells(
           ledger.periods.find(({ id }) => id === entry.periodId),
-          { ...entry, ...unusedOf(entry), importedLoggerDays: doses.measuredDays },
+          { ...entry, ...unusedOf(entry), importedLoggerDays: dosesOf(ledger, entry, today).measuredDays },
         ),
-        entry.exhibitionId && exhibitionName(entry.exhibitionId),
+        exhibitions.find(({ id }) => id === shows.get(entry.displayId))?.name ?? null,
         totals.openDays,
         totals.closedDays,
         ...[...DOSE_PARTS, 'total' as const].map(part => toLuxHours(totals[part])),
-        BASES[totals.basis],
+        BASES[totals.basis] + (isOngoing(entry) ? `, up to ${toIso(today)}` : ''),
       ];
     });
   if (onlyExhibition) return rows;
-  const bare = ledger.periods.length
-    ? ledger.periods.filter(({ id }) => !ledger.entries.some(entry => entry.periodId === id))
-    : [undefined];
+  const bare =
+    ledger.periods.length || rows.length
+      ? ledger.periods.filter(({ id }) => !ledger.entries.some(entry => entry.periodId === id))
+      : [undefined];
   return [...rows, ...bare.map(period => [...cells(period), ...COMPUTED.map(() => null)])];
 }
 

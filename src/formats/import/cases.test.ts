@@ -4,7 +4,7 @@ import { forecastCommand } from '../../cli/forecast';
 
 // The answers come from an independent day-by-day model in exact fractions; those of national-gallery from the National
 // Gallery's Lux Allowance Calculator, and those of published from the sources that docs/calculation.md names.
-test.each(['edges', 'generated', 'patterns', 'national-gallery', 'limits', 'published'])(
+test.each(['edges', 'generated', 'patterns', 'national-gallery', 'limits', 'published', 'ongoing'])(
   '%s.csv gives its expected figures',
   async name => {
     const { args, expect: expected } = JSON.parse(readFileSync(`test/fixtures/${name}.case.json`, 'utf8'));

@@ -1,21 +1,23 @@
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { anyLedger, seeded } from '../../../test/arbitraries';
-import { aContext, aDisplay, aLedger, day, TODAY } from '../../../test/builders';
+import { aContext, aDisplay, aLedger, day, range, TODAY } from '../../../test/builders';
 import { loggerFile } from '../../../test/journeys/files';
-import { LEDGER_HEADER } from '../../../test/journeys/steps';
+import { LEDGER_HEADER, ledgerOf } from '../../../test/journeys/steps';
 import { importFile, loggerOf } from '../../../test/tables';
 import { linkLogger } from '../../domain/actions/loggers';
-import { Refusal } from '../../domain/records/changes';
+import { applyReading, takeDown } from '../../domain/actions/running';
+import { packReadings } from '../../domain/dose/readings';
 import { forecast } from '../../domain/limits/forecast';
 import { breachesOf } from '../../domain/limits/limits';
-import { packReadings } from '../../domain/dose/readings';
+import { Refusal } from '../../domain/records/changes';
+import { displaysOf } from '../../domain/records/display';
 import { BYTE_ORDER_MARK, csvLines } from '../export/csv';
 import { LEDGER_HEADER as EXPORT_HEADER, ledgerRows, POLICY_HEADER, policyRows } from '../export/ledgerRows';
 import { WorkbookWriter } from '../export/workbook';
 import { checkFileSize } from '../table/openTables';
 
-const rowsOf = ledger => [EXPORT_HEADER, ...ledgerRows(ledger, String)];
+const rowsOf = ledger => [EXPORT_HEADER, ...ledgerRows(ledger, aContext())];
 const policiesOf = ledger => (ledger.policy ? [ledger.policy] : []);
 const WRITERS = {
   CSV: ledger => BYTE_ORDER_MARK + csvLines(rowsOf(ledger)),
@@ -23,7 +25,7 @@ const WRITERS = {
     const book = new WorkbookWriter();
     const pieces = [
       book.startSheet('Ledger', EXPORT_HEADER),
-      book.addRows(ledgerRows(ledger, String)),
+      book.addRows(ledgerRows(ledger, aContext())),
       book.startSheet('Policies', POLICY_HEADER),
       book.addRows(policyRows(policiesOf(ledger))),
       book.end(),
@@ -34,7 +36,7 @@ const WRITERS = {
 const figuresOf = ledger => ({
   names: [ledger.object.accessionNo, ledger.object.title],
   periods: ledger.periods.map(period => ({ ...forecast(ledger, period, TODAY), period: period.label })),
-  breaches: breachesOf(ledger),
+  breaches: breachesOf(ledger, TODAY),
 });
 const awkward = fc.oneof(
   fc.constantFrom(
@@ -84,7 +86,7 @@ describe.each(Object.keys(WRITERS))('%s', kind => {
       id: 'logger',
       readings: packReadings((await loggerOf(loggerFile(Array(60).fill(33.3)))).readings),
     };
-    const ledger = linkLogger(plain, [plain.entries[0].id], logger, plain.entries[0], aContext());
+    const ledger = linkLogger(plain, plain.entries, logger, plain.entries[0], aContext());
     expect((await importFile(WRITERS[kind](ledger))).ledgers.map(figuresOf)).toEqual([figuresOf(ledger)]);
     expect(await importFile(WRITERS[kind](ledger), { ledgers: [ledger] })).toMatchObject({ problems: [], changes: [] });
   });
@@ -210,4 +212,43 @@ test('files past the limits are refused by name', async () => {
   await expect(importFile('a\n'.repeat(1_000_200))).rejects.toThrow('million rows');
   const swollen = zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(251 * 2 ** 20) }, { level: 1 });
   await expect(importFile(swollen)).rejects.toThrow('250 MB');
+});
+
+const withColumn = (heading, ...cells) =>
+  [
+    `${LEDGER_HEADER},${heading}`,
+    ...cells.map(cell => [...ROW.with(6, '2027-03-01').with(7, '2027-03-07'), cell].join()),
+  ].join('\n');
+
+test.each([
+  ['title', `${LEDGER_HEADER}\n${ROW.join()}\nA.1,Chart`],
+  ['allowance', `${LEDGER_HEADER}\n${ROW.join()}\nA.1,Map,2027-01-01,2027-12-31,90000`],
+  ['policy limit', 'Policy,Max lux\nPaper,50\nPaper,200'],
+])('a row that contradicts an earlier one’s %s is a problem, even with Replace', async (_, file) => {
+  expect((await importFile(file, { replace: true })).problems).toMatchObject([
+    { row: 3, message: expect.stringMatching(/An earlier row/) },
+  ]);
+});
+
+test('a measured total is added to a held entry only with Replace', async () => {
+  const held = await importFile(withColumn('Measured lux-hours', ''));
+  const file = withColumn('Measured lux-hours', '10');
+  expect(await importFile(file, held)).toMatchObject({ changes: [], replaceable: 1 });
+  expect((await importFile(file, { ...held, replace: true })).ledgers[0].entries).toMatchObject([
+    { measuredTotal: 10_0000 },
+  ]);
+});
+
+test('rows that touch are one display, and come back unchanged however it has been split since', async () => {
+  const file = ledgerOf(
+    ['A.1', 2027, 15000, 'planned', '2027-06-01', '2027-06-10'],
+    ['A.1', null, null, 'planned', '2027-06-11', 'Ongoing'],
+  );
+  const [ledger] = (await importFile(file)).ledgers;
+  expect(displaysOf(ledger)).toMatchObject([{ ...range('2027-06-01', 'ongoing'), ending: 'whenTakenDown' }]);
+  const reading = { day: day('2027-06-05'), lux: 5000, readBy: null, meter: null, applyBack: false };
+  const split = applyReading(ledger, ledger.displays[0].id, reading, aContext(reading.day));
+  expect(await importFile(file, { ledgers: [split] })).toMatchObject({ problems: [], changes: [] });
+  const down = takeDown(ledger, ledger.displays[0].id, day('2027-06-20'), aContext(day('2027-06-20')));
+  expect(await importFile(file, { ledgers: [down] })).toMatchObject({ replaceable: 2, changes: [] });
 });

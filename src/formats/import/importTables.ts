@@ -51,7 +51,7 @@ export async function importTables(
   { policies, ledgersFor, context, run }: ImportHost,
 ): Promise<Imported> {
   const problems = mappings.flatMap(mappingProblems);
-  if (problems.length) return { tables: [], drafts: [], policies, problems, replaceable: 0, rejected: [] };
+  if (problems.length) return { tables: [], edits: [], policies, problems, replaceable: 0, rejected: [] };
   const tables: Surveyed[] = [];
   for (const mapping of mappings)
     tables.push({ mapping, ...(await run(survey(mapping, answers, context.today), 'Reading the file')) });

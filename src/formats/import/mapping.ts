@@ -35,7 +35,7 @@ function match(columns: readonly LedgerColumn[], headings: readonly string[]): P
   const hasPeriods = has('period', ({ required }) => required);
   const hasEntries =
     has('entry', ({ kind }) => kind === 'lux' || kind === 'hours') ||
-    (hasPeriods && has('entry', ({ kind }) => kind === 'day'));
+    (hasPeriods && has('entry', ({ kind }) => kind === 'day' || kind === 'lastDay'));
   for (const column of sources.keys()) {
     if ((column.group === 'period' && !hasPeriods) || (column.group === 'entry' && !hasEntries)) sources.delete(column);
   }

@@ -4,7 +4,7 @@ import { type ActionContext, type Change, changedRows } from '../../domain/recor
 import { checked, RECORD_CHECKS } from '../../domain/records/checks';
 import type { Ledger } from '../../domain/records/ledger';
 import { BLANK_POLICY, type Policy } from '../../domain/records/records';
-import { stage, type Work } from '../../domain/work';
+import { mapped, stage, type Work } from '../../domain/work';
 import { type Cell, type Problem, textOf } from '../table/table';
 import { columnsFor, type Mapping } from './mapping';
 import { checkAgrees, inGroup, RowRefusal } from './mergeFields';
@@ -16,7 +16,8 @@ export interface Surveyed extends Survey {
 }
 
 export interface Merge {
-  readonly drafts: readonly ObjectDraft[];
+  /** Each object that the file names. */
+  readonly edits: readonly { readonly before: Ledger | null; readonly after: Ledger }[];
   /** Those held before, and those of the file. */
   readonly policies: readonly Policy[];
   readonly problems: readonly Problem[];
@@ -109,17 +110,19 @@ export function* mergeTables(
         ...cells.slice(width).map(textOf),
       ]);
     });
-    yield* stage(rows, index / tables.length, (index + 1) / tables.length);
+    yield* stage(rows, (0.9 * index) / tables.length, (0.9 * (index + 1)) / tables.length);
     if (bad.length > 1) rejected.push(bad);
   }
-  return { drafts: [...drafts.values()], policies: [...context.policies.values()], problems, replaceable, rejected };
+  const finished = mapped([...drafts.values()], draft => ({ before: draft.held, after: draft.finish(context) }));
+  const edits = yield* stage(finished, 0.9, 1);
+  return { edits, policies: [...context.policies.values()], problems, replaceable, rejected };
 }
 
 export function* changesOf(merge: Merge, heldPolicies: readonly Policy[]): Work<Change[]> {
   const changes = changedRows('policies', heldPolicies, merge.policies);
-  for (const [index, { held, ledger }] of merge.drafts.entries()) {
-    for (const change of ledgerChanges(held, ledger)) changes.push(change);
-    if (index % 200 === 0) yield index / merge.drafts.length;
+  for (const [index, { before, after }] of merge.edits.entries()) {
+    for (const change of ledgerChanges(before, after)) changes.push(change);
+    if (index % 200 === 0) yield index / merge.edits.length;
   }
   return changes;
 }

@@ -1,26 +1,21 @@
 import { uniqueKey } from '../../domain/accession';
-import { checkHasEnded } from '../../domain/actions/entries';
-import { nextSequence, showRange } from '../../domain/actions/ledgerEdit';
+import { checkHasEnded, newDisplay } from '../../domain/actions/entries';
+import { nextSequence } from '../../domain/actions/ledgerEdit';
 import { editObject, newLedger } from '../../domain/actions/objects';
-import { savePeriod } from '../../domain/actions/periods';
-import type { DateRange } from '../../domain/day';
-import { dosesOf } from '../../domain/dose/timeline';
+import { withPeriod } from '../../domain/actions/periods';
+import { settled } from '../../domain/actions/settle';
+import { withTouchingJoined } from '../../domain/actions/touching';
+import { contains, dayCount, isOngoing, rangeText } from '../../domain/day';
 import { periodLabel } from '../../domain/planning/periodDrafts';
-import { type ActionContext, sameValue } from '../../domain/records/changes';
-import { checked, RECORD_CHECKS } from '../../domain/records/checks';
-import { byCreation, type Ledger } from '../../domain/records/ledger';
-import type { Light } from '../../domain/records/light';
-import {
-  BLANK_ENTRY,
-  type Entry,
-  type EntryFields,
-  type ObjectFields,
-  type Period,
-  type PeriodFields,
-  type Policy,
-} from '../../domain/records/records';
+import { MAX_ENTRY_DAYS } from '../../domain/quantities';
+import { type ActionContext, Refusal } from '../../domain/records/changes';
+import { checked, ENTRY_TOO_LONG, entryFields } from '../../domain/records/checks';
+import { newEntry, UNMEASURED } from '../../domain/records/entry';
+import type { Ledger } from '../../domain/records/ledger';
+import type { EntryFields, ObjectFields, Period, PeriodFields, Policy } from '../../domain/records/records';
 import type { Id } from '../../domain/records/values';
 import { quoted } from '../table/table';
+import { type GivenEntry, matchHeld } from './heldDays';
 import { checkAgrees, disagreement, inGroup, RowRefusal } from './mergeFields';
 import type { RowValues } from './rows';
 
@@ -37,38 +32,24 @@ export interface MergeContext extends ActionContext {
 
 type GivenObject = Partial<ObjectFields> & { accessionNo: string };
 type GivenPeriod = Partial<Period> & Pick<Period, 'start' | 'end' | 'allowance'>;
-type GivenEntry = Partial<EntryFields> & Pick<EntryFields, 'start' | 'end'>;
 
 /** A line break or a no-break space does not make another title. */
 function titleKey(title: string): string {
   return /[^ -~]| {2}/.test(title) ? title.normalize().replace(/\s+/g, ' ') : title;
 }
 
-function blankEntry(
-  ledger: Ledger,
-  periodId: Id,
-  { newId, now }: ActionContext,
-): Omit<Entry, keyof Light | keyof DateRange> {
-  return {
-    ...BLANK_ENTRY,
-    id: newId(),
-    objectId: ledger.object.id,
-    periodId,
-    sequence: nextSequence(ledger),
-    updatedAt: now,
-  };
-}
-
 /** One object as the rows read so far leave it. A row that throws changes nothing. */
 export class ObjectDraft {
   readonly held: Ledger | null;
-  ledger: Ledger | null;
+  private edited: Ledger | null;
   private named: { title?: string; policyId?: string } | undefined;
   private readonly givenPeriods: GivenPeriod[] = [];
+  /** The days that the file adds, in its order. */
+  private readonly added: EntryFields[] = [];
   private readonly matchedIds: Id[] = [];
 
   constructor(held: Ledger | null) {
-    this.held = this.ledger = held;
+    this.held = this.edited = held;
   }
 
   add(values: RowValues, context: MergeContext): void {
@@ -80,14 +61,14 @@ export class ObjectDraft {
     const period = values.period as GivenPeriod | undefined;
     let ledger = this.withObject(object, named, context);
     if (period) ledger = this.withPeriod(ledger, period, context);
-    if (values.entry) ledger = this.withEntry(ledger, values.entry as GivenEntry, period, context);
-    this.ledger = ledger;
+    if (values.entry) ledger = this.withEntry(ledger, values.entry as unknown as GivenEntry, period, context);
+    this.edited = ledger;
     this.named = { title: this.named?.title ?? named.title, policyId: this.named?.policyId ?? named.policyId };
     if (period) this.givenPeriods.push(period);
   }
 
   private withObject(given: GivenObject, named: NonNullable<ObjectDraft['named']>, context: MergeContext): Ledger {
-    const { held, ledger } = this;
+    const { held, edited: ledger } = this;
     const policy = named.policyId ? context.policies.get(named.policyId) : (ledger?.policy ?? null);
     if (policy === undefined)
       throw new RowRefusal(
@@ -148,15 +129,10 @@ export class ObjectDraft {
       priorCarriedOver: given.priorCarriedOver ?? old?.priorCarriedOver ?? false,
       approvedBy: given.approvedBy ?? old?.approvedBy ?? null,
     };
-    return inGroup('period', () => savePeriod(ledger, old?.id ?? null, fields, context, given.priorEnteredOn));
+    return inGroup('period', () => withPeriod(ledger, old?.id ?? null, fields, context, given.priorEnteredOn));
   }
 
-  private withEntry(
-    ledger: Ledger,
-    row: GivenEntry,
-    givenPeriod: GivenPeriod | undefined,
-    context: MergeContext,
-  ): Ledger {
+  private withEntry(ledger: Ledger, row: GivenEntry, period: GivenPeriod | undefined, context: MergeContext): Ledger {
     for (const [lux, hours] of PAIRS) {
       const lacking =
         row[lux] && row[hours] === undefined
@@ -166,47 +142,40 @@ export class ObjectDraft {
             : null;
       if (lacking) throw new RowRefusal('This light needs both its lux and its hours.', 'entry', lacking);
     }
-    const candidates =
-      this.held?.entries.filter(
-        ({ id, start, end }) => start === row.start && end === row.end && !this.matchedIds.includes(id),
-      ) ?? [];
-    const old = candidates.find(entry => !disagreement(this.withoutOwnLoggerDays(row, entry), entry)) ?? candidates[0];
-    const given = old ? this.withoutOwnLoggerDays(row, old) : row;
-    const period = ledger.periods.find(({ start, end }) => start <= row.start && row.start <= end);
-
-    const entry = Object.assign(old ? { ...old } : blankEntry(ledger, period?.id ?? '-', context), given) as Entry;
-    inGroup('entry', () => {
-      checked(RECORD_CHECKS.entries, entry);
-      checkHasEnded(entry, context.today);
+    const whole = inGroup('entry', () => {
+      const fields = checked(entryFields, { ...UNMEASURED, ...row });
+      if (!isOngoing(fields) && dayCount(fields) > MAX_ENTRY_DAYS) throw new Refusal(ENTRY_TOO_LONG, 'end');
+      checkHasEnded(fields, context.today);
+      return fields;
     });
-    if (!period || entry.end > period.end || (givenPeriod && givenPeriod.start !== period.start)) {
-      throw new RowRefusal(
-        `The dates ${showRange(entry, context)} do not lie within ${givenPeriod ? 'their' : 'one'} budget period.`,
-        'entry',
-        period ? 'end' : 'start',
-      );
+    if (period && !(contains(period, row.start) && (contains(period, row.end) || isOngoing(row)))) {
+      const message = `The dates ${rangeText(row, context.showDate)} do not lie within their budget period.`;
+      throw new RowRefusal(message, 'entry', contains(period, row.start) ? 'end' : 'start');
     }
-    if (old) {
-      const unchanged = sameValue(entry, old);
-      // A measured total that was not there before changes the figures, so it is no mere filling of a blank.
-      const before = { ...old, measuredTotal: old.measuredTotal ?? -1 };
-      if (!context.replace) checkAgrees('entry', `the entry ${showRange(old, context)}`, given, undefined, before);
-      this.matchedIds.push(old.id);
-      if (unchanged) return ledger;
-    }
-    const loggedAt = entry.status === 'logged' ? (entry.loggedAt ?? context.now) : null;
-    const saved = Object.assign(entry, { loggedAt, updatedAt: context.now });
-    return {
-      ...ledger,
-      entries: old
-        ? ledger.entries.map(each => (each.id === old.id ? saved : each)).sort(byCreation)
-        : [...ledger.entries, saved],
-    };
+    const match = matchHeld(ledger, row, whole, context);
+    this.added.push(...match.rest);
+    this.matchedIds.push(...match.displayIds);
+    return match.ledger;
   }
 
-  /** An export lists what an entry's own loggers measured. Coming back, that is not news. */
-  private withoutOwnLoggerDays(row: GivenEntry, entry: Entry): GivenEntry {
-    const { importedLoggerDays, ...others } = row;
-    return importedLoggerDays && sameValue(importedLoggerDays, dosesOf(this.held!, entry).measuredDays) ? others : row;
+  /** The object once all rows are in. Rows that touch are one display, and every entry is laid into its periods. */
+  finish(context: ActionContext): Ledger {
+    const ledger = this.edited!;
+    if (ledger === this.held && !this.added.length) return ledger;
+    const first = nextSequence(ledger);
+    const displays = this.added.map(({ start, end }) => newDisplay(ledger, { start, end }, context));
+    const entries = this.added.map((fields, index) => {
+      const periodId = ledger.periods.find(period => contains(period, fields.start))?.id ?? null;
+      return newEntry(
+        fields,
+        { objectId: ledger.object.id, displayId: displays[index]!.id, periodId, sequence: first + index },
+        context,
+      );
+    });
+    const whole = { ...ledger, displays: [...ledger.displays, ...displays], entries: [...ledger.entries, ...entries] };
+    const held = new Set(ledger.displays.map(({ id }) => id));
+    const mayJoin = (...ids: Id[]): boolean =>
+      ids.some(id => !held.has(id)) && ids.every(id => !held.has(id) || this.matchedIds.includes(id));
+    return settled(withTouchingJoined(whole, mayJoin), context);
   }
 }

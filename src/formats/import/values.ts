@@ -1,11 +1,11 @@
 import { searchKey } from '../../domain/accession';
-import type { Day } from '../../domain/day';
+import { type Day, NO_END } from '../../domain/day';
 import { levelToLux, toDose, toHundredths } from '../../domain/quantities';
 import { Refusal } from '../../domain/records/changes';
 import type { FieldKind } from '../../domain/records/field';
 import { EVERY_WEEKDAY, WEEKDAYS } from '../../domain/records/light';
 import { type Cell, quoted, textOf } from '../table/table';
-import { clockHours } from '../typed/typed';
+import { clockHours, meansNoEnd } from '../typed/typed';
 
 /** Reads the plain dates and numbers inside a cell. A first pass uses one that only collects their spellings. */
 export interface Scalars {
@@ -92,6 +92,8 @@ export function readValue(
       return text.split(' ');
     case 'day':
       return date(text);
+    case 'lastDay':
+      return meansNoEnd(text) ? NO_END : date(text);
     case 'days':
       return /^(none|-)$/i.test(text) ? [] : [...new Set((text.match(DATES) ?? []).map(date))].sort((a, b) => a - b);
     case 'lux':

@@ -1,48 +1,42 @@
-import { dayCount } from '../../domain/day';
-import { dosesOf } from '../../domain/dose/timeline';
-import { inHangingOrder, marginsOf, type Member, spanOf, worstFirst } from '../../domain/planning/checklist';
+import { dayCount, isOngoing, within } from '../../domain/day';
+import { countedDoses } from '../../domain/dose/split';
+import {
+  inHangingOrder,
+  marginsOf,
+  type Member,
+  memberFits,
+  spanOf,
+  worstFirst,
+} from '../../domain/planning/checklist';
 import type { Exhibition } from '../../domain/records/records';
 import type { Work } from '../../domain/work';
-import {
-  basisText,
-  checklistVerdict,
-  lightDetails,
-  lightSummary,
-  marginsText,
-  memberVerdict,
-  readingText,
-  STATUS_LABELS,
-} from '../wording/entryText';
-import type { Show } from '../wording/show';
+import { checklistVerdict, exhibitionDates, marginsText, memberVerdict } from '../wording/checklist';
+import { basisText, lightDetails, lightSummary, readingText, STATUS_LABELS } from '../wording/entryText';
 import { brighterSentences } from '../wording/verdict';
 import { type Content, lines, markup, table } from './html';
 import { INK, type ReportContext, reportPage, verdictBox } from './page';
 
-export function exhibitionDates({ start, end }: Exhibition, show: Show): string {
-  return end === null ? `From ${show.date(start)} until further notice` : show.range({ start, end });
-}
-
-function checklistRow(member: Member, { show, today }: ReportContext): Content[] {
+function checklistRow(member: Member, exhibition: Exhibition, { show, today }: ReportContext): Content[] {
   const { object, policy } = member.ledger;
-  const margins = marginsOf(member);
+  const margins = marginsOf(member, exhibition, today, show.options.lightUnit);
   return [
     [markup`<b>${object.accessionNo}</b>`, lines([object.title], '')],
     [
-      lines([memberVerdict(member, today, show)], member.obstacle ? 'red' : 'green'),
+      lines([memberVerdict(member, today, show)], memberFits(member) ? 'green' : 'red'),
       lines(brighterSentences(member.brighter, policy, show)),
     ],
-    show.dose(member.dose),
+    [show.dose(member.dose), lines([isOngoing(member.dates) && 'up to today'])],
     ...(margins ? marginsText(margins, show) : ['–', '–']),
   ];
 }
 
-function timeline(exhibition: Exhibition, members: readonly Member[], show: Show): Content {
-  const span = spanOf(exhibition, members);
+function timeline(exhibition: Exhibition, members: readonly Member[], { show, today }: ReportContext): Content {
+  const span = spanOf(exhibition, members, today);
   const share = (days: number): string => ((days / dayCount(span)) * 100).toFixed(2);
-  const rows = inHangingOrder(members).map(({ ledger, spot, stays, obstacle }) => [
-    [ledger.object.accessionNo, lines([spot])],
-    stays.map(show.range).join(', '),
-    markup`<div class="track" style="color:${obstacle ? INK.red : INK.accent}">${stays.map(stay => markup`<i style="left:${share(stay.start - span.start)}%;width:${share(dayCount(stay))}%"></i>`)}</div>`,
+  const rows = inHangingOrder(members).map(member => [
+    [member.ledger.object.accessionNo, lines([member.spot])],
+    member.displays.map(show.range).join(', '),
+    markup`<div class="track" style="color:${memberFits(member) ? INK.accent : INK.red}">${within(member.displays, span).map(stay => markup`<i style="left:${share(stay.start - span.start)}%;width:${share(dayCount(stay))}%"></i>`)}</div>`,
   ]);
   const axis = markup`<div class="pair"><span>${show.date(span.start)}</span><span>${show.date(span.end)}</span></div>`;
   return table(
@@ -55,9 +49,9 @@ function timeline(exhibition: Exhibition, members: readonly Member[], show: Show
   );
 }
 
-function readingRows({ ledger, entries }: Member, show: Show): Content[][] {
+function readingRows({ ledger, entries }: Member, { show, today }: ReportContext): Content[][] {
   return entries.map(entry => {
-    const totals = dosesOf(ledger, entry).totals();
+    const totals = countedDoses(ledger, entry, today).totals();
     return [
       ledger.object.accessionNo,
       [show.range(entry), lines([STATUS_LABELS[entry.status]])],
@@ -65,7 +59,7 @@ function readingRows({ ledger, entries }: Member, show: Show): Content[][] {
         lightSummary(entry, show),
         lines([[...lightDetails(entry, show), readingText(entry, show)].filter(Boolean).join('; ')]),
       ],
-      [show.dose(totals.total), lines([basisText(totals, show)])],
+      [show.dose(totals.total), lines([basisText(totals, show), isOngoing(entry) && 'up to today'])],
     ];
   });
 }
@@ -78,7 +72,8 @@ export function* exhibitionReport(
 ): Work<string> {
   const { show, today } = context;
   const checklist: Content[][] = [];
-  for (const member of worstFirst(members, today)) yield checklist.push(checklistRow(member, context)) / members.length;
+  for (const member of worstFirst(members, today))
+    yield checklist.push(checklistRow(member, exhibition, context)) / members.length;
   const figure = (heading: string, width: number): Parameters<typeof table>[0][number] => ({
     heading,
     width,
@@ -92,13 +87,13 @@ export function* exhibitionReport(
         { heading: 'Object', width: 33 },
         { heading: 'Verdict', width: 28 },
         figure('Lux-hours', 12),
-        figure('Last safe date', 14),
-        figure('Highest level', 13),
+        figure('Latest end', 14),
+        figure('Level that fits', 13),
       ],
       checklist,
     ),
     markup`<h2>Timeline</h2>`,
-    timeline(exhibition, members, show),
+    timeline(exhibition, members, context),
     markup`<h2>Readings</h2>`,
     table(
       [
@@ -107,7 +102,7 @@ export function* exhibitionReport(
         { heading: 'Light', width: 38 },
         figure('Lux-hours', 14),
       ],
-      members.flatMap(member => readingRows(member, show)),
+      members.flatMap(member => readingRows(member, context)),
     ),
   ];
   const facts = [

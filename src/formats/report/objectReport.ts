@@ -1,9 +1,8 @@
-import { overlapping } from '../../domain/dose/display';
-import { lifetimeOf } from '../../domain/dose/lifetime';
-import { timelineOf } from '../../domain/dose/timeline';
 import { curvesOf } from '../../domain/limits/curve';
+import { lifetimeOf } from '../../domain/limits/lifetime';
 import { limitUses } from '../../domain/limits/limitUse';
 import { outlook } from '../../domain/limits/outlook';
+import { overlapping } from '../../domain/records/display';
 import type { HistoryEvent } from '../../domain/records/history';
 import type { Ledger } from '../../domain/records/ledger';
 import type { Period } from '../../domain/records/records';
@@ -13,40 +12,38 @@ import {
   lightDetails,
   lightSummary,
   limitUseText,
+  listedEntries,
   partFigures,
   readingText,
   STATUS_LABELS,
 } from '../wording/entryText';
 import { historyText } from '../wording/history';
 import type { Show } from '../wording/show';
-import { approvalText, describeLimit, forecastFigures, verdictOf } from '../wording/verdict';
+import { approvalText, describeLimit, forecastFigures, outsideFigures, verdictOf } from '../wording/verdict';
 import { cumulativeChart } from './chart';
 import { type Content, lines, markup, table } from './html';
 import { type ReportContext, reportPage, verdictBox } from './page';
 
-function entriesTable(ledger: Ledger, period: Period, show: Show): Content {
-  const rows = timelineOf(ledger)
-    .entries.filter(({ entry }) => entry.periodId === period.id)
-    .sort((a, b) => a.entry.start - b.entry.start)
-    .map(doses => {
-      const { entry } = doses;
-      const totals = doses.totals();
-      const overlap = overlapping(ledger, entry).length > 0 && 'Overlaps another entry; shared days count once';
-      return [
-        [
-          show.range(entry),
-          lines([
-            `${STATUS_LABELS[entry.status]} · ${show.number(totals.openDays)} open, ${show.number(totals.closedDays)} closed`,
-          ]),
-          lines([overlap], 'note red'),
-        ],
-        [lightSummary(entry, show), lines([...lightDetails(entry, show), readingText(entry, show), entry.note])],
-        partFigures(totals, show).map(
-          ([label, figure]) => markup`<div class="pair note"><span>${label}</span><span>${figure}</span></div>`,
-        ),
-        [markup`<b>${show.dose(totals.total)}</b>`, lines([basisText(totals, show)])],
-      ];
-    });
+function entriesTable(ledger: Ledger, period: Period | null, { show, today }: ReportContext): Content {
+  const rows = listedEntries(ledger, period, today, show).map(({ entry, doses, dates, counted }) => {
+    const totals = doses.totals();
+    const overlap = overlapping(ledger, entry).length > 0 && 'Overlaps another entry; shared days count once';
+    return [
+      [
+        dates,
+        lines([
+          counted,
+          `${STATUS_LABELS[entry.status]} · ${show.number(totals.openDays)} open, ${show.number(totals.closedDays)} closed`,
+        ]),
+        lines([overlap], 'note red'),
+      ],
+      [lightSummary(entry, show), lines([...lightDetails(entry, show), readingText(entry, show), entry.note])],
+      partFigures(totals, show).map(
+        ([label, figure]) => markup`<div class="pair note"><span>${label}</span><span>${figure}</span></div>`,
+      ),
+      [markup`<b>${show.dose(totals.total)}</b>`, lines([basisText(totals, show)])],
+    ];
+  });
   const columns = [
     { heading: 'Dates', width: 28 },
     { heading: 'Light', width: 34 },
@@ -87,7 +84,7 @@ function historySection(history: readonly HistoryEvent[], show: Show): Content {
 
 export function objectReport(
   ledger: Ledger,
-  period: Period,
+  period: Period | null,
   history: readonly HistoryEvent[] | null,
   context: ReportContext,
 ): string {
@@ -96,9 +93,10 @@ export function objectReport(
   const ahead = outlook(ledger, period, today);
   const lifetime = lifetimeOf(ledger, today);
   const figures = [
-    ...forecastFigures(ahead.forecast, show),
+    ...(ahead.forecast ? forecastFigures(ahead.forecast, show) : outsideFigures(ledger, today, show)),
+    ...(period && lifetime.outsidePeriods ? outsideFigures(ledger, today, show).slice(0, 1) : []),
     {
-      label: `Lifetime total since ${show.date(lifetime.recordBegins ?? period.start)}`,
+      label: `Lifetime total since ${show.date(lifetime.recordBegins ?? today)}`,
       value: show.luxHours(lifetime.total),
       over: false,
     },
@@ -107,12 +105,14 @@ export function objectReport(
       markup`<div class="pair"><span>${label}</span><b class="${over && 'red'}">${value}</b></div>`,
   );
   const body = [
-    markup`<div><b>Budget period ${period.label}</b>, ${show.range(period)}. ${approvalText(period.approvedBy)}.</div>`,
+    period
+      ? markup`<div><b>Budget period ${period.label}</b>, ${show.range(period)}. ${approvalText(period.approvedBy)}.</div>`
+      : markup`<div><b>Days outside any budget period</b></div>`,
     verdictBox(verdictOf(ahead, ledger.policy, today, show)),
-    cumulativeChart(curvesOf(ledger, ahead.forecast), period, show),
+    ahead.forecast && cumulativeChart(curvesOf(ledger, ahead.forecast, today), ahead.forecast.period, show),
     markup`<div class="figures">${figures}</div>`,
     markup`<h2>Entries</h2>`,
-    entriesTable(ledger, period, show),
+    entriesTable(ledger, period, context),
     limitsSection(ledger, context),
     history && historySection(history, show),
   ];

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { uniqueKey } from '../../domain/accession';
+import { type Hundredths, levelToLux, type LightUnit } from '../../domain/quantities';
 import { Refusal } from '../../domain/records/changes';
-import { type Hundredths, levelToLux } from '../../domain/quantities';
 import type { Show } from '../wording/show';
 import { typedNumber } from './typed';
 
@@ -10,6 +10,10 @@ export interface ObjectLine {
   readonly title: string;
   readonly lux: Hundredths | null;
 }
+
+const LEVEL = /^(-?[\d\s.,]*?)\s*(lux|fc)?$/i;
+/** From 500 to 2099: brighter than objects are lit, and just as they are dated. */
+const YEAR = /^([5-9]|1\d|20)\d\d$/;
 
 /**
  * New objects typed a line each: number, title, and lux if known. Tabs or semicolons divide a line where it has them, and
@@ -26,10 +30,14 @@ export function readObjectLines(text: string, { options }: Show): ObjectLine[] {
     const [accessionNo = '', ...rest] = Papa.parse<string[]>(line, { delimiter, newline: '\n' }).data[0]!;
     if (delimiter === ',' && /,\s*\d+,\d+\s*(lux|fc)?\s*$/.test(line) && rest.length > 2)
       refuse('the last figure is unclear. Use a decimal point, or a space after each comma.');
-    const last =
-      rest.length > 1 ? rest[rest.length - 1]!.replace(new RegExp(`${options.lightUnit}\\s*$`, 'i'), '').trim() : null;
-    const level = last !== null && /^[\d\s.,-]*$/.test(last) ? typedNumber(last, options) : null;
-    if (last && level?.error) refuse(level.error);
+    const last = rest.length > 1 ? rest[rest.length - 1]!.trim() : null;
+    const [, figure, unit] = (last !== null && LEVEL.exec(last)) || [];
+    const level = figure === undefined ? null : typedNumber(figure, options);
+    if (figure && level?.error) refuse(level.error);
+    if (!unit && YEAR.test(figure ?? ''))
+      refuse(
+        `${figure} could be a year or a light level. Write “${figure} ${options.lightUnit}”, or end the line with a ${delimiter === ',' ? 'comma' : 'separator'} if it belongs to the title.`,
+      );
     const title = (level ? rest.slice(0, -1) : rest)
       .join(delimiter)
       .trim()
@@ -40,7 +48,10 @@ export function readObjectLines(text: string, { options }: Show): ObjectLine[] {
     return {
       accessionNo: accessionNo.trim(),
       title,
-      lux: level && level.error === undefined ? levelToLux(level.value, options.lightUnit) : null,
+      lux:
+        level && level.error === undefined
+          ? levelToLux(level.value, (unit?.toLowerCase() as LightUnit | undefined) ?? options.lightUnit)
+          : null,
     };
   });
 }

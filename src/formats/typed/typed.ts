@@ -60,3 +60,7 @@ export function typedDate(input: string, show: Show, today: Day): Typed<Day> {
   const day = readDate(input, dateFormat.startsWith('D') ? 'dmy' : dateFormat.startsWith('M') ? 'mdy' : 'ymd', today);
   return day === null ? { error: `Enter a date such as ${show.date(today)}` } : { value: day };
 }
+
+export function meansNoEnd(text: string): boolean {
+  return /^(on[ -]?going|until further notice|permanent|open[ -]ended)\.?$/i.test(text.trim());
+}

@@ -1,14 +1,15 @@
-import { contains, type Day } from '../../domain/day';
+import { ALL_TIME, byStart, contains, type Day, isOngoing, overlaps, uncovered, within } from '../../domain/day';
 import { DOSE_PARTS } from '../../domain/dose/dayDose';
-import type { EntryTotals } from '../../domain/dose/entryDoses';
-import type { Margins, Member } from '../../domain/planning/checklist';
-import { isOnDisplay } from '../../domain/records/light';
+import { EntryDoses, type EntryTotals } from '../../domain/dose/entryDoses';
+import { dosesOf } from '../../domain/dose/timeline';
 import type { LimitUse } from '../../domain/limits/limitUse';
-import type { EntryFields } from '../../domain/records/records';
+import type { Ledger } from '../../domain/records/ledger';
+import { isOnDisplay } from '../../domain/records/light';
+import type { Entry, EntryFields, Period } from '../../domain/records/records';
 import type { Show } from './show';
-import { limitAmount, obstacleSentence, PART_LABELS, type Verdict } from './verdict';
+import { limitAmount, PART_LABELS } from './verdict';
 
-/** Entries, limits and checklists in words, for screens and reports alike. */
+/** Entries and limits in words, for screens and reports alike. */
 
 export const STATUS_LABELS = { planned: 'Planned', logged: 'Logged' };
 
@@ -89,27 +90,33 @@ export function breachText({ breaches: { logged, planned } }: LimitUse, show: Sh
     .join(' ');
 }
 
-export function memberVerdict({ obstacle, allLogged, ledger }: Member, today: Day, show: Show): string {
-  if (obstacle) return obstacleSentence(obstacle, ledger.policy, today, show);
-  return allLogged ? 'Logged, within its limits' : 'Fits';
+/** An entry as it is listed under one period: an ongoing one shows just its days there. */
+export interface Listed {
+  readonly entry: Entry;
+  readonly dates: string;
+  readonly doses: EntryDoses<Entry>;
+  /** Which of an ongoing entry's days its figures count. */
+  readonly counted: string;
 }
 
-export function marginsText(
-  { lastSafeDate, highestLux }: Margins,
-  show: Show,
-): [lastSafeDate: string, highestLux: string] {
-  return [
-    lastSafeDate === null ? 'none' : show.date(lastSafeDate),
-    highestLux === null ? 'none' : show.level(highestLux),
-  ];
-}
-
-/** "Can this show open?" */
-export function checklistVerdict(members: readonly Member[], show: Show): Verdict {
-  const failing = members.filter(({ obstacle }) => obstacle).length;
-  const all = members.length === 1 ? 'The object fits.' : `All ${show.number(members.length)} objects fit.`;
-  const headline = failing
-    ? `${show.number(failing)} of ${show.count(members.length, 'object')} ${failing === 1 ? 'does' : 'do'} not fit.`
-    : all;
-  return { state: failing ? 'red' : 'green', headline, details: [] };
+/** The entries that have days in the period or, with none, outside all of them. In date order. */
+export function listedEntries(ledger: Ledger, period: Period | null, today: Day, show: Show): Listed[] {
+  const bounds = period ? [period] : uncovered(ALL_TIME, ledger.periods);
+  return ledger.entries
+    .filter(entry =>
+      isOngoing(entry) ? bounds.some(days => overlaps(days, entry)) : entry.periodId === (period?.id ?? null),
+    )
+    .sort(byStart)
+    .map(entry => {
+      const doses = dosesOf(ledger, entry, today);
+      if (!isOngoing(entry)) return { entry, doses, dates: show.range(entry), counted: '' };
+      const days = bounds.flatMap(each => within(doses.owned, each));
+      const span = days.length ? show.range({ start: days[0]!.start, end: days[days.length - 1]!.end }) : 'no days yet';
+      return {
+        entry,
+        doses: new EntryDoses(entry, ledger.loggerImports, days),
+        dates: show.range(entry),
+        counted: `Counted here: ${span}`,
+      };
+    });
 }

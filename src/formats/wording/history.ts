@@ -8,6 +8,7 @@ import type { Timestamp } from '../../domain/records/values';
 import { shortWeekday, type Show } from './show';
 
 function showCell(cell: StoredCell, kind: FieldKind, show: Show): string {
+  if (cell === null && kind === 'lastDay') return 'ongoing';
   if (cell === null || (Array.isArray(cell) && !cell.length)) return 'none';
   const date = (iso: StoredCell | undefined): string => show.date(fromIso(String(iso)) ?? 0);
   const list = cell as StoredRow;
@@ -26,6 +27,7 @@ function showCell(cell: StoredCell, kind: FieldKind, show: Show): string {
     case 'flag':
       return cell ? 'yes' : 'no';
     case 'day':
+    case 'lastDay':
       return date(cell);
     case 'days':
       return list.map(date).join(', ');
@@ -62,21 +64,28 @@ export function showMoment(at: Timestamp, show: Show): string {
   return `${show.date(localDay(moment))}, ${[moment.getHours(), moment.getMinutes()].map(part => String(part).padStart(2, '0')).join(':')}`;
 }
 
+const UNDONE = { added: 'restored', changed: 'changed back', deleted: 'removed' };
+
 export function historyText([, , at, undo, kind, subject, action, fields]: HistoryEvent, show: Show): HistoryText {
+  const when = showMoment(at, show);
   const dates = (): string =>
     subject
       .split('/')
-      .map(iso => showCell(iso, 'day', show))
+      .map(iso => showCell(iso || null, 'lastDay', show))
       .join(' – ');
-  const what =
-    kind === 'objects'
-      ? 'Policy assignment'
-      : kind === 'entries'
-        ? `Entry ${dates()}`
-        : `${kind === 'periods' ? 'Period' : 'Policy'} ${subject}`;
+  if (kind === 'received') {
+    const lost = `${showCell(fields[0]![1], 'dose', show)} fewer, ${subject ? dates() : 'as prior exposure'}`;
+    return { when, title: `${undo ? 'Undo: ' : ''}Received light lowered`, lines: [lost] };
+  }
+  const what = {
+    objects: 'Policy assignment',
+    entries: kind === 'entries' && `Entry ${dates()}`,
+    periods: `Period ${subject}`,
+    policies: `Policy ${subject}`,
+  }[kind];
   return {
-    when: showMoment(at, show),
-    title: `${undo ? 'Undo: ' : ''}${what} ${action}`,
+    when,
+    title: undo ? `Undo: ${what} ${UNDONE[action]}` : `${what} ${action}`,
     lines: fields.map(([name, ...cells]) => {
       const recorded = (RECORDS[kind] as Fields)[name];
       const [before, after] = cells.map(cell => showCell(cell, recorded?.kind ?? 'text', show));

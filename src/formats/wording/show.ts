@@ -1,13 +1,14 @@
-import { calendarDate, type DateRange, type Day, toIso } from '../../domain/day';
-import { type Week, opensOn, WEEKDAY_NAMES, WEEKDAYS } from '../../domain/records/light';
+import { calendarDate, type DateRange, type Day, rangeText, toIso } from '../../domain/day';
 import {
   type Dose,
   fromHundredths,
   type Hundredths,
+  levelWithin,
   type LightUnit,
   luxToLevel,
   toLuxHours,
 } from '../../domain/quantities';
+import { opensOn, type Week, WEEKDAY_NAMES, WEEKDAYS } from '../../domain/records/light';
 import type { DateFormat } from '../../domain/records/records';
 
 export interface NumberMarks {
@@ -58,8 +59,7 @@ export class Show {
   /** With the month's name, whatever the user's format, so that it can be read only one way. */
   readonly spelledDate = (day: Day): string => new Show({ ...this.options, dateFormat: 'D MMM YYYY' }).date(day);
 
-  readonly range = ({ start, end }: DateRange): string =>
-    start === end ? this.date(start) : `${this.date(start)} – ${this.date(end)}`;
+  readonly range = (range: DateRange): string => rangeText(range, this.date);
 
   /** "12,450.5" */
   readonly number = (value: number, mostDecimals = 2): string => {
@@ -91,6 +91,10 @@ export class Show {
   /** A light level with the user's unit: "50 lux" or "4.65 fc". */
   readonly level = (lux: Hundredths): string =>
     `${this.number(luxToLevel(lux, this.options.lightUnit))} ${this.options.lightUnit}`;
+
+  /** A highest level, rounded down so that typing it stays within it. */
+  readonly limit = (lux: Hundredths): string =>
+    `${this.number(levelWithin(lux, this.options.lightUnit))} ${this.options.lightUnit}`;
 
   readonly hours = (hours: Hundredths): string => this.count(fromHundredths(hours), 'hour');
 

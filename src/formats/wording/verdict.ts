@@ -1,11 +1,16 @@
-import type { BudgetState } from '../../domain/limits/budget';
-import { budgetState } from '../../domain/limits/budget';
-import type { Day } from '../../domain/day';
+import { type DateRange, type Day, isOngoing, onwardsFrom } from '../../domain/day';
 import type { DosePart } from '../../domain/dose/dayDose';
-import type { Obstacle } from '../../domain/limits/fit';
+import { totalOver } from '../../domain/dose/runningTotal';
+import { runningDose } from '../../domain/dose/timeline';
+import { type BudgetState, budgetState } from '../../domain/limits/budget';
 import type { Forecast } from '../../domain/limits/forecast';
+import type { Fit, Obstacle } from '../../domain/limits/judge';
+import { lifetimeOf } from '../../domain/limits/lifetime';
 import type { Breach, BrighterSource, LimitName } from '../../domain/limits/limits';
-import type { Outlook } from '../../domain/limits/outlook';
+import { type Outlook, stretchesIn } from '../../domain/limits/outlook';
+import type { Standing } from '../../domain/limits/standing';
+import { displaysOf } from '../../domain/records/display';
+import type { Ledger } from '../../domain/records/ledger';
 import type { Policy } from '../../domain/records/records';
 import type { Show } from './show';
 
@@ -58,7 +63,8 @@ export function describeLimit(name: LimitName, policy: Policy, show: Show): stri
       lifetime: [policy.lifetimeDose, ' in its lifetime'],
     } as const
   )[name];
-  return amount === null ? null : limitAmount(name, amount, show) + words;
+  if (amount === null) return null;
+  return (name === 'maxLux' ? show.limit(amount) : limitAmount(name, amount, show)) + words;
 }
 
 function theLimit(name: LimitName, policy: Policy | null, show: Show): string {
@@ -73,14 +79,30 @@ export function brighterSentences(sources: readonly BrighterSource[], policy: Po
   return sources.map(source => `${BRIGHTER_LABELS[source]} is brighter than ${theLimit('maxLux', policy, show)}.`);
 }
 
+export function noAllowanceSentence(days: DateRange, show: Show): string {
+  return `No allowance for ${isOngoing(days) ? `the days from ${show.date(days.start)}` : show.range(days)}.`;
+}
+
+/** How far "fits" holds for what is ongoing: " until 31 Dec 2027". */
+export function untilText(until: Fit['until'], show: Show): string {
+  if (!until) return '';
+  return until.periodsEnd ? ` until ${show.date(until.day)}` : ` until at least ${show.date(until.day)}`;
+}
+
+export function periodsEndSentences(until: Fit['until'], show: Show): string[] {
+  return until?.periodsEnd
+    ? [`It stays up after ${show.date(until.day)}, and has no allowance for those days yet.`]
+    : [];
+}
+
 export function obstacleSentence(obstacle: Obstacle, policy: Policy | null, today: Day, show: Show): string {
   switch (obstacle.kind) {
     case 'overlap':
       return `Overlaps the ${obstacle.entry.status} entry ${show.range(obstacle.entry)}.`;
     case 'noPeriod':
-      return `No budget period covers ${show.range(obstacle.range)}.`;
+      return noAllowanceSentence(obstacle.range, show);
     case 'tooLong':
-      return 'An entry can be at most 3,660 days long.';
+      return 'It is planned for more than 3,660 days. Check the year of its end.';
     case 'allowance':
       return `Over the allowance for ${obstacle.period.label} by ${show.luxHours(obstacle.overBy)}.`;
     case 'limit':
@@ -114,40 +136,51 @@ function advice({ firstUnsafeDay, takeDownBy, stillUp }: Outlook, today: Day, sh
   return `Take it down by ${show.date(takeDownBy)}.`;
 }
 
-/** The answer for one period in a sentence or two: "Over on 25 Jun 2027. Take it down by 24 Jun 2027." */
-export function verdictOf(outlook: Outlook, policy: Policy | null, today: Day, show: Show): Verdict {
-  const { forecast, loggedBreach, plannedBreach } = outlook;
-  const { period, remaining, planned, notYetLogged, overDate, alreadyReached } = forecast;
+const MOST_DETAILS = 4;
+
+function faultsOf(ahead: Outlook, policy: Policy | null, today: Day, show: Show): string[] {
+  const { forecast, over, loggedBreach, plannedBreach } = ahead;
   const breach = (broken: Breach | null): string => (broken ? breachSentence(broken, policy, today, show) : '');
-
-  const over =
-    overDate === null || alreadyReached ? '' : `${overDate < today ? 'Went over' : 'Over'} on ${show.date(overDate)}.`;
-  const ahead =
-    plannedBreach && plannedBreach.day < (overDate ?? Infinity)
-      ? [breach(plannedBreach), over]
-      : [over, breach(plannedBreach)];
-  const [first, ...others] = [
-    alreadyReached ? alreadySentence(forecast, show) : '',
-    ...ahead,
+  const overDate = over === forecast && forecast?.alreadyReached ? null : (over?.overDate ?? null);
+  const whose = over === forecast ? '' : ` the allowance for ${over?.period.label}`;
+  const goesOver =
+    overDate === null ? '' : `${overDate < today ? 'Went over' : 'Over'}${whose} on ${show.date(overDate)}.`;
+  const planned = [goesOver, breach(plannedBreach)];
+  return [
+    forecast?.alreadyReached ? alreadySentence(forecast, show) : '',
+    ...(plannedBreach && plannedBreach.day < (overDate ?? Infinity) ? planned.reverse() : planned),
     breach(loggedBreach),
+    ...ahead.others.slice(0, MOST_DETAILS).map(obstacle => obstacleSentence(obstacle, policy, today, show)),
   ].filter(Boolean);
+}
 
-  const left = remaining - planned;
+function fitsSentence({ forecast, hasPlans, until }: Outlook, show: Show): string {
+  if (!forecast)
+    return hasPlans ? `The plan fits its policy${untilText(until, show)}.` : 'Within the limits of its policy.';
+  const left = forecast.remaining - forecast.planned;
+  if (!hasPlans) return `Nothing is planned. ${show.remaining(left)}.`;
   const spare = left ? `with ${show.luxHours(left)} to spare` : 'with nothing to spare';
-  const fine =
-    planned || forecast.plannedOpenDays
-      ? `The plan fits, ${spare}.`
-      : `Nothing is planned. ${show.remaining(remaining)}.`;
+  return `The plan fits${untilText(until, show)}, ${spare}${until && until.day > forecast.period.end ? ' in this period' : ''}.`;
+}
+
+/** The answer for one period in a sentence or two: "Over on 25 Jun 2027. Take it down by 24 Jun 2027." */
+export function verdictOf(ahead: Outlook, policy: Policy | null, today: Day, show: Show): Verdict {
+  const { forecast, until } = ahead;
+  const [first, ...others] = faultsOf(ahead, policy, today, show);
+  const left = forecast ? forecast.remaining - forecast.planned : 0;
+  const allowance = forecast?.period.allowance;
+  const notYetLogged = forecast?.notYetLogged;
   return {
-    state: first ? 'red' : budgetState(Math.min(period.allowance - left, period.allowance - 1), period.allowance),
-    headline: first ? `${first} ${advice(outlook, today, show)}`.trim() : fine,
+    state: first ? 'red' : allowance ? budgetState(Math.min(allowance - left, allowance - 1), allowance) : 'green',
+    headline: first ? `${first} ${advice(ahead, today, show)}`.trim() : fitsSentence(ahead, show),
     details: [
       ...others,
-      planned && left < 0 ? `The whole plan would leave it ${show.remaining(left)}.` : '',
+      forecast?.planned && left < 0 ? `The whole plan would leave it ${show.remaining(left)}.` : '',
+      ...periodsEndSentences(until, show),
       notYetLogged
         ? `${show.luxHours(notYetLogged)} received so far ${notYetLogged === 10_000 ? 'is' : 'are'} not yet logged.`
         : '',
-      ...brighterSentences(outlook.brighter, policy, show),
+      ...brighterSentences(ahead.brighter, policy, show),
     ].filter(Boolean),
   };
 }
@@ -177,4 +210,47 @@ export function forecastFigures(forecast: Forecast, show: Show): { label: string
 
 export function approvalText(approvedBy: string | null): string {
   return approvedBy ? `Approved by ${approvedBy}` : 'No approval is recorded';
+}
+
+/** In place of a forecast, for the days that no period covers. */
+export function outsideFigures(
+  ledger: Ledger,
+  today: Day,
+  show: Show,
+): { label: string; value: string; over?: boolean }[] {
+  const days = stretchesIn(ledger, null, today);
+  const last = days[days.length - 1];
+  const ahead = totalOver(runningDose(days), onwardsFrom(today + 1));
+  const label =
+    last && isOngoing(last.doses.entry) ? `Planned from tomorrow to ${show.date(last.end)}` : 'Planned from tomorrow';
+  return [
+    { label: 'Received outside periods', value: show.luxHours(lifetimeOf(ledger, today).outsidePeriods) },
+    { label, value: show.luxHours(ahead) },
+  ];
+}
+
+/** All that the list has to warn of, for one object. */
+export function warningsOf(stands: Standing, ledger: Ledger, today: Day, show: Show): string[] {
+  const { shown, overPeriod, unbudgeted } = stands;
+  const breach = stands.loggedBreach ?? stands.plannedBreach;
+  const saidByBar = overPeriod === shown?.forecast && overPeriod?.alreadyReached;
+  const over =
+    overPeriod &&
+    !saidByBar &&
+    (overPeriod.overDate === null
+      ? `The allowance for ${overPeriod.period.label} is used up.`
+      : `${overPeriod.overDate < today ? 'Went over' : 'Due to go over'} on ${show.date(overPeriod.overDate)}.`);
+  const untold = stands.obstacles.find(
+    ({ kind }) => kind !== 'noPeriod' && !(kind === 'allowance' && overPeriod) && !(kind === 'limit' && breach),
+  );
+  const early = ledger.entries.find(({ readOn }) => readOn !== null && readOn > today);
+  const unsure = displaysOf(ledger).find(({ review }) => review === 'endUnknown');
+  return [
+    over,
+    unsure && `Did it come down on ${show.date(unsure.end)}? No light is counted after that.`,
+    breach && breachSentence(breach, ledger.policy, today, show),
+    unbudgeted && noAllowanceSentence(unbudgeted, show),
+    untold && obstacleSentence(untold, ledger.policy, today, show),
+    early && `A reading is dated after today, on ${show.date(early.readOn!)}.`,
+  ].filter(text => typeof text === 'string');
 }

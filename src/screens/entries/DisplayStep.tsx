@@ -1,124 +1,95 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { bulkPlan, bulkRow, withPeriodsFor } from '../../domain/actions/bulk';
-import { continueDisplay } from '../../domain/actions/renewal';
-import { applyReading, takeDown } from '../../domain/actions/running';
-import { type Day, overlaps } from '../../domain/day';
-import { partsOfDisplay } from '../../domain/dose/display';
-import { outlook } from '../../domain/limits/outlook';
-import type { Dose } from '../../domain/quantities';
-import type { ActionContext } from '../../domain/records/changes';
+import { planDisplayStep, stepDefaults } from '../../domain/actions/displaySteps';
+import { fitOf } from '../../domain/limits/fit';
+import { displayOf, type WholeDisplay } from '../../domain/records/display';
 import type { Ledger } from '../../domain/records/ledger';
-import type { Entry } from '../../domain/records/records';
-import type { Id } from '../../domain/records/values';
 import { lightSummary } from '../../formats/wording/entryText';
-import { verdictOf } from '../../formats/wording/verdict';
-import { Notice } from '../../ui/notices';
 import { Hint } from '../../ui/Text';
 import type { RouteProps, Routes } from '../routes';
 import { BulkPage } from '../shared/BulkPage';
 import { useAppForm } from '../shared/Form';
-import { FormDate, FormLevel } from '../shared/formFields';
-import { WithEntry } from '../shared/Page';
+import { FormCheckbox, FormDate, FormLastDay, FormLevel } from '../shared/formFields';
+import { WithDisplay } from '../shared/Page';
 import { useCollection } from '../shared/session';
+import { FitNotice } from './FitNotice';
 import { READING_TEXT, ReadingFields, readingSchema } from './readingForm';
 
-const WORDS = {
-  reading: { title: 'New reading', date: 'From date', done: 'Reading saved' },
-  extend: { title: 'Extend', date: 'New end date', done: 'Display extended' },
-  takeDown: { title: 'Taken down', date: 'Last day on display', done: 'Taken down and logged' },
+type Step = Routes['DisplayStep']['step'];
+
+const WORDS: Record<Step, { title: string; date: string }> = {
+  reading: { title: 'New reading', date: 'From date' },
+  extend: { title: 'Extend', date: 'New end date' },
+  stillUp: { title: 'Still up', date: 'New end date' },
+  end: { title: 'End on a date', date: 'Last day on display' },
+  takeDown: { title: 'Taken down', date: 'Last day on display' },
 };
 
 const StepForm = observer(function StepForm({
   ledger,
-  entry,
+  display,
   step,
 }: {
   ledger: Ledger;
-  entry: Entry;
-  step: Routes['DisplayStep']['step'];
+  display: WholeDisplay;
+  step: Step;
 }): ReactElement {
-  const {
-    show,
-    today,
-    library: { exhibitions },
-  } = useCollection();
-  const parts = partsOfDisplay(ledger, entry);
-  const last = parts[parts.length - 1]!;
-  const dates = { start: parts[0]!.start, end: last.end };
+  const { show, today } = useCollection();
+  const grows = step === 'extend' || step === 'stillUp';
+  const { day, leavesSpot } = stepDefaults(step, ledger, display, today);
   const form = useAppForm(
     read =>
       z.intersection(
         readingSchema(read),
         z.object({
-          day: read.date.required,
+          day: (grows ? read.lastDay : read.date).required,
           lux: step === 'reading' ? read.level.required : read.level.orNull,
+          leavesSpot: z.boolean(),
           allowance: read.dose.orNull,
         }),
       ),
-    text => ({
-      ...READING_TEXT,
-      day: text.date({ reading: Math.max(today, dates.start), extend: null, takeDown: last.end }[step]),
-      lux: text.level(null),
-      allowance: '',
-    }),
+    text => ({ ...READING_TEXT, day: text.date(day), lux: text.level(null), leavesSpot, allowance: '' }),
   );
-  const ids = (held: Ledger): Id[] => partsOfDisplay(held, entry).map(({ id }) => id);
-  const extended = (end: Day, allowance: Dose | null, context: ActionContext): Ledger =>
-    continueDisplay(withPeriodsFor(ledger, { start: last.end, end }, allowance, context), last, end, {
-      ...context,
-      exhibitions,
-    });
-
   return (
     <BulkPage
+      single
       title={WORDS[step].title}
       overline={ledger.object.accessionNo}
       saveLabel="Save"
       form={form}
       basis={ledger}
-      plan={async ({ day, lux, allowance, ...reading }, _, context) => {
-        const lengthened =
-          step === 'extend' || (step === 'takeDown' && day > last.end)
-            ? bulkRow(ledger, () => extended(day, allowance, context))
-            : null;
-        const edit = (): Ledger => {
-          if (lengthened?.refusal) throw lengthened.refusal;
-          const held = lengthened?.after ?? ledger;
-          if (step === 'reading') return applyReading(held, ids(held), { ...reading, day, lux: lux! }, context);
-          return step === 'takeDown' ? takeDown(held, ids(held), day, context) : held;
-        };
-        return bulkPlan(WORDS[step].done, [bulkRow(ledger, edit)]);
+      plan={async ({ allowance, ...values }, queries, context) => {
+        const ids =
+          display.spot !== null && display.exhibitionId ? await queries.idsInExhibition(display.exhibitionId) : [];
+        const neighbours = await queries.ledgers(ids);
+        return planDisplayStep(step, { ledger, displayId: display.id, neighbours }, values, { ...context, allowance });
       }}
-      rowDetail={({ after, refusal }) => {
-        const reach = { start: dates.start, end: partsOfDisplay(after, entry).pop()!.end };
-        const verdicts = after.periods
-          .filter(period => overlaps(period, reach))
-          .slice(-2)
-          .map(period => ({ period, ...verdictOf(outlook(after, period, today), after.policy, today, show) }));
-        return (
-          !refusal &&
-          verdicts.map(({ period, state, headline }) => (
-            <Notice key={period.id} tone={state} text={`${period.label}: ${headline}`} />
-          ))
-        );
-      }}
+      rowDetail={({ after }) => (
+        <FitNotice fit={fitOf(after, [displayOf(after, display.id)], today)} policy={after.policy} />
+      )}
     >
       <Hint>
-        Now {show.range(dates)} · {lightSummary(last, show)}
+        Now {show.range(display)} · {lightSummary(display.last, show)}
       </Hint>
-      <FormDate name="day" label={WORDS[step].date} />
+      {grows ? <FormLastDay name="day" label={WORDS[step].date} /> : <FormDate name="day" label={WORDS[step].date} />}
       {step === 'reading' && <FormLevel name="lux" label="Display lux" />}
       {step === 'reading' && <ReadingFields />}
+      {grows && display.spot !== null && (
+        <FormCheckbox
+          name="leavesSpot"
+          label={`Give up ${display.spot} if it is taken`}
+          detail="A spot holds one object at a time."
+        />
+      )}
     </BulkPage>
   );
 });
 
 export function DisplayStep({ route: { params } }: RouteProps<'DisplayStep'>): ReactElement {
   return (
-    <WithEntry {...params}>
-      {(ledger, entry) => <StepForm ledger={ledger} entry={entry} step={params.step} />}
-    </WithEntry>
+    <WithDisplay {...params}>
+      {(ledger, display) => <StepForm ledger={ledger} display={display} step={params.step} />}
+    </WithDisplay>
   );
 }

@@ -1,15 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
-import { logUpTo, takeDown } from '../../domain/actions/running';
-import { byStart, contains } from '../../domain/day';
-import { overlapping, partsOfDisplay } from '../../domain/dose/display';
-import { dosesOf } from '../../domain/dose/timeline';
+import { displayOf, isEndedNotLogged, overlapping } from '../../domain/records/display';
 import type { Ledger } from '../../domain/records/ledger';
-import type { Entry, EntryStatus, Period } from '../../domain/records/records';
-import { basisText, lightSummary, STATUS_LABELS } from '../../formats/wording/entryText';
+import type { EntryStatus, Period } from '../../domain/records/records';
+import { basisText, lightSummary, type Listed, listedEntries, STATUS_LABELS } from '../../formats/wording/entryText';
 import { IconButton } from '../../ui/Button';
 import { Segmented } from '../../ui/choices';
-import { useDialogs } from '../../ui/dialogs';
 import { Beside, Fill, Inline, Ruled, Stack } from '../../ui/layout';
 import { Badge, Empty, Flag } from '../../ui/notices';
 import { List } from '../../ui/Screen';
@@ -17,7 +13,7 @@ import { Tap } from '../../ui/Tap';
 import { Hint, Text } from '../../ui/Text';
 import { useNavigator } from '../routes';
 import { useCollection } from '../shared/session';
-import { editAction, useAction } from '../shared/useAction';
+import { useDisplayMenu } from './useDisplayMenu';
 
 const FILTERS = [
   { value: null, label: 'All' },
@@ -25,73 +21,32 @@ const FILTERS = [
   { value: 'logged', label: 'Logged' },
 ] as const;
 
-function useEntryMenu(ledger: Ledger, entry: Entry): () => void {
-  const { show, today } = useCollection();
-  const { navigate } = useNavigator();
-  const { menu } = useDialogs();
-  const run = useAction();
-  const target = { objectId: ledger.object.id, entryId: entry.id };
-  const parts = partsOfDisplay(ledger, entry);
-  const planned = parts.filter(({ status }) => status === 'planned');
-  const begun = planned.some(({ start }) => start <= today);
-  const step = (summary: string, edit: typeof logUpTo) => (): void =>
-    void run(
-      editAction(summary, target.objectId, (held, context) =>
-        edit(
-          held,
-          parts.map(({ id }) => id),
-          context.today,
-          context,
-        ),
-      ),
-    );
-  return () =>
-    menu(show.range({ start: parts[0]!.start, end: parts[parts.length - 1]!.end }), [
-      begun && { label: 'Log up to today', icon: 'check', onPress: step('Logged up to today', logUpTo) },
-      planned.length > 0 && {
-        label: 'New reading',
-        icon: 'reading',
-        onPress: () => navigate('DisplayStep', { ...target, step: 'reading' }),
-      },
-      planned.length > 0 &&
-        parts.some(part => contains(part, today)) && {
-          label: 'Take down today',
-          icon: 'down',
-          onPress: step('Taken down and logged', takeDown),
-        },
-      { label: 'Extend', icon: 'extend', onPress: () => navigate('DisplayStep', { ...target, step: 'extend' }) },
-      {
-        label: 'Repeat as a new plan',
-        icon: 'rotate',
-        onPress: () => navigate('EntryEditor', { objectId: target.objectId, repeatId: entry.id }),
-      },
-      entry.start <= today && {
-        label: 'Import a logger file',
-        icon: 'upload',
-        onPress: () => navigate('ImportLogger', target),
-      },
-      entry.loggerImportIds.length > 0 && {
-        label: 'Logger readings',
-        icon: 'logger',
-        onPress: () => navigate('EntryLoggers', target),
-      },
-    ]);
-}
-
-const EntryRow = observer(function EntryRow({ ledger, entry }: { ledger: Ledger; entry: Entry }): ReactElement {
+const EntryRow = observer(function EntryRow({
+  ledger,
+  period,
+  listed,
+}: {
+  ledger: Ledger;
+  period: Period | null;
+  listed: Listed;
+}): ReactElement {
   const { show, today, library } = useCollection();
   const { navigate } = useNavigator();
-  const openMenu = useEntryMenu(ledger, entry);
-  const doses = dosesOf(ledger, entry);
+  const { entry, doses, dates, counted } = listed;
+  const openMenu = useDisplayMenu(ledger, entry);
+  const display = displayOf(ledger, entry.displayId);
   const totals = doses.totals();
   const [clash] = overlapping(ledger, entry);
   const low = doses.unconfirmedLowDays().length;
   const notes = [
     lightSummary(entry, show),
-    library.exhibitions.find(({ id }) => id === entry.exhibitionId)?.name,
+    library.exhibitions.find(({ id }) => id === display.exhibitionId)?.name,
     basisText(totals, show),
     low && `${show.count(low, 'low day keeps', 'low days keep')} the estimate`,
-    entry.status === 'planned' && entry.end < today && 'Ended and not logged',
+    counted,
+    display.entries.length > 1 && `Part of ${show.range(display)}`,
+    entry.status === 'planned' && isEndedNotLogged(display, today) && 'Ended and not logged',
+    display.takenDown && entry === display.last && 'Taken down',
   ];
   return (
     <Ruled>
@@ -99,7 +54,7 @@ const EntryRow = observer(function EntryRow({ ledger, entry }: { ledger: Ledger;
         <Fill>
           <Tap
             onPress={() =>
-              navigate('EntryEditor', { objectId: ledger.object.id, periodId: entry.periodId, entryId: entry.id })
+              navigate('EntryEditor', { objectId: ledger.object.id, periodId: period?.id, entryId: entry.id })
             }
           >
             <Stack gap="xs">
@@ -107,26 +62,27 @@ const EntryRow = observer(function EntryRow({ ledger, entry }: { ledger: Ledger;
                 <Badge label={STATUS_LABELS[entry.status]} solid={entry.status === 'logged'} />
                 <Text kind="strong">{show.luxHours(totals.total)}</Text>
               </Inline>
-              <Text>{show.range(entry)}</Text>
+              <Text>{dates}</Text>
               <Hint>{notes.filter(Boolean).join(' · ')}</Hint>
               {clash && <Flag text={`Overlaps ${show.range(clash)}. Shared days count once.`} />}
             </Stack>
           </Tap>
         </Fill>
-        <IconButton icon="more" label={`Actions for ${show.range(entry)}`} onPress={openMenu} />
+        <IconButton icon="more" label={`Actions for ${dates}`} onPress={openMenu} />
       </Beside>
     </Ruled>
   );
 });
 
-export function EntriesPage({ ledger, period }: { ledger: Ledger; period: Period }): ReactElement {
+export function EntriesPage({ ledger, period }: { ledger: Ledger; period: Period | null }): ReactElement {
+  const { show, today } = useCollection();
   const [status, setStatus] = useState<EntryStatus | null>(null);
-  const all = ledger.entries.filter(entry => entry.periodId === period.id).sort(byStart);
-  const entries = all.filter(entry => !status || entry.status === status);
+  const all = listedEntries(ledger, period, today, show);
+  const entries = all.filter(({ entry }) => !status || entry.status === status);
   return (
     <List
       items={entries}
-      keyOf={({ id }) => id}
+      keyOf={({ entry }) => entry.id}
       version={ledger}
       header={
         all.length ? (
@@ -140,7 +96,7 @@ export function EntriesPage({ ledger, period }: { ledger: Ledger; period: Period
         )
       }
       footer={all.length > 0 && !entries.length && <Hint>No {status} entries in this period.</Hint>}
-      render={entry => <EntryRow ledger={ledger} entry={entry} />}
+      render={listed => <EntryRow ledger={ledger} period={period} listed={listed} />}
     />
   );
 }

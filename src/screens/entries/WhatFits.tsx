@@ -1,79 +1,91 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { dayCount } from '../../domain/day';
+import { View } from 'react-native';
+import { answersFor, type Proposal } from '../../domain/actions/proposal';
+import type { Day } from '../../domain/day';
 import { EntryDoses } from '../../domain/dose/entryDoses';
-import { FitCheck } from '../../domain/limits/fit';
+import { plannedDays } from '../../domain/dose/timeline';
 import { brighterSources } from '../../domain/limits/limits';
-import { earliestStart, highestLux, latestEnd, mostHours } from '../../domain/planning/whatFits';
-import type { Ledger } from '../../domain/records/ledger';
-import type { EntryFields } from '../../domain/records/records';
-import type { Id } from '../../domain/records/values';
-import { brighterSentences, obstacleSentence } from '../../formats/wording/verdict';
+import type { Answer } from '../../domain/planning/whatFits';
+import { moved } from '../../domain/records/entry';
+import { answerNote } from '../../formats/wording/checklist';
+import { brighterSentences } from '../../formats/wording/verdict';
 import { Disclosure, Figure, Row, Stack } from '../../ui/layout';
-import { Notice } from '../../ui/notices';
 import { Hint } from '../../ui/Text';
+import { roomText } from '../light/lightForm';
 import { FormTexts } from '../shared/formValues';
 import { useCollection } from '../shared/session';
+import { FitNotice } from './FitNotice';
 
-function Answers({ check, display }: { check: FitCheck; display: EntryFields }): ReactElement {
+function Answers({ proposal }: { proposal: Proposal }): ReactElement {
   const { show, today } = useCollection();
   const { setValue } = useFormContext();
+  const { check, fields } = proposal;
   const text = new FormTexts(show);
+  const answers = answersFor(proposal, show.options.lightUnit);
+  const begun = fields.start < today;
   const answer = (
     label: string,
-    value: number | null,
+    found: Answer,
     shown: (value: number) => string,
-    fields: (value: number) => object,
+    typed: (value: number) => object,
   ): ReactElement => {
-    if (value === null) return <Figure label={label} value="None" />;
-    const use = (): void =>
-      Object.entries(fields(value)).forEach(([name, typed]) =>
-        setValue(name, typed, { shouldDirty: true, shouldValidate: true }),
+    const { value } = found;
+    const note = answerNote(found, check.ledger.policy, today, show);
+    if (value === null) {
+      return (
+        <View>
+          <Figure label={label} value="None" />
+          {note ? <Hint>{note}</Hint> : null}
+        </View>
       );
-    return <Row label={`${label}: ${shown(value)}`} trailing="edit" onPress={use} />;
+    }
+    const use = (): void =>
+      Object.entries(typed(value)).forEach(([name, each]) =>
+        setValue(name, each, { shouldDirty: true, shouldValidate: true }),
+      );
+    return <Row label={`${label}: ${shown(value)}`} detail={note} trailing="edit" onPress={use} />;
   };
-  const moved = (start: number): object => ({ start: text.date(start), end: text.date(start + dayCount(display) - 1) });
+  const fromToday = begun ? ' from today' : '';
+  const movedTo = (start: Day): object => {
+    const plan = moved(fields, start - fields.start);
+    return { start: text.date(start), end: text.date(plan.end), extraLight: roomText(plan, null, text).extraLight };
+  };
   return (
     <Stack gap="xs">
       <Hint>Each changes one thing and keeps the rest. Tap one to put it into the form.</Hint>
-      {answer('Latest end date', latestEnd(check, display), show.date, end => ({ end: text.date(end) }))}
-      {answer('Highest light level', highestLux(check, display), show.level, lux => ({ displayLux: text.level(lux) }))}
-      {answer('Most hours a day', mostHours(check, display), show.hours, hours => ({
-        displayHours: text.hours(hours),
+      {answer('Latest end date', answers.latestEnd, show.date, end => ({ end: text.date(end) }))}
+      {answer(`Level that fits${fromToday}`, answers.highestLux, show.limit, lux => ({
+        [begun ? 'luxFromToday' : 'displayLux']: text.limit(lux),
       }))}
-      {answer('Earliest start', earliestStart(check, display, Math.min(today, display.start)), show.date, moved)}
+      {answer(`Most hours a day${fromToday}`, answers.mostHours, show.hours, hours => ({
+        [begun ? 'hoursFromToday' : 'displayHours']: text.hours(hours),
+      }))}
+      {answer('Earliest start', answers.earliestStart, show.date, movedTo)}
     </Stack>
   );
 }
 
-interface Props {
-  /** With the periods that saving would add. */
-  readonly ledger: Ledger;
-  readonly display: EntryFields;
-  readonly replacedId: Id | null;
-  readonly open: boolean;
-}
-
-export function WhatFits({ ledger, display, replacedId, open }: Props): ReactElement {
-  const { show, today } = useCollection();
-  const check = useMemo(() => new FitCheck(ledger, replacedId ? [replacedId] : []), [ledger, replacedId]);
-  const [first, ...others] = check
-    .obstacles(display)
-    .map(obstacle => obstacleSentence(obstacle, ledger.policy, today, show));
-  const brighter = brighterSentences(
-    brighterSources([new EntryDoses(display, ledger.loggerImports)], ledger.policy),
-    ledger.policy,
-    show,
-  );
+export function WhatFits({ proposal, open }: { proposal: Proposal; open: boolean }): ReactElement {
+  const { show } = useCollection();
+  const { check, parts, endedOngoing } = proposal;
+  const { policy, loggerImports } = check.ledger;
+  const notes = [
+    ...(endedOngoing ? [`This takes the ongoing display to end on ${show.date(proposal.fields.start - 1)}.`] : []),
+    ...brighterSentences(
+      brighterSources(
+        parts.map(part => new EntryDoses(part, loggerImports, [plannedDays(part, check.today)])),
+        policy,
+      ),
+      policy,
+      show,
+    ),
+  ];
   return (
     <Stack gap="xs">
-      <Notice
-        tone={first ? 'red' : 'green'}
-        text={first ? `This does not fit. ${first}` : 'This fits.'}
-        details={[...others.slice(0, 4), ...brighter]}
-      />
+      <FitNotice fit={check.fit(parts)} policy={policy} notes={notes} />
       <Disclosure label="What fits?" initiallyOpen={open}>
-        <Answers check={check} display={display} />
+        <Answers proposal={proposal} />
       </Disclosure>
     </Stack>
   );

@@ -1,24 +1,23 @@
 import { z } from 'zod';
-import { saveDisplay } from '../../domain/actions/entries';
-import { addPeriods } from '../../domain/actions/periods';
+import { AS_TYPED, type EntryRequest } from '../../domain/actions/entries';
 import type { DateRange } from '../../domain/day';
-import { plannedDisplay } from '../../domain/dose/display';
-import { confirmDrafts, periodsNeeded } from '../../domain/planning/periodDrafts';
-import type { Dose } from '../../domain/quantities';
-import type { ActionContext } from '../../domain/records/changes';
+import type { Dose, Hundredths } from '../../domain/quantities';
 import { entryFields } from '../../domain/records/checks';
-import type { Ledger } from '../../domain/records/ledger';
+import { plannedEntry } from '../../domain/records/entry';
+import { namesOf, pick } from '../../domain/records/field';
 import type { Week } from '../../domain/records/light';
-import type { EntryFields, EntryStatus } from '../../domain/records/records';
-import type { Id } from '../../domain/records/values';
-import { roomSchema, roomText, type RoomText } from '../light/lightForm';
-import { alsoCheck, type FormReaders, type FormTexts, type LevelText } from '../shared/formValues';
+import { type Entry, ENTRY_FIELDS, type EntryFields, type EntryStatus } from '../../domain/records/records';
+import { VALID } from '../../domain/records/values';
+import { MORE_LIGHT_FIELDS, roomSchema, roomText, type RoomText } from '../light/lightForm';
+import { alsoCheck, type FormReaders, type FormTexts, holdsText, type LevelText } from '../shared/formValues';
 
 export interface EntryText extends RoomText {
   status: EntryStatus;
   start: string;
   end: string;
   displayLux: LevelText;
+  luxFromToday: LevelText;
+  hoursFromToday: string;
   measuredTotal: string;
   readBy: string;
   meter: string;
@@ -27,6 +26,8 @@ export interface EntryText extends RoomText {
 }
 
 export interface EntryValues extends EntryFields {
+  readonly luxFromToday: Hundredths | null;
+  readonly hoursFromToday: Hundredths | null;
   /** For the periods that the display lacks, in place of what a policy or a neighbour offers. */
   readonly allowance: Dose | null;
 }
@@ -36,7 +37,9 @@ export function entrySchema(read: FormReaders, source: EntryFields | null): z.Zo
   const own = z.object({
     status: z.enum(['planned', 'logged']),
     start: read.date.required,
-    end: read.date.required,
+    end: read.lastDay.required,
+    luxFromToday: read.level.orNull.pipe(VALID.lux.nullable()),
+    hoursFromToday: read.hours.orNull.pipe(VALID.hours.nullable()),
     displayLux: read.level.orNull,
     measuredTotal: read.exactDose.orNull,
     readBy: read.note,
@@ -49,7 +52,7 @@ export function entrySchema(read: FormReaders, source: EntryFields | null): z.Zo
       context.addIssue({ code: 'custom', path: ['displayLux'], message: 'Enter the light level' });
     const fields = { ...typed, displayLux: typed.displayLux ?? 0 };
     return {
-      ...(source ?? plannedDisplay(fields, fields)),
+      ...(source ?? plannedEntry(fields, fields)),
       ...fields,
       readOn: fields.displayLux === source?.displayLux ? source.readOn : null,
     };
@@ -69,6 +72,8 @@ export function entryText(
     start: text.date((source ?? dates)?.start),
     end: text.date((source ?? dates)?.end),
     displayLux: text.level(source?.displayLux),
+    luxFromToday: text.level(null),
+    hoursFromToday: '',
     measuredTotal: text.dose(source?.measuredTotal),
     readBy: source?.readBy ?? '',
     meter: source?.meter ?? '',
@@ -77,13 +82,34 @@ export function entryText(
   };
 }
 
-export function withNeededPeriods(ledger: Ledger, values: EntryValues, context: ActionContext): Ledger {
-  const drafts = periodsNeeded(ledger, values).map(draft =>
-    values.allowance === null ? draft : { ...draft, allowance: null, approvedBy: null },
-  );
-  return addPeriods(ledger, confirmDrafts(drafts, values.allowance), context);
+export function requestOf(values: EntryValues, entry: Entry | null): EntryRequest {
+  const { luxFromToday, hoursFromToday } = values;
+  const fromToday = {
+    ...(luxFromToday !== null && { displayLux: luxFromToday }),
+    ...(hoursFromToday !== null && { displayHours: hoursFromToday }),
+  };
+  return { ...AS_TYPED, entryId: entry?.id ?? null, fields: pick(values, namesOf(ENTRY_FIELDS)), fromToday };
 }
 
-export function saveEntry(ledger: Ledger, id: Id | null, values: EntryValues, context: ActionContext): Ledger {
-  return saveDisplay(withNeededPeriods(ledger, values, context), id, values, context);
+const NAMES: Readonly<Record<string, string>> = {
+  ...MORE_LIGHT_FIELDS,
+  start: 'Start date',
+  end: 'End date',
+  displayLux: 'Display light',
+  displayHours: 'Display hours',
+  backgroundLux: 'Background light',
+  newHoliday: 'Holiday dates',
+  luxFromToday: 'Display light from today',
+  hoursFromToday: 'Display hours from today',
+  measuredTotal: 'Measured total',
+  allowance: 'Allowance for new periods',
+};
+const NEEDED = ['start', 'end', 'displayLux', 'displayHours', 'backgroundLux'];
+
+/** What stands between the typed text and a total, apart from the main fields that are still empty. */
+export function problemIn(typed: Partial<Record<string, unknown>>, schema: z.ZodType): string | null {
+  const issue = schema
+    .safeParse(typed)
+    .error?.issues.find(({ path: [name] }) => !NEEDED.includes(String(name)) || holdsText(typed[String(name)]));
+  return issue ? [NAMES[String(issue.path[0])], issue.message].filter(Boolean).join(': ') : null;
 }

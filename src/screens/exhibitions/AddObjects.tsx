@@ -1,97 +1,117 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { uniqueKey } from '../../domain/accession';
-import { bulkPlan, bulkRow } from '../../domain/actions/bulk';
-import { checkAccessionFree, newLedger } from '../../domain/actions/objects';
-import { addStay } from '../../domain/actions/stay';
-import { Refusal } from '../../domain/records/changes';
-import type { Exhibition } from '../../domain/records/records';
+import { addObjects } from '../../domain/actions/exhibitions';
+import { newLedger } from '../../domain/actions/objects';
+import { defaultStart } from '../../domain/actions/stay';
+import { contains, isOngoing } from '../../domain/day';
+import { datesOf } from '../../domain/records/display';
+import { Labelled } from '../../ui/fields';
 import { Columns, Disclosure } from '../../ui/layout';
 import type { RouteProps } from '../routes';
 import { BulkPage } from '../shared/BulkPage';
 import { useAppForm } from '../shared/Form';
-import { FormChoice, FormDate, FormLevel, FormText } from '../shared/formFields';
+import { FormCheckbox, FormChoice, FormDate, FormLevel, FormText } from '../shared/formFields';
 import { useCollection } from '../shared/session';
-import { type Choice, Choosing, NO_CHOICE } from './Choosing';
+import { ChooseThen, type SecondStep } from './Choosing';
 import { OwnLevelField, PlanVerdict, RowVerdict } from './revision';
-import { WithMembers } from './WithMembers';
+import { type Hung, WithMembers } from './WithMembers';
 
-function Adding({
-  exhibition,
-  choice: { ids, lines },
-  onBack,
-}: {
-  exhibition: Exhibition;
-  choice: Choice;
-  onBack: () => void;
-}): ReactElement {
-  const { policies } = useCollection().library;
+function Adding({ hung, step: { ids, lines, kept, goBack } }: { hung: Hung; step: SecondStep }): ReactElement {
+  const {
+    library: { policies },
+    show,
+    today,
+  } = useCollection();
+  const { exhibition } = hung;
+  const isOpen = exhibition.start < today && contains(datesOf(exhibition), today);
   const form = useAppForm(
     read =>
       z.object({
         lux: read.level.orNull,
         levels: z.array(read.level.orNull),
+        since: z.number().nullable(),
         start: read.date.orNull,
         end: read.date.orNull,
         spot: read.note,
+        endsOngoing: z.boolean(),
         policyId: z.string().nullable(),
         allowance: read.dose.orNull,
       }),
-    text => ({
-      lux: text.level(null),
-      levels: [...ids.map(() => null), ...lines.map(({ lux }) => lux)].map(text.level),
-      start: '',
-      end: '',
-      spot: '',
-      policyId: null,
-      allowance: '',
-    }),
+    text =>
+      kept({
+        lux: text.level(null),
+        levels: [...ids.map(() => null), ...lines.map(({ lux }) => lux)].map(text.level),
+        since: defaultStart(exhibition, today),
+        start: '',
+        end: '',
+        spot: '',
+        endsOngoing: true,
+        policyId: null,
+        allowance: '',
+      }),
   );
+  const [start, end, spot] = useWatch({ control: form.control, name: ['start', 'end', 'spot'] });
   return (
     <BulkPage
       title="Add objects"
       overline={exhibition.name}
       saveLabel="Add to exhibition"
       form={form}
+      basis={hung}
       changed
       listAll
-      onBack={onBack}
-      plan={async ({ lux, levels, policyId, allowance, ...dates }, queries, context, task) => {
-        const taken = new Map(
-          (await queries.ledgersByNumber(lines.map(line => line.accessionNo))).map(({ object }) => [
-            uniqueKey(object.accessionNo),
-            object,
-          ]),
+      onBack={() => goBack(form.getValues())}
+      plan={async ({ lux, levels, since, policyId, allowance, ...request }, queries, context, task) => {
+        const namesakes = (await queries.ledgersByNumber(lines.map(line => line.accessionNo))).map(
+          ({ object }) => object,
         );
         const policy = policies.find(({ id }) => id === policyId) ?? null;
-        const ledgers = [
+        const objects = [
           ...(await queries.ledgers(ids)),
           ...lines.map(line => newLedger({ ...line, location: exhibition.place, notes: null }, policy, context)),
-        ];
-        const rows = await task.map([...ledgers.entries()], ([index, ledger]) => {
-          const isNew = index >= ids.length;
-          const level = levels[index] ?? lux;
-          return bulkRow(
-            ledger,
-            held => {
-              if (isNew) checkAccessionFree(taken.get(uniqueKey(held.object.accessionNo)), null);
-              if (level === null) throw new Refusal('Enter the light level', 'lux');
-              return addStay(held, exhibition, { ...dates, lux: level }, { ...context, allowance });
-            },
-            isNew,
-          );
-        });
-        return bulkPlan('Objects added', rows);
+        ].map((ledger, index) => ({ ledger, lux: levels[index] ?? lux, isNew: index >= ids.length }));
+        return task.run(
+          addObjects(
+            hung,
+            { ...request, start: request.start ?? since, objects, namesakes },
+            { ...context, allowance },
+          ),
+        );
       }}
-      summary={plan => <PlanVerdict plan={plan} exhibition={exhibition} />}
-      rowDetail={(row, { rows }) => (
+      summary={plan => (
         <>
-          <RowVerdict row={row} exhibition={exhibition} />
-          <OwnLevelField row={row} rows={rows} />
+          {plan.rows.some(({ before, refusal }) => !refusal && before?.entries.some(isOngoing)) && (
+            <FormCheckbox
+              name="endsOngoing"
+              label="End ongoing displays the day before"
+              detail="For objects that hang elsewhere until further notice."
+            />
+          )}
+          <PlanVerdict plan={plan} exhibition={exhibition} />
+        </>
+      )}
+      rowDetail={(row, plan) => (
+        <>
+          <RowVerdict row={row} plan={plan} exhibition={exhibition} />
+          <OwnLevelField row={row} rows={plan.rows} />
         </>
       )}
     >
       <FormLevel name="lux" label="Display lux" hint="For each object that has no level of its own below." />
+      {isOpen && !start && (
+        <Labelled label="On display">
+          <FormChoice
+            segmented
+            name="since"
+            label="On display"
+            options={[
+              { value: today, label: 'From today' },
+              { value: null, label: `Since ${show.date(exhibition.start)}` },
+            ]}
+          />
+        </Labelled>
+      )}
       {lines.length > 0 && policies.length > 0 && (
         <FormChoice
           name="policyId"
@@ -102,33 +122,25 @@ function Adding({
           ]}
         />
       )}
-      <Disclosure label="Only for part of the show">
+      <Disclosure label="Only for part of the show" initiallyOpen={Boolean(start || end || spot)}>
         <Columns least={160}>
           <FormDate name="start" label="Start date" />
           <FormDate name="end" label="End date" />
         </Columns>
-        <FormText name="spot" label="Spot" hint="Objects with the same spot take turns in it." />
+        <FormText name="spot" label="Spot" hint="A spot holds one object at a time." />
       </Disclosure>
     </BulkPage>
   );
 }
 
 export function AddObjects({ route: { params } }: RouteProps<'AddObjects'>): ReactElement {
-  const [choice, setChoice] = useState({ ...NO_CHOICE, done: false });
   return (
     <WithMembers id={params.exhibitionId}>
-      {({ exhibition }) =>
-        choice.done ? (
-          <Adding exhibition={exhibition} choice={choice} onBack={() => setChoice({ ...choice, done: false })} />
-        ) : (
-          <Choosing
-            title="Add objects"
-            overline={exhibition.name}
-            choice={choice}
-            onDone={made => setChoice({ ...made, done: true })}
-          />
-        )
-      }
+      {hung => (
+        <ChooseThen title="Add objects" overline={hung.exhibition.name}>
+          {step => <Adding hung={hung} step={step} />}
+        </ChooseThen>
+      )}
     </WithMembers>
   );
 }

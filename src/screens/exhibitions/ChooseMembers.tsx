@@ -1,8 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
-import { bulkPlan, bulkRow } from '../../domain/actions/bulk';
-import { leave } from '../../domain/actions/stay';
-import { FIRST_DAY } from '../../domain/day';
+import { type Hanging, removeObjects } from '../../domain/actions/exhibitions';
 import type { Member } from '../../domain/planning/checklist';
 import type { Id } from '../../domain/records/values';
 import { exhibitionReport } from '../../formats/report/exhibitionReport';
@@ -66,10 +64,10 @@ export function MemberChooser({
   );
 }
 
-function Removal({ exhibition, members }: Hung): ReactElement {
+function Removal({ exhibition, ledgers }: Hanging): ReactElement {
   const form = useAppForm(
-    () => z.object({ keepPast: z.boolean() }),
-    () => ({ keepPast: true }),
+    () => z.object({ keepsPast: z.boolean() }),
+    () => ({ keepsPast: true }),
   );
   return (
     <BulkPage
@@ -77,14 +75,7 @@ function Removal({ exhibition, members }: Hung): ReactElement {
       overline={exhibition.name}
       saveLabel="Remove"
       form={form}
-      plan={async ({ keepPast }, _, context) =>
-        bulkPlan(
-          'Removed from the exhibition',
-          members.map(({ ledger }) =>
-            bulkRow(ledger, held => leave(held, exhibition, keepPast ? context.today : FIRST_DAY, context)),
-          ),
-        )
-      }
+      plan={({ keepsPast }, _, context, task) => task.run(removeObjects({ exhibition, ledgers }, keepsPast, context))}
     >
       <KeepPastField />
     </BulkPage>
@@ -98,7 +89,7 @@ export function ChooseMembers({ route: { params } }: RouteProps<'ChooseMembers'>
     <WithMembers id={params.exhibitionId}>
       {hung => {
         const { exhibition } = hung;
-        if (leaving) return <Removal exhibition={exhibition} members={leaving} />;
+        if (leaving) return <Removal exhibition={exhibition} ledgers={leaving.map(({ ledger }) => ledger)} />;
         if (params.purpose === 'remove')
           return <MemberChooser hung={hung} title="Remove objects" verb="Continue with" onDone={setLeaving} />;
         const report = (members: Member[]): void =>

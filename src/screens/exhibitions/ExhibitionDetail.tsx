@@ -1,9 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useMemo, useState } from 'react';
+import { dueForPeriods, offeredExhibitionSteps } from '../../domain/actions/exhibitionSteps';
 import { inHangingOrder, type Member, spanOf, worstFirst } from '../../domain/planning/checklist';
-import { needsNextPeriod } from '../../domain/actions/stay';
-import { checklistVerdict } from '../../formats/wording/entryText';
-import { exhibitionDates, exhibitionReport } from '../../formats/report/exhibitionReport';
+import { spotsOf } from '../../domain/planning/spots';
+import { exhibitionReport } from '../../formats/report/exhibitionReport';
+import { checklistVerdict, exhibitionDates, spotSentences } from '../../formats/wording/checklist';
 import type { Task } from '../../state/task';
 import { Button, IconButton } from '../../ui/Button';
 import { Ends } from '../../ui/charts';
@@ -22,7 +23,8 @@ import { type Hung, readMembers, WithMembers } from './WithMembers';
 
 const TABS = ['Checklist', 'Timeline'].map(label => ({ label, value: label }));
 
-const Detail = observer(function Detail({ exhibition, members }: Hung): ReactElement {
+const Detail = observer(function Detail(hung: Hung): ReactElement {
+  const { exhibition, members, ledgers } = hung;
   const collection = useCollection();
   const { show, today } = collection;
   const { navigate } = useNavigator();
@@ -37,13 +39,19 @@ const Detail = observer(function Detail({ exhibition, members }: Hung): ReactEle
   const step = (name: Routes['ExhibitionStep']['step']) => (): void =>
     navigate('ExhibitionStep', { ...target, step: name });
   const any = members.length > 0;
+  const offered = offeredExhibitionSteps(hung, today);
 
   const openActions = (): void =>
     menu(exhibition.name, [
       any && { label: 'Reading round', icon: 'reading', onPress: () => navigate('ReadingRound', target) },
-      any && { label: 'Log up to a date', icon: 'check', onPress: step('log') },
-      exhibition.end !== null && { label: 'Extend', icon: 'extend', onPress: step('extend') },
-      { label: exhibition.end === null ? 'Close the room' : 'Close early', icon: 'down', onPress: step('closeEarly') },
+      offered.includes('log') && { label: 'Log up to a date', icon: 'check', onPress: step('log') },
+      offered.includes('extend') && { label: 'Extend', icon: 'extend', onPress: step('extend') },
+      offered.includes('postpone') && { label: 'Postpone', icon: 'history', onPress: step('postpone') },
+      offered.includes('closeEarly') && {
+        label: exhibition.end === null ? 'Close the room' : 'Close early',
+        icon: 'down',
+        onPress: step('closeEarly'),
+      },
       { label: 'Add a closure day', icon: 'calendar', onPress: step('closure') },
       { label: 'Add an evening event', icon: 'add', onPress: step('event') },
       { label: 'Plan a rotation', icon: 'rotate', onPress: () => navigate('Rotation', target) },
@@ -93,8 +101,9 @@ const Detail = observer(function Detail({ exhibition, members }: Hung): ReactEle
     ]);
 
   const verdict = checklistVerdict(members, show);
-  const span = spanOf(exhibition, members);
-  const due = members.filter(({ ledger }) => needsNextPeriod(ledger, exhibition, today));
+  const span = spanOf(exhibition, members, today);
+  const due = dueForPeriods(hung, today);
+  const [spotNote, ...spotNotes] = spotsOf(exhibition, ledgers, today).flatMap(spot => spotSentences(spot, show));
   const header = (
     <>
       <Hint>
@@ -107,11 +116,12 @@ const Detail = observer(function Detail({ exhibition, members }: Hung): ReactEle
       )}
       {due.length > 0 && (
         <Notice
-          text={`${show.count(due.length, 'object needs its', 'objects need their')} next period. Light after ${show.date(Math.min(...due.map(({ dates }) => dates.end)))} is not counted until then.`}
+          text={`${show.count(due.length, 'object needs its', 'objects need their')} next period. Light is still counted, but has no allowance without one.`}
         >
           <Button kind="quiet" label="Add the next periods" onPress={step('renew')} />
         </Notice>
       )}
+      {spotNote ? <Notice text={spotNote} details={spotNotes} /> : null}
       {any && tab === 'Timeline' && <Ends first={show.date(span.start)} last={show.date(span.end)} />}
     </>
   );
@@ -140,7 +150,11 @@ const Detail = observer(function Detail({ exhibition, members }: Hung): ReactEle
         header={header}
         version={members}
         render={member =>
-          tab === 'Checklist' ? <ChecklistRow member={member} /> : <TimelineRow member={member} span={span} />
+          tab === 'Checklist' ? (
+            <ChecklistRow member={member} exhibition={exhibition} />
+          ) : (
+            <TimelineRow member={member} span={span} />
+          )
         }
       />
     </Page>

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { bulkPlan } from '../../domain/actions/bulk';
-import { LAST_DAY } from '../../domain/day';
-import { change } from '../../domain/records/changes';
-import { checked, exhibitionFields } from '../../domain/records/checks';
+import { createExhibition, reviseExhibition } from '../../domain/actions/exhibitions';
+import { sameValue } from '../../domain/records/changes';
+import { exhibitionFields } from '../../domain/records/checks';
+import { datesOf } from '../../domain/records/display';
+import { WEEKLY_FIELDS } from '../../domain/records/light';
 import { Columns } from '../../ui/layout';
-import { Hint } from '../../ui/Text';
 import { roomSchema, roomText } from '../light/lightForm';
 import { RoomFields } from '../light/RoomFields';
 import { DisplayHoursField } from '../light/WeekFields';
@@ -16,12 +16,13 @@ import { useAppForm, useLiveValues } from '../shared/Form';
 import { FormCheckbox, FormDate, FormText } from '../shared/formFields';
 import { alsoCheck } from '../shared/formValues';
 import { useCollection } from '../shared/session';
-import { revisionPlan, RowVerdict } from './revision';
+import { PlanVerdict, RevisionNotes, RowVerdict } from './revision';
 import { type Hung, WithMembers } from './WithMembers';
 
 function ExhibitionForm({ hung }: { hung: Hung | null }): ReactElement {
   const navigator = useNavigator();
-  const [newId] = useState(useCollection().device.newId);
+  const { device, today } = useCollection();
+  const [newId] = useState(device.newId);
   const exhibition = hung?.exhibition;
   const form = useAppForm(
     read => {
@@ -32,6 +33,8 @@ function ExhibitionForm({ hung }: { hung: Hung | null }): ReactElement {
           start: read.date.required,
           end: read.date.orNull,
           openEnded: z.boolean(),
+          endsOwnDates: z.boolean(),
+          onlyFromToday: z.boolean(),
           allowance: read.dose.orNull,
         })
         .transform(({ openEnded, ...typed }, context) => {
@@ -52,29 +55,46 @@ function ExhibitionForm({ hung }: { hung: Hung | null }): ReactElement {
       start: text.date(exhibition?.start),
       end: text.date(exhibition?.end),
       openEnded: exhibition?.end === null,
+      endsOwnDates: false,
+      onlyFromToday: false,
       allowance: '',
     }),
   );
   const live = useLiveValues(form);
   const openEnded = useWatch({ control: form.control, name: 'openEnded' });
+  const relights =
+    live &&
+    exhibition &&
+    exhibition.start < today &&
+    WEEKLY_FIELDS.some(name => !sameValue(live[name], exhibition[name]));
   return (
     <BulkPage
       title={hung ? 'Edit exhibition' : 'New exhibition'}
       saveLabel="Save"
       form={form}
       basis={hung}
-      plan={async ({ allowance, ...fields }, _, context, task) => {
-        if (hung) return revisionPlan('Exhibition saved', hung, fields, { ...context, allowance }, task);
-        const created = {
-          ...checked(exhibitionFields, fields),
-          id: newId,
-          createdAt: context.now,
-          updatedAt: context.now,
-        };
-        return bulkPlan('Exhibition saved', [], [change('exhibitions', null, created)]);
-      }}
+      plan={async ({ allowance, endsOwnDates, onlyFromToday, ...changed }, _, context, task) =>
+        hung
+          ? task.run(
+              reviseExhibition(
+                'Exhibition saved',
+                hung,
+                { changed, endsOwnDates, onlyFromToday },
+                { ...context, allowance },
+              ),
+            )
+          : createExhibition(newId, changed, context)
+      }
       after={hung ? undefined : () => navigator.replace('ExhibitionDetail', { exhibitionId: newId })}
-      rowDetail={row => exhibition && <RowVerdict row={row} exhibition={exhibition} />}
+      summary={plan =>
+        exhibition && (
+          <>
+            <RevisionNotes plan={plan} />
+            <PlanVerdict plan={plan} exhibition={exhibition} />
+          </>
+        )
+      }
+      rowDetail={(row, plan) => exhibition && <RowVerdict row={row} plan={plan} exhibition={exhibition} />}
     >
       <FormText name="name" label="Name" />
       <FormText name="place" label="Place" />
@@ -84,11 +104,13 @@ function ExhibitionForm({ hung }: { hung: Hung | null }): ReactElement {
       </Columns>
       <FormCheckbox name="openEnded" label="Until further notice" detail="For a permanent room." />
       <DisplayHoursField />
-      <RoomFields dates={live && { start: live.start, end: live.end ?? LAST_DAY }} />
-      {hung && (
-        <Hint>
-          Changes reach all planned days, past ones too. Logged days, readings and edits made by hand stay as they are.
-        </Hint>
+      <RoomFields dates={live && datesOf(live)} />
+      {relights && (
+        <FormCheckbox
+          name="onlyFromToday"
+          label="Only from today on"
+          detail="Otherwise the new hours and levels reach all planned days, past ones too. Logged days, readings and edits made by hand stay as they are."
+        />
       )}
     </BulkPage>
   );

@@ -1,9 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { needsNextPeriod } from '../../domain/actions/stay';
+import { needsNextPeriod } from '../../domain/planning/checklist';
 import type { Exhibition } from '../../domain/records/records';
-import { exhibitionDates } from '../../formats/report/exhibitionReport';
-import { checklistVerdict } from '../../formats/wording/entryText';
+import { checklistVerdict, exhibitionDates } from '../../formats/wording/checklist';
 import { Button, IconButton } from '../../ui/Button';
 import { Ruled } from '../../ui/layout';
 import { Empty, Flag } from '../../ui/notices';
@@ -33,7 +32,7 @@ const ExhibitionRow = observer(function ExhibitionRow({ exhibition }: { exhibiti
       ) : (
         <Hint>{members ? 'No objects yet' : 'Checking…'}</Hint>
       )}
-      {members?.some(({ ledger }) => needsNextPeriod(ledger, exhibition, today)) && (
+      {members?.some(({ ledger, displays }) => displays.some(display => needsNextPeriod(ledger, display, today))) && (
         <Flag tone="accent" text="Needs its next periods" />
       )}
     </Ruled>

@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
-import { editLedgers } from '../../domain/actions/ledgerEdit';
-import { applyReading } from '../../domain/actions/running';
-import { stayIds } from '../../domain/actions/stay';
-import { Refusal } from '../../domain/records/changes';
+import { readingRound } from '../../domain/actions/exhibitions';
+import { datesOf } from '../../domain/records/display';
 import { type Id, VALID } from '../../domain/records/values';
 import { Button } from '../../ui/Button';
 import { Columns, Ruled, Section } from '../../ui/layout';
@@ -15,12 +13,16 @@ import { FormPage, useAppForm } from '../shared/Form';
 import { FormDate, FormLevel } from '../shared/formFields';
 import { Page } from '../shared/Page';
 import { useCollection } from '../shared/session';
+import { useConfirmedPlan } from '../shared/useAsking';
 import { MemberCheckbox } from './memberRows';
 import { type Hung, WithMembers } from './WithMembers';
 
 function Round({ exhibition, members: all }: Hung): ReactElement {
-  const { show, today } = useCollection();
-  const [members] = useState(() => all.filter(({ allLogged }) => !allLogged));
+  const collection = useCollection();
+  const { show, today } = collection;
+  const confirmPlan = useConfirmedPlan();
+  const day = Math.min(today, datesOf(exhibition).end);
+  const [members] = useState(() => all.filter(({ allLogged, dates }) => !allLogged || dates.end >= day));
   const [ticked, setTicked] = useState<Id[]>([]);
   const ids = members.map(({ ledger }) => ledger.object.id);
   const form = useAppForm(
@@ -29,7 +31,7 @@ function Round({ exhibition, members: all }: Hung): ReactElement {
         readingSchema(read),
         z.object({ day: read.date.required, levels: z.array(read.level.orNull.pipe(VALID.lux.nullable())) }),
       ),
-    text => ({ ...READING_TEXT, day: text.date(today), levels: members.map(() => text.level(null)) }),
+    text => ({ ...READING_TEXT, day: text.date(day), levels: members.map(() => text.level(null)) }),
   );
   if (!members.length) {
     return (
@@ -37,7 +39,7 @@ function Round({ exhibition, members: all }: Hung): ReactElement {
         <Empty
           icon="reading"
           title="Nothing to read"
-          text="Every day of this exhibition is logged. Extend it to take new readings."
+          text="Every object has come down. To correct a level, open the object’s entry."
         />
       </Page>
     );
@@ -62,26 +64,17 @@ function Round({ exhibition, members: all }: Hung): ReactElement {
       besideSave={() =>
         ticked.length > 0 && <Button label={`Untick ${show.number(ticked.length)}`} onPress={() => setTicked([])} />
       }
-      onSave={({ levels, ...reading }, { finish }) =>
-        finish(async (queries, context) => {
-          const read = ids.filter((_, index) => levels[index] !== null);
-          if (!read.length) throw new Refusal('Enter at least one reading');
-          return editLedgers(`${show.count(read.length, 'reading')} saved`, await queries.ledgers(read), ledger => {
-            const after = applyReading(
-              ledger,
-              stayIds(ledger, exhibition),
-              { ...reading, lux: levels[ids.indexOf(ledger.object.id)]! },
-              context,
-            );
-            if (after.entries.every(entry => ledger.entries.includes(entry)))
-              throw new Refusal(
-                `${ledger.object.accessionNo} has no planned day that this reading could apply to`,
-                'day',
-              );
-            return after;
-          });
-        })
-      }
+      onSave={async ({ levels, ...reading }, { finish, prepare }) => {
+        const plan = await prepare(async () => {
+          const typed = new Map(ids.flatMap((id, index) => (levels[index] === null ? [] : [[id, levels[index]!]])));
+          const read = (await collection.queries.ledgers([...typed.keys()])).map(ledger => ({
+            ledger,
+            lux: typed.get(ledger.object.id)!,
+          }));
+          return readingRound(exhibition, read, reading, collection.context());
+        });
+        await finish(plan && (await confirmPlan(plan)));
+      }}
     >
       <FormDate name="day" label="Date of the readings" />
       <ReadingFields />

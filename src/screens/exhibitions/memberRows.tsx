@@ -1,35 +1,43 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { type DateRange, dayCount } from '../../domain/day';
-import { marginsOf, type Member } from '../../domain/planning/checklist';
-import { marginsText, memberVerdict } from '../../formats/wording/entryText';
+import { contains, type DateRange, dayCount, isOngoing, within } from '../../domain/day';
+import { marginsOf, type Member, memberFits } from '../../domain/planning/checklist';
+import type { Exhibition } from '../../domain/records/records';
+import { marginsText, memberVerdict } from '../../formats/wording/checklist';
 import { brighterSentences } from '../../formats/wording/verdict';
 import { Bar } from '../../ui/bars';
 import { Checkbox } from '../../ui/choices';
 import { Inline, Ruled } from '../../ui/layout';
 import { Flag } from '../../ui/notices';
 import { Hint, Text } from '../../ui/Text';
-import { useNavigator } from '../routes';
+import { OUTSIDE, useNavigator } from '../routes';
 import { ObjectLabel } from '../shared/ObjectLabel';
 import { useCollection } from '../shared/session';
 
-export const ChecklistRow = observer(function ChecklistRow({ member }: { member: Member }): ReactElement {
+export const ChecklistRow = observer(function ChecklistRow({
+  member,
+  exhibition,
+}: {
+  member: Member;
+  exhibition: Exhibition;
+}): ReactElement {
   const { show, today } = useCollection();
   const { navigate } = useNavigator();
-  const { ledger, entries, obstacle } = member;
-  const margins = marginsOf(member);
-  const [lastSafeDate, highestLux] = margins ? marginsText(margins, show) : [];
-  const { periodId } = entries.find(({ end }) => end >= (obstacle?.day ?? today)) ?? entries[entries.length - 1]!;
+  const { ledger, dates, obstacles } = member;
+  const margins = marginsOf(member, exhibition, today, show.options.lightUnit);
+  const [latest, level] = margins ? marginsText(margins, show) : [];
+  const day = obstacles[0]?.day ?? Math.min(Math.max(today, dates.start), dates.end);
+  const periodId = ledger.periods.find(period => contains(period, day))?.id ?? OUTSIDE;
   return (
     <Ruled onPress={() => navigate('ObjectDetail', { objectId: ledger.object.id, periodId, page: 'entries' })}>
       <ObjectLabel object={ledger.object} />
-      <Flag tone={obstacle ? 'red' : 'green'} text={memberVerdict(member, today, show)} />
+      <Flag tone={memberFits(member) ? 'green' : 'red'} text={memberVerdict(member, today, show)} />
       <Hint>
-        {show.level(member.lux)} · {show.range(member.dates)} · {show.luxHours(member.dose)}
+        {`${show.level(member.lux)} · ${show.range(dates)} · ${show.luxHours(member.dose)}${isOngoing(dates) ? ' so far' : ''}`}
       </Hint>
       {margins && (
         <Text kind="small">
-          Last safe date: {lastSafeDate} · Highest: {highestLux}
+          {`Latest end: ${latest} · Level that fits${dates.start < today ? ' from today' : ''}: ${level}`}
         </Text>
       )}
       {brighterSentences(member.brighter, ledger.policy, show).map(text => (
@@ -51,7 +59,7 @@ export function StayBar({
   const share = (day: number): number => (day - span.start) / dayCount(span);
   return (
     <Bar
-      spans={stays.map(({ start, end }) => ({
+      spans={within(stays, span).map(({ start, end }) => ({
         from: share(start),
         to: share(end + 1),
         colour: fits ? 'accent' : 'red',
@@ -60,23 +68,19 @@ export function StayBar({
   );
 }
 
-export function TimelineRow({
-  member: { ledger, spot, stays, obstacle },
-  span,
-}: {
-  member: Member;
-  span: DateRange;
-}): ReactElement {
+export function TimelineRow({ member, span }: { member: Member; span: DateRange }): ReactElement {
   const { show } = useCollection();
+  const { ledger, spot, displays } = member;
+  const fits = memberFits(member);
   return (
     <Ruled>
       <Text numberOfLines={1}>
         {ledger.object.accessionNo} · {ledger.object.title}
       </Text>
-      <StayBar stays={stays} span={span} fits={!obstacle} />
+      <StayBar stays={displays} span={span} fits={fits} />
       <Inline spread>
-        <Hint>{stays.map(show.range).join(', ')}</Hint>
-        <Hint>{[spot, obstacle && 'Does not fit'].filter(Boolean).join(' · ')}</Hint>
+        <Hint>{displays.map(show.range).join(', ')}</Hint>
+        <Hint>{[spot, !fits && 'Does not fit'].filter(Boolean).join(' · ')}</Hint>
       </Inline>
     </Ruled>
   );

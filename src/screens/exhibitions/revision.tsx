@@ -1,53 +1,66 @@
 import type { ReactElement } from 'react';
-import { type BulkPlan, bulkPlan, bulkRow, type BulkRow } from '../../domain/actions/bulk';
-import { reviseStay } from '../../domain/actions/revise';
-import type { StayContext } from '../../domain/actions/stay';
-import { memberOf } from '../../domain/planning/checklist';
-import { changedRows, sameValue } from '../../domain/records/changes';
-import { checked, exhibitionFields } from '../../domain/records/checks';
-import type { Exhibition, ExhibitionFields } from '../../domain/records/records';
-import { checklistVerdict, memberVerdict } from '../../formats/wording/entryText';
-import type { Task } from '../../state/task';
+import type { BulkPlan, BulkRow } from '../../domain/actions/bulk';
+import type { RevisionPlan } from '../../domain/actions/exhibitions';
+import { memberFits, memberOf } from '../../domain/planning/checklist';
+import type { Exhibition } from '../../domain/records/records';
+import { checklistVerdict, memberVerdict } from '../../formats/wording/checklist';
 import { Flag, Notice } from '../../ui/notices';
 import { Hint } from '../../ui/Text';
-import { FormLevel } from '../shared/formFields';
+import { FormCheckbox, FormLevel } from '../shared/formFields';
 import { useCollection } from '../shared/session';
-import type { Hung } from './WithMembers';
 
-/** Any change to an exhibition, with what it does to each of its objects. */
-export async function revisionPlan(
-  summary: string,
-  { exhibition, members }: Hung,
-  changed: Partial<ExhibitionFields>,
-  context: StayContext,
-  task: Task,
-): Promise<BulkPlan> {
-  const fields = { ...exhibition, ...checked(exhibitionFields, { ...exhibition, ...changed }) };
-  const after = sameValue(fields, exhibition) ? exhibition : { ...fields, updatedAt: context.now };
-  const rows = await task.map(members, ({ ledger }) =>
-    bulkRow(ledger, held => reviseStay(held, exhibition, after, context)),
+/** The exhibition as the plan leaves it. */
+function revised(plan: BulkPlan | RevisionPlan, exhibition: Exhibition): Exhibition {
+  return 'revision' in plan ? plan.revision.after : exhibition;
+}
+
+/** What a change to an exhibition's dates has to say and to ask. */
+export function RevisionNotes({ plan }: { plan: BulkPlan | RevisionPlan }): ReactElement | null {
+  const { show } = useCollection();
+  if (!('revision' in plan) || !plan.rows.length) return null;
+  const days = plan.revision.postponedBy;
+  return (
+    <>
+      {days !== 0 && (
+        <Notice text={`Every display moves ${show.count(Math.abs(days), 'day')} ${days > 0 ? 'later' : 'earlier'}.`} />
+      )}
+      {plan.outlasting > 0 && (
+        <FormCheckbox
+          name="endsOwnDates"
+          label={`End ${show.count(plan.outlasting, 'object')} with the exhibition too`}
+          detail="They have a later end date of their own, which they keep otherwise."
+        />
+      )}
+    </>
   );
-  return bulkPlan(summary, rows, changedRows('exhibitions', [exhibition], [after]));
 }
 
 /** Whether the objects of a preview would fit. */
 export function PlanVerdict({ plan, exhibition }: { plan: BulkPlan; exhibition: Exhibition }): ReactElement | null {
   const { show, today } = useCollection();
   const members = plan.rows.flatMap(({ after, refusal }) =>
-    refusal ? [] : (memberOf(after, exhibition, today) ?? []),
+    refusal ? [] : (memberOf(after, revised(plan, exhibition), today) ?? []),
   );
   const { state, headline } = checklistVerdict(members, show);
   return members.length ? <Notice tone={state} text={`After this: ${headline}`} /> : null;
 }
 
-export function RowVerdict({ row, exhibition }: { row: BulkRow; exhibition: Exhibition }): ReactElement | null {
+export function RowVerdict({
+  row,
+  plan,
+  exhibition,
+}: {
+  row: BulkRow;
+  plan: BulkPlan;
+  exhibition: Exhibition;
+}): ReactElement | null {
   const { show, today } = useCollection();
-  const member = row.refusal ? null : memberOf(row.after, exhibition, today);
+  const member = row.refusal ? null : memberOf(row.after, revised(plan, exhibition), today);
   if (!member) return null;
   return (
     <>
-      <Hint>{member.stays.map(show.range).join(', ')}</Hint>
-      <Flag tone={member.obstacle ? 'red' : 'green'} text={memberVerdict(member, today, show)} />
+      <Hint>{member.displays.map(show.range).join(', ')}</Hint>
+      <Flag tone={memberFits(member) ? 'green' : 'red'} text={memberVerdict(member, today, show)} />
     </>
   );
 }

@@ -8,13 +8,21 @@ import { outlook } from '../../domain/limits/outlook';
 import type { Ledger } from '../../domain/records/ledger';
 import type { Period, Policy } from '../../domain/records/records';
 import { breachText, limitUseText } from '../../formats/wording/entryText';
-import { approvalText, describeLimit, forecastFigures, LIMIT_LABELS, verdictOf } from '../../formats/wording/verdict';
+import {
+  approvalText,
+  describeLimit,
+  forecastFigures,
+  LIMIT_LABELS,
+  outsideFigures,
+  verdictOf,
+} from '../../formats/wording/verdict';
 import { Bar } from '../../ui/bars';
 import { CumulativeChart } from '../../ui/charts';
 import { Figure, Ruled, Section } from '../../ui/layout';
 import { Flag, Notice } from '../../ui/notices';
 import { Body } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
+import { Unbudgeted } from '../periods/Unbudgeted';
 import { useCollection } from '../shared/session';
 
 const Limits = observer(function Limits({ ledger, policy }: { ledger: Ledger; policy: Policy }): ReactElement {
@@ -51,7 +59,7 @@ export const ForecastPage = observer(function ForecastPage({
   period,
 }: {
   ledger: Ledger;
-  period: Period;
+  period: Period | null;
 }): ReactElement {
   const { show, today } = useCollection();
   const ahead = outlook(ledger, period, today);
@@ -59,22 +67,27 @@ export const ForecastPage = observer(function ForecastPage({
   return (
     <Body>
       <Notice verdict tone={state} text={headline} details={details} />
-      <CumulativeChart
-        curves={curvesOf(ledger, ahead.forecast)}
-        period={period}
-        show={show}
-        label={`Chart of cumulative lux-hours against the allowance. ${headline}`}
-      />
+      <Unbudgeted ledger={ledger} said={ahead.others.some(({ kind }) => kind === 'noPeriod')} />
+      {ahead.forecast && (
+        <CumulativeChart
+          curves={curvesOf(ledger, ahead.forecast, today)}
+          period={ahead.forecast.period}
+          show={show}
+          label={`Chart of cumulative lux-hours against the allowance. ${headline}`}
+        />
+      )}
       <View>
-        {forecastFigures(ahead.forecast, show).map(({ label, value, over }) => (
-          <Figure
-            key={label}
-            label={label}
-            value={value}
-            colour={over ? 'red' : undefined}
-            strong={label === 'Remaining allowance'}
-          />
-        ))}
+        {(ahead.forecast ? forecastFigures(ahead.forecast, show) : outsideFigures(ledger, today, show)).map(
+          ({ label, value, over }) => (
+            <Figure
+              key={label}
+              label={label}
+              value={value}
+              colour={over ? 'red' : undefined}
+              strong={label === 'Remaining allowance'}
+            />
+          ),
+        )}
       </View>
       {ledger.policy && <Limits ledger={ledger} policy={ledger.policy} />}
     </Body>

@@ -26,7 +26,7 @@ export function History({ route: { params } }: RouteProps<'History'>): ReactElem
                 <Empty
                   icon="history"
                   title="No changes yet"
-                  text="Changes to allowances, approvals, policies and logged entries are recorded here."
+                  text="Changes to allowances, approvals, policies, logged entries and received light are recorded here."
                 />
               )
             }

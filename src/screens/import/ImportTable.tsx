@@ -7,6 +7,7 @@ import { Checkbox } from '../../ui/choices';
 import { Figure, Section } from '../../ui/layout';
 import { Empty, Notice } from '../../ui/notices';
 import { useLeaveGuard } from '../shared/Form';
+import { Losses, LossLine } from '../shared/Losses';
 import { Page } from '../shared/Page';
 import { useCollection } from '../shared/session';
 import { useAction } from '../shared/useAction';
@@ -16,13 +17,18 @@ import { type Preview, previewImport } from './preview';
 import { Problems, Stopped } from './readingParts';
 import { useReading } from './useReading';
 
-function Summary({ preview: { changes, problems, tallies, dates } }: { preview: Preview }): ReactElement {
+function Summary({
+  preview: { changes, problems, tallies, dates, flags, losses },
+}: {
+  preview: Preview;
+}): ReactElement {
   const { show } = useCollection();
   const ready = problems.length ? 'Some rows have problems, and will be left out.' : 'Ready to import.';
   const idle = problems.length ? 'Nothing can be imported yet.' : 'Nothing new: all of this is already recorded.';
   return (
     <>
-      <Notice verdict tone={problems.length ? 'plum' : 'accent'} text={changes.length ? ready : idle} />
+      <Notice verdict tone={problems.length ? 'plum' : 'accent'} text={changes.length ? ready : idle} details={flags} />
+      <Losses losses={losses} />
       {Object.keys(tallies).length > 0 && (
         <Section title="What will change">
           {Object.entries(tallies).map(([label, tally]) => (
@@ -79,9 +85,10 @@ export function ImportTable(): ReactElement {
   }
 
   const { name, input, outcome } = reading;
-  const commit = async ({ changes, revision }: Preview): Promise<void> => {
+  const commit = async ({ changes, revision, losses, problems }: Preview): Promise<void> => {
     const saved = await run(() => {
-      if (revision === collection.revision) return { summary: 'File imported', changes };
+      if (revision === collection.revision)
+        return { summary: problems.length ? 'The good rows were imported' : 'File imported', changes, stated: losses };
       setTimeout(() => reread({}));
       throw new Refusal('The records have changed, so the preview is made again.');
     });
@@ -101,7 +108,12 @@ export function ImportTable(): ReactElement {
     </>
   );
   return (
-    <Page title="Import a file" overline={name} footer={footer}>
+    <Page
+      title="Import a file"
+      overline={name}
+      aboveFooter={preview && <LossLine losses={preview.losses} />}
+      footer={footer}
+    >
       {outcome instanceof Refusal ? (
         <Stopped refusal={outcome} onAnswer={answer => reread({ answers: { ...input?.answers, ...answer } })} />
       ) : (

@@ -1,5 +1,9 @@
-import type { Day } from '../../domain/day';
+import { type Day, hasOverlap } from '../../domain/day';
+import { type Loss, lossOf } from '../../domain/dose/received';
+import { unbudgetedDays } from '../../domain/limits/outlook';
 import type { Change } from '../../domain/records/changes';
+import type { Ledger } from '../../domain/records/ledger';
+import { mapped } from '../../domain/work';
 import { type ImportChoices, importTables } from '../../formats/import/importTables';
 import { changesOf, type Merge } from '../../formats/import/mergeTables';
 import type { Collection } from '../../state/collection';
@@ -15,6 +19,9 @@ export interface Preview extends Pick<Merge, 'problems' | 'replaceable' | 'rejec
   /** The very changes that will be committed, and the state of the records that they were made for. */
   readonly changes: readonly Change[];
   readonly revision: number;
+  readonly losses: readonly Loss[];
+  /** What is imported as it stands, and will be flagged. */
+  readonly flags: readonly string[];
   readonly tallies: Readonly<Record<string, Tally>>;
   readonly dates: readonly (readonly [written: string, read: Day])[];
 }
@@ -36,7 +43,25 @@ export async function previewImport(choices: ImportChoices, collection: Collecti
   });
   const changes = await task.run(changesOf(merge, policies));
 
-  const held = merge.drafts.flatMap(draft => draft.held ?? []);
+  const { today, show } = collection;
+  const losses = (await task.run(mapped(merge.edits, edit => lossOf(edit, today) ?? []))).flat();
+  const flagged = async (has: (ledger: Ledger) => boolean, what: string): Promise<string[]> => {
+    const found = await task.run(
+      mapped(merge.edits, edit => (edit.before !== edit.after && has(edit.after) ? edit.after.object.accessionNo : [])),
+    );
+    const numbers = found.flat();
+    return numbers.length
+      ? [
+          `${what}: ${numbers.slice(0, 5).join(', ')}${numbers.length > 5 ? ` and ${show.number(numbers.length - 5)} more` : ''}.`,
+        ]
+      : [];
+  };
+  const flags = [
+    ...(await flagged(({ entries }) => hasOverlap(entries), 'Entries overlap, and shared days count once')),
+    ...(await flagged(ledger => unbudgetedDays(ledger, today) !== null, 'Some days have no budget period')),
+  ];
+
+  const held = merge.edits.flatMap(edit => edit.before ?? []);
   const before = {
     policies: tables.some(({ mapping: { holds } }) => holds === 'policies') ? policies.length : 0,
     objects: held.length,
@@ -60,6 +85,8 @@ export async function previewImport(choices: ImportChoices, collection: Collecti
     rejected: merge.rejected,
     changes,
     revision,
+    losses,
+    flags,
     dates,
     tallies: Object.fromEntries(tallies),
   };

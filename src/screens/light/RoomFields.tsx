@@ -6,6 +6,7 @@ import { Button } from '../../ui/Button';
 import { Columns, Disclosure, Section, Stack } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
 import { FormDate, FormHours, FormLevel } from '../shared/formFields';
+import { holdsText } from '../shared/formValues';
 import { useCollection } from '../shared/session';
 import { MORE_LIGHT_FIELDS, type RoomText } from './lightForm';
 import { HolidaysField, OpenDaysField, OwnHoursFields, PatternButton, WeekdayHoursFields } from './WeekFields';
@@ -52,17 +53,13 @@ interface Props {
   readonly moreNames?: readonly string[];
 }
 
-function holdsText(value: unknown): boolean {
-  return typeof value === 'object' && value !== null
-    ? Object.values(value).some(holdsText)
-    : typeof value === 'string' && value !== '';
-}
-
 /** The room's week and background, and behind "More light" all that most displays do without. */
 export function RoomFields({ dates, more, moreNames = [] }: Props): ReactElement {
   const { getValues } = useFormContext();
   const { errors } = useFormState();
-  const names = [...MORE_LIGHT_FIELDS, ...moreNames];
+  // A week pattern can fill these while they are out of sight.
+  const ownHours = (useWatch({ name: 'hoursByWeekday' }) as string[]).join('');
+  const names = [...Object.keys(MORE_LIGHT_FIELDS), ...moreNames];
   return (
     <>
       <OpenDaysField />
@@ -77,6 +74,7 @@ export function RoomFields({ dates, more, moreNames = [] }: Props): ReactElement
         label="More light"
         initiallyOpen={holdsText(getValues(names))}
         open={names.some(name => name in errors)}
+        content={ownHours}
       >
         <OwnHoursFields />
         <Section title="Service light" gap="m">

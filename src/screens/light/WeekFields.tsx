@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { contains, type DateRange, type Day } from '../../domain/day';
+import { sortedDays } from '../../domain/records/datedLight';
 import { opensOn, WEEKDAY_NAMES, WEEKDAYS } from '../../domain/records/light';
-import { shortWeekday } from '../../formats/wording/show';
 import { typedDate } from '../../formats/typed/typed';
+import { shortWeekday } from '../../formats/wording/show';
 import { Button, IconButton } from '../../ui/Button';
 import { Chip, ChipGroup } from '../../ui/choices';
 import { useDialogs } from '../../ui/dialogs';
@@ -50,16 +51,18 @@ export function OpenDaysField(): ReactElement {
 
 export function PatternButton(): ReactElement | null {
   const { library, show } = useCollection();
-  const { setValue } = useFormContext();
+  const { setValue, getValues } = useFormContext();
   const { menu } = useDialogs();
   if (!library.weekPatterns.length) return null;
   const choices = library.weekPatterns.map(pattern => ({
     label: pattern.name,
     detail: show.week(pattern),
     onPress: () =>
-      Object.entries(weekText(pattern, new FormTexts(show))).forEach(([name, value]) =>
-        setValue(name, value, { shouldDirty: true }),
-      ),
+      Object.entries({
+        ...weekText(pattern, new FormTexts(show)),
+        holidays: sortedDays([...getValues('holidays'), ...pattern.holidays]),
+        newHoliday: getValues('newHoliday'),
+      }).forEach(([name, value]) => setValue(name, value, { shouldDirty: true })),
   }));
   return (
     <Button kind="quiet" icon="calendar" label="Use a week pattern" onPress={() => menu('Week patterns', choices)} />
@@ -119,7 +122,11 @@ export function WeekdayHoursFields({
   hint: string;
   only?: number;
 }): ReactElement {
-  const weekdays = WEEKDAYS.filter(weekday => only === undefined || opensOn({ openWeekdays: only }, weekday));
+  const typed: string[] = useWatch({ name });
+  // A closed weekday stays in sight while it holds text, since that text is still checked.
+  const weekdays = WEEKDAYS.filter(
+    weekday => only === undefined || typed[weekday] || opensOn({ openWeekdays: only }, weekday),
+  );
   return (
     <Labelled label={label} hint={hint}>
       <Columns least={64}>

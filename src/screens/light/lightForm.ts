@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import type { Day } from '../../domain/day';
+import { sortedDays } from '../../domain/records/datedLight';
+import { groupBy } from '../../domain/records/ledger';
 import { EVERY_WEEKDAY, type Room, type Week, WEEKDAYS } from '../../domain/records/light';
 import type { FormReaders, FormTexts, LevelText } from '../shared/formValues';
 
@@ -24,18 +26,19 @@ export interface RoomText extends WeekText {
   extraLight: { day: string; lux: LevelText; hours: string }[];
 }
 
-export const MORE_LIGHT_FIELDS = [
-  'hoursByWeekday',
-  'serviceLux',
-  'serviceHours',
-  'serviceByWeekday',
-  'daylightLux',
-  'daylightHours',
-  'extraLight',
-];
+/** The fields behind "More light", with their names for a message that stands away from them. */
+export const MORE_LIGHT_FIELDS = {
+  hoursByWeekday: 'Hours by weekday',
+  serviceLux: 'Service light',
+  serviceHours: 'Service hours',
+  serviceByWeekday: 'Service hours',
+  daylightLux: 'Daylight',
+  daylightHours: 'Daylight hours',
+  extraLight: 'Extra light',
+};
 
 export function withDay(days: readonly Day[], day: Day | null): Day[] {
-  return [...new Set(day === null ? days : [...days, day])].sort((a, b) => a - b);
+  return sortedDays(day === null ? days : [...days, day]);
 }
 
 export function weekSchema(read: FormReaders): z.ZodType<Week, WeekText> {
@@ -98,13 +101,15 @@ export function roomText(room: Room | null | undefined, week: Week | null | unde
   const serviceHours = room?.serviceHours ?? [];
   const service = serviceHours.some(Boolean) ? room : null;
   const daylight = room?.daylightHours ? room : null;
-  const even = serviceHours.every(hours => hours === serviceHours[0]);
+  const usual = [...groupBy(serviceHours, hours => hours).values()].sort((a, b) => b.length - a.length)[0]?.[0];
   return {
     ...weekText(room ?? week, text),
     backgroundLux: text.level(room?.backgroundLux),
     serviceLux: text.level(service?.serviceLux),
-    serviceHours: service && even ? text.hours(serviceHours[0]) : '',
-    serviceByWeekday: WEEKDAYS.map(weekday => (even ? '' : text.hours(serviceHours[weekday]))),
+    serviceHours: usual ? text.hours(usual) : '',
+    serviceByWeekday: WEEKDAYS.map(weekday =>
+      serviceHours[weekday] === usual ? '' : text.hours(serviceHours[weekday]),
+    ),
     daylightLux: text.level(daylight?.daylightLux),
     daylightHours: text.hours(daylight?.daylightHours),
     extraLight: (room?.extraLight ?? []).map(({ day, lux, hours }) => ({

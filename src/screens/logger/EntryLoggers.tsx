@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { editLedgers } from '../../domain/actions/ledgerEdit';
 import { setConfirmedLowDays, unlinkLogger } from '../../domain/actions/loggers';
 import type { Day } from '../../domain/day';
 import { isSuspectlyLow } from '../../domain/dose/dayDose';
-import { dosesOf } from '../../domain/dose/timeline';
+import { countedDoses } from '../../domain/dose/split';
 import type { Ledger } from '../../domain/records/ledger';
 import type { Entry } from '../../domain/records/records';
 import type { Id } from '../../domain/records/values';
@@ -11,20 +10,20 @@ import { basisText } from '../../formats/wording/entryText';
 import { showMoment } from '../../formats/wording/history';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/choices';
-import { useDialogs } from '../../ui/dialogs';
 import { Figure, Ruled, Section } from '../../ui/layout';
 import { Hint, Text } from '../../ui/Text';
 import type { RouteProps } from '../routes';
 import { Page, WithEntry } from '../shared/Page';
 import { useCollection } from '../shared/session';
 import { editAction, useAction } from '../shared/useAction';
+import { useAskedEdit } from '../shared/useAsking';
 import { DailyChart } from './DailyChart';
 
 function Loggers({ ledger, entry }: { ledger: Ledger; entry: Entry }): ReactElement {
-  const { show, queries } = useCollection();
-  const { confirm } = useDialogs();
+  const { show, today, queries } = useCollection();
+  const askedEdit = useAskedEdit();
   const run = useAction();
-  const doses = dosesOf(ledger, entry);
+  const doses = countedDoses(ledger, entry, today);
   const totals = doses.totals();
   const imports = ledger.loggerImports.filter(({ id }) => entry.loggerImportIds.includes(id));
   const low = doses.loggerDays.filter(measured => isSuspectlyLow(doses.estimateOn(measured.day), measured));
@@ -37,10 +36,13 @@ function Loggers({ ledger, entry }: { ledger: Ledger; entry: Entry }): ReactElem
   const remove = async (id: Id): Promise<void> => {
     const ids = await queries.idsWithLogger(id);
     const text = `Its days go back to the estimate, for ${show.count(ids.length, 'object')}.`;
-    if (!(await confirm({ title: 'Remove this import?', text, confirm: 'Remove', destructive: true }))) return;
-    await run(async (_, context) =>
-      editLedgers('Logger import removed', await queries.ledgers(ids), held => unlinkLogger(held, id, context)),
-    );
+    const action = await askedEdit({
+      summary: 'Logger import removed',
+      question: { title: 'Remove this import?', text, confirm: 'Remove', destructive: true },
+      ledgers: await queries.ledgers(ids),
+      edit: (held, context) => unlinkLogger(held, id, context),
+    });
+    if (action) await run(action);
   };
   return (
     <Page title="Logger readings" overline={`${ledger.object.accessionNo} · ${show.range(entry)}`}>

@@ -1,15 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { type BulkPlan, bulkPlan, bulkRow } from '../../domain/actions/bulk';
-import { linkLogger } from '../../domain/actions/loggers';
-import { contains, type DateRange } from '../../domain/day';
-import { partsOfDisplay } from '../../domain/dose/display';
+import type { BulkPlan } from '../../domain/actions/bulk';
+import { importLogger } from '../../domain/actions/loggers';
+import { contains, type DateRange, type Day } from '../../domain/day';
 import type { EntryDoses } from '../../domain/dose/entryDoses';
 import { measure, type Measurement } from '../../domain/dose/loggerDays';
 import { packReadings } from '../../domain/dose/readings';
-import { dosesOf } from '../../domain/dose/timeline';
+import { countedDoses } from '../../domain/dose/split';
 import type { Member } from '../../domain/planning/checklist';
 import { toHundredths } from '../../domain/quantities';
-import { change, Refusal } from '../../domain/records/changes';
+import { Refusal } from '../../domain/records/changes';
 import type { Ledger } from '../../domain/records/ledger';
 import type { Entry } from '../../domain/records/records';
 import { type LoggerFile, openLoggerTables, readLogger } from '../../formats/logger/readLogger';
@@ -23,7 +22,8 @@ import { Problems, Stopped } from '../import/readingParts';
 import { useReading } from '../import/useReading';
 import type { RouteProps } from '../routes';
 import { useLeaveGuard } from '../shared/Form';
-import { Page, WithEntry } from '../shared/Page';
+import { Losses, LossLine } from '../shared/Losses';
+import { Page, WithDisplay } from '../shared/Page';
 import { useCollection } from '../shared/session';
 import { useAction } from '../shared/useAction';
 import { DailyChart } from './DailyChart';
@@ -37,15 +37,15 @@ interface Read extends LoggerFile, Measurement {
 
 const UNITS = { lux: 'lux', klx: 'kilolux', fc: 'foot-candles' };
 
-function dosesIn(ledger: Ledger, entries: readonly Entry[]): EntryDoses[] {
-  return entries.map(entry => dosesOf(ledger, entry));
+function dosesIn(ledger: Ledger, entries: readonly Entry[], today: Day): EntryDoses[] {
+  return entries.map(entry => countedDoses(ledger, entry, today));
 }
 
 function Findings({ read, plan, targets }: { read: Read; plan: BulkPlan; targets: readonly Target[] }): ReactElement {
-  const { show } = useCollection();
-  const after = plan.rows.flatMap((row, index) => dosesIn(row.after, targets[index]!.entries));
+  const { show, today } = useCollection();
+  const after = plan.rows.flatMap((row, index) => dosesIn(row.after, targets[index]!.entries, today));
   const total = (ledger: Ledger, { entries }: Target): string =>
-    show.dose(dosesIn(ledger, entries).reduce((sum, doses) => sum + doses.total, 0));
+    show.dose(dosesIn(ledger, entries, today).reduce((sum, doses) => sum + doses.total, 0));
   const outside = read.days.filter(({ day }) => !after.some(({ entry }) => contains(entry, day))).length;
   const low = new Set(after.flatMap(doses => doses.unconfirmedLowDays().map(({ day }) => day))).size;
   const details = [
@@ -67,6 +67,7 @@ function Findings({ read, plan, targets }: { read: Read; plan: BulkPlan; targets
         text={plan.changes.length ? 'Ready to import.' : idle}
         details={details}
       />
+      <Losses losses={plan.losses} />
       <Section title="Lux-hours, before and after">
         {targets.map((target, index) => (
           <Figure
@@ -76,7 +77,7 @@ function Findings({ read, plan, targets }: { read: Read; plan: BulkPlan; targets
           />
         ))}
       </Section>
-      <DailyChart days={read.days} entries={dosesIn(targets[0]!.ledger, targets[0]!.entries)} />
+      <DailyChart days={read.days} entries={dosesIn(targets[0]!.ledger, targets[0]!.entries, today)} />
       <Section title="In the file">
         <Figure label="Column" value={read.heading} />
         <Figure label="Unit" value={UNITS[read.unit]} />
@@ -96,7 +97,7 @@ function Findings({ read, plan, targets }: { read: Read; plan: BulkPlan; targets
   );
 }
 
-function LoggerImport({ targets }: { targets: readonly Target[] }): ReactElement {
+function Importing({ targets }: { targets: readonly Target[] }): ReactElement {
   const collection = useCollection();
   const run = useAction();
   const { reading, pick, reread } = useReading<{ tables: Table[]; answers: Answers }, Read>({
@@ -117,37 +118,8 @@ function LoggerImport({ targets }: { targets: readonly Target[] }): ReactElement
   const [planned, setPlanned] = useState<{ read: Read; plan: BulkPlan } | null>(null);
   const read = reading && !(reading.outcome instanceof Refusal) ? reading.outcome : null;
   if (read && planned?.read !== read) {
-    const context = collection.context();
-    const known = targets
-      .flatMap(({ ledger }) => ledger.loggerImports)
-      .find(({ readings }) => readings === read.packed);
-    const logger = known ?? {
-      id: context.newId(),
-      fileName: reading!.name,
-      column: read.heading,
-      importedAt: context.now,
-      readings: read.packed,
-    };
-    const { dates } = read;
-    const touches =
-      dates && targets.some(({ entries }) => entries.some(entry => read.days.some(({ day }) => contains(entry, day))));
-    const rows = targets.map(({ ledger, entries }) =>
-      bulkRow(ledger, held =>
-        touches
-          ? linkLogger(
-              held,
-              entries.map(({ id }) => id),
-              logger,
-              dates,
-              context,
-            )
-          : held,
-      ),
-    );
-    setPlanned({
-      read,
-      plan: bulkPlan('Logger file imported', rows, touches && !known ? [change('loggerImports', null, logger)] : []),
-    });
+    const file = { fileName: reading!.name, column: read.heading, readings: read.packed };
+    setPlanned({ read, plan: importLogger(targets, file, read.days, collection.context()) });
   }
   const plan = planned?.read === read ? planned?.plan : null;
   const leave = useLeaveGuard(Boolean(plan?.changes.length));
@@ -160,13 +132,18 @@ function LoggerImport({ targets }: { targets: readonly Target[] }): ReactElement
           grow
           kind="primary"
           label={read?.problems.length ? 'Import the good rows' : 'Import'}
-          onPress={async () => (await run(() => plan)) && leave()}
+          onPress={async () => (await run(() => ({ ...plan, stated: plan.losses }))) && leave()}
         />
       ) : null}
     </>
   );
   return (
-    <Page title="Import a logger file" overline={reading?.name} footer={footer}>
+    <Page
+      title="Import a logger file"
+      overline={reading?.name}
+      aboveFooter={plan && <LossLine losses={plan.losses} />}
+      footer={footer}
+    >
       {!reading && (
         <Empty
           icon="logger"
@@ -189,7 +166,7 @@ function LoggerImport({ targets }: { targets: readonly Target[] }): ReactElement
 
 export function ImportLogger({ route: { params } }: RouteProps<'ImportLogger'>): ReactElement {
   const [chosen, setChosen] = useState<Member[] | null>(null);
-  if (chosen) return <LoggerImport targets={chosen} />;
+  if (chosen) return <Importing targets={chosen} />;
   if ('exhibitionId' in params) {
     return (
       <WithMembers id={params.exhibitionId}>
@@ -200,8 +177,6 @@ export function ImportLogger({ route: { params } }: RouteProps<'ImportLogger'>):
     );
   }
   return (
-    <WithEntry {...params}>
-      {(ledger, entry) => <LoggerImport targets={[{ ledger, entries: partsOfDisplay(ledger, entry) }]} />}
-    </WithEntry>
+    <WithDisplay {...params}>{(ledger, { entries }) => <Importing targets={[{ ledger, entries }]} />}</WithDisplay>
   );
 }

@@ -1,7 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
+import { goesWithoutPeriods } from '../../domain/limits/judge';
+import { hasDaysOutside } from '../../domain/limits/outlook';
 import { shownPeriod } from '../../domain/limits/standing';
 import type { Ledger } from '../../domain/records/ledger';
+import type { Period } from '../../domain/records/records';
 import { objectReport } from '../../formats/report/objectReport';
 import { Button, IconButton } from '../../ui/Button';
 import { PageTabs } from '../../ui/choices';
@@ -14,7 +17,7 @@ import { Hint, Text } from '../../ui/Text';
 import { EntriesPage } from '../entries/EntriesPage';
 import { ForecastPage } from '../forecast/ForecastPage';
 import { PeriodsPage } from '../periods/PeriodsPage';
-import { type RouteProps, type Routes, useNavigator } from '../routes';
+import { OUTSIDE, type RouteProps, type Routes, useNavigator } from '../routes';
 import { Page, WithLedger } from '../shared/Page';
 import { useCollection } from '../shared/session';
 import { exportChoices } from '../sharing/exportChoices';
@@ -41,13 +44,21 @@ const Detail = observer(function Detail({
   const { id: objectId, accessionNo, title } = ledger.object;
   const [firstPage] = useState<keyof typeof PAGES>(ledger.entries.length ? 'forecast' : 'entries');
   const page = params.page && params.page in PAGES ? params.page : firstPage;
-  const period = ledger.periods.find(({ id }) => id === params.periodId) ?? shownPeriod(ledger, today);
+  const hasOutside = hasDaysOutside(ledger, today);
+  const period =
+    params.periodId === OUTSIDE && hasOutside
+      ? null
+      : (ledger.periods.find(({ id }) => id === params.periodId) ?? shownPeriod(ledger, today));
+  const isBare = !period && !ledger.entries.length;
+  const outside = { value: OUTSIDE, label: 'No period', detail: 'Days that no budget period covers' };
+  const optionOf = (each: Period): typeof outside => ({ value: each.id, label: each.label, detail: show.range(each) });
+  const chosen = period ? optionOf(period) : outside;
 
   const report = (withHistory: boolean) => (): void =>
     sharing.report(accessionNo, async context =>
       objectReport(
         (await queries.ledger(objectId))!,
-        period!,
+        period,
         withHistory ? await queries.history(objectId) : null,
         context,
       ),
@@ -55,13 +66,13 @@ const Detail = observer(function Detail({
   const openExport = (): void =>
     menu('Export', [
       ...exportChoices(sharing, { name: accessionNo, ids: async () => [objectId] }),
-      period && {
+      !isBare && {
         label: 'Printable report',
-        detail: `A PDF of ${period.label}, for a lender or a handover`,
+        detail: `A PDF of ${period?.label ?? 'these days'}, for a lender or a handover`,
         icon: 'file',
         onPress: report(false),
       },
-      period && {
+      !isBare && {
         label: 'Report with history',
         detail: 'The same, with every recorded change',
         icon: 'file',
@@ -76,53 +87,63 @@ const Detail = observer(function Detail({
     </>
   );
   const addPeriod = (): void => navigator.navigate('PeriodEditor', { objectId });
-  if (!period) {
+  if (isBare) {
     return (
       <Page title={title} overline={accessionNo} actions={actions}>
         <Empty
           icon="calendar"
           title="No allowance yet"
-          text="A budget period holds the lux-hours that a conservator has approved for this object."
+          text={
+            goesWithoutPeriods(ledger)
+              ? `Its policy, ${ledger.policy!.name}, limits its light, so it can go without one.`
+              : 'A budget period holds the lux-hours that a conservator has approved for this object.'
+          }
         >
           <Button kind="primary" label="Add a budget period" onPress={addPeriod} />
+          {goesWithoutPeriods(ledger) && (
+            <Button label="Add entry" onPress={() => navigator.navigate('EntryEditor', { objectId })} />
+          )}
         </Empty>
       </Page>
     );
   }
 
-  const options = [...ledger.periods]
-    .reverse()
-    .map(each => ({ value: each.id, label: each.label, detail: show.range(each) }));
+  const options = [...ledger.periods.map(optionOf).reverse(), ...(hasOutside ? [outside] : [])];
   const top = (
     <>
       <Tap
-        aria-label={`Budget period: ${period.label} ${show.range(period)}`}
+        aria-label={`Budget period: ${chosen.label} ${chosen.detail}`}
         onPress={() =>
           choose({
             label: 'Budget period',
             options,
-            value: period.id,
+            value: chosen.value,
             onChange: periodId => navigator.setParams({ periodId }),
           })
         }
       >
         <Beside gap="s">
           <Text kind="strong" colour="accent" numberOfLines={1}>
-            {period.label}
+            {chosen.label}
           </Text>
           <Icon name="expand" colour="accent" />
           <Fill>
-            <Hint numberOfLines={1}>{show.range(period)}</Hint>
+            <Hint numberOfLines={1}>{chosen.detail}</Hint>
           </Fill>
         </Beside>
       </Tap>
-      <PageTabs label="Pages" options={TABS} value={page} onChange={chosen => navigator.setParams({ page: chosen })} />
+      <PageTabs label="Pages" options={TABS} value={page} onChange={tab => navigator.setParams({ page: tab })} />
     </>
   );
-  const target = { objectId, periodId: period.id };
+  const target = { objectId, periodId: period?.id };
   const footer =
     page === 'periods' ? (
-      <Button grow kind="primary" label="Next period" onPress={addPeriod} />
+      <Button
+        grow
+        kind="primary"
+        label={ledger.periods.length ? 'Next period' : 'Add a budget period'}
+        onPress={addPeriod}
+      />
     ) : (
       <>
         <Button

@@ -11,13 +11,12 @@ import { FormChoice, FormText } from '../shared/formFields';
 import { alsoCheck } from '../shared/formValues';
 import { WithLedger } from '../shared/Page';
 import { useCollection } from '../shared/session';
-import { editAction } from '../shared/useAction';
-import { useDelete } from '../shared/useDelete';
+import { deleteQuestion, useAskedEdit } from '../shared/useAsking';
 
 function ObjectForm({ ledger }: { ledger: Ledger | null }): ReactElement {
   const { library, show } = useCollection();
   const navigator = useNavigator();
-  const askToDelete = useDelete();
+  const askedEdit = useAskedEdit();
   const object = ledger?.object ?? null;
   const form = useAppForm(
     read =>
@@ -75,15 +74,16 @@ function ObjectForm({ ledger }: { ledger: Ledger | null }): ReactElement {
             <Button
               kind="destructive"
               label="Delete object"
-              onPress={askToDelete(
-                'object',
-                `Its ${show.count(ledger.periods.length, 'period')}, ${show.count(ledger.entries.length, 'entry', 'entries')} and history will be removed with it.`,
-                () =>
-                  finish(
-                    editAction('Object deleted', ledger.object.id, () => null),
-                    () => navigator.popTo('Tabs'),
-                  ),
-              )}
+              onPress={async () => {
+                const text = `Its ${show.count(ledger.periods.length, 'period')}, ${show.count(ledger.entries.length, 'entry', 'entries')} and history will be removed with it.`;
+                const asked = {
+                  summary: 'Object deleted',
+                  question: deleteQuestion('object', text),
+                  ledgers: [ledger],
+                  edit: () => null,
+                };
+                await finish(await askedEdit(asked), () => navigator.popTo('Tabs'));
+              }}
             />
           )}
         </>

@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import type { Day } from '../../domain/day';
-import { standing, type Standing } from '../../domain/limits/standing';
+import { offeredSteps } from '../../domain/actions/displaySteps';
+import { goesWithoutPeriods } from '../../domain/limits/judge';
+import { standing } from '../../domain/limits/standing';
 import type { Ledger } from '../../domain/records/ledger';
-import type { Show } from '../../formats/wording/show';
-import { breachSentence } from '../../formats/wording/verdict';
+import { warningsOf } from '../../formats/wording/verdict';
 import { Button } from '../../ui/Button';
 import { Inline, Ruled, Stack } from '../../ui/layout';
 import { Flag } from '../../ui/notices';
@@ -17,23 +17,6 @@ import { useCollection } from '../shared/session';
 
 const TIMING = { current: '', next: 'next period ', past: 'ended period ' };
 
-function warnings(
-  { shown, overPeriod, loggedBreach, plannedBreach }: Standing,
-  ledger: Ledger,
-  today: Day,
-  show: Show,
-): string[] {
-  const breach = loggedBreach ?? plannedBreach;
-  const saidByBar = overPeriod === shown?.forecast && overPeriod?.alreadyReached;
-  const over =
-    overPeriod &&
-    !saidByBar &&
-    (overPeriod.overDate === null
-      ? `The allowance for ${overPeriod.period.label} is used up.`
-      : `${overPeriod.overDate < today ? 'Went over' : 'Due to go over'} on ${show.date(overPeriod.overDate)}.`);
-  return [over, breach && breachSentence(breach, ledger.policy, today, show)].filter(text => typeof text === 'string');
-}
-
 export const ObjectRow = observer(function ObjectRow({
   ledger,
   askEnded,
@@ -45,10 +28,10 @@ export const ObjectRow = observer(function ObjectRow({
   const { navigate } = useNavigator();
   const objectId = ledger.object.id;
   const stands = standing(ledger, today);
-  const { shown } = stands;
-  const ended = ledger.entries
-    .filter(({ status, end }) => status === 'planned' && end < today)
-    .sort((a, b) => b.end - a.end)[0];
+  const { shown, ended } = stands;
+  const step = (name: 'takeDown' | 'stillUp') => (): void =>
+    navigate('DisplayStep', { objectId, displayId: ended!.id, step: name });
+  const canGoOn = ended && offeredSteps(ledger, ended, today).includes('stillUp');
   const state = [
     stands.onDisplayNow && 'On display',
     ended && !askEnded && `Ended ${show.date(ended.end)} and not logged`,
@@ -67,32 +50,26 @@ export const ObjectRow = observer(function ObjectRow({
               show={show}
             />
           ) : (
-            <Hint>No budget period</Hint>
+            <Hint>
+              {goesWithoutPeriods(ledger) ? `Limited by its policy, ${ledger.policy!.name}` : 'No budget period'}
+            </Hint>
           )}
           {state ? (
             <Text kind="label" colour="accent">
               {state}
             </Text>
           ) : null}
-          {warnings(stands, ledger, today, show).map(text => (
+          {warningsOf(stands, ledger, today, show).map(text => (
             <Flag key={text} text={text} />
           ))}
         </Stack>
       </Tap>
       {ended && askEnded && (
         <>
-          <Text>Ended {show.date(ended.end)}: taken down, or still up?</Text>
+          <Text>{`Ended ${show.date(ended.end)}${canGoOn ? ': taken down, or still up?' : ', and another entry follows it.'}`}</Text>
           <Inline>
-            <Button
-              grow
-              label="Taken down"
-              onPress={() => navigate('DisplayStep', { objectId, entryId: ended.id, step: 'takeDown' })}
-            />
-            <Button
-              grow
-              label="Still up"
-              onPress={() => navigate('DisplayStep', { objectId, entryId: ended.id, step: 'extend' })}
-            />
+            <Button grow label="Taken down" onPress={step('takeDown')} />
+            {canGoOn && <Button grow label="Still up" onPress={step('stillUp')} />}
           </Inline>
         </>
       )}

@@ -58,6 +58,7 @@ export const ObjectsTab = observer(function ObjectsTab(): ReactElement {
   const [byShare, setByShare] = useState(false);
   const selection = { search, filter, byShare };
   const { query, ledgers, more } = useObjectPages(selection);
+  const toReview = useQuery(() => queries.idsToReview()).answer?.value.length ?? 0;
   const counts = useQuery(() => queries.counts()).answer?.value;
 
   if (!query.answer || !counts?.all) {
@@ -94,6 +95,14 @@ export const ObjectsTab = observer(function ObjectsTab(): ReactElement {
           />
         ))}
       </ChipGroup>
+      {toReview > 0 && (
+        <Row
+          icon="info"
+          label={`Check ${show.count(toReview, 'display')} after the upgrade`}
+          detail="Which stay up until they are taken down?"
+          onPress={() => navigate('Review')}
+        />
+      )}
       {isBackupDue(collection) && (
         <Row
           icon="backup"

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { deleteWeekPattern, saveWeekPattern } from '../../domain/actions/library';
 import { weekPatternFields } from '../../domain/records/checks';
 import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs';
 import { weekSchema, weekText } from '../light/lightForm';
 import { DisplayHoursField, HolidaysField, OpenDaysField, OwnHoursFields } from '../light/WeekFields';
 import type { RouteProps } from '../routes';
@@ -10,11 +11,11 @@ import { FormPage, useAppForm } from '../shared/Form';
 import { FormText } from '../shared/formFields';
 import { alsoCheck } from '../shared/formValues';
 import { useCollection } from '../shared/session';
-import { useDelete } from '../shared/useDelete';
+import { deleteQuestion } from '../shared/useAsking';
 
 export function WeekPatternEditor({ route: { params } }: RouteProps<'WeekPatternEditor'>): ReactElement {
   const { weekPatterns } = useCollection().library;
-  const askToDelete = useDelete();
+  const { confirm } = useDialogs();
   const pattern = weekPatterns.find(({ id }) => id === params?.patternId);
   const form = useAppForm(
     read => alsoCheck(z.intersection(weekSchema(read), z.object({ name: read.text })), weekPatternFields),
@@ -43,9 +44,10 @@ export function WeekPatternEditor({ route: { params } }: RouteProps<'WeekPattern
             <Button
               kind="destructive"
               label="Delete week pattern"
-              onPress={askToDelete('week pattern', 'Entries that used it stay as they are.', () =>
-                finish(() => deleteWeekPattern(pattern)),
-              )}
+              onPress={async () =>
+                (await confirm(deleteQuestion('week pattern', 'Entries that used it stay as they are.'))) &&
+                finish(() => deleteWeekPattern(pattern))
+              }
             />
           )}
         </>

@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { deletePeriod, savePeriod } from '../../domain/actions/periods';
-import { renew, runsToLastDay } from '../../domain/actions/renewal';
-import { nextPeriod, periodLabel } from '../../domain/planning/periodDrafts';
+import { deletePeriod } from '../../domain/actions/deletePeriod';
+import { savePeriod } from '../../domain/actions/periods';
+import { type Day, fromIso, overlaps } from '../../domain/day';
+import { nextPeriods, periodLabel, periodsNeeded } from '../../domain/planning/periodDrafts';
 import { periodFields } from '../../domain/records/checks';
 import type { Ledger } from '../../domain/records/ledger';
 import type { Period } from '../../domain/records/records';
 import type { Id } from '../../domain/records/values';
-import { lightSummary } from '../../formats/wording/entryText';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/layout';
 import { type RouteProps, useNavigator } from '../routes';
@@ -18,18 +19,23 @@ import { alsoCheck } from '../shared/formValues';
 import { Gone, WithLedger } from '../shared/Page';
 import { useCollection } from '../shared/session';
 import { editAction } from '../shared/useAction';
-import { useDelete } from '../shared/useDelete';
+import { deleteQuestion, useAskedEdit } from '../shared/useAsking';
 
-function PeriodForm({ ledger, period }: { ledger: Ledger; period: Period | undefined }): ReactElement {
-  const {
-    show,
-    today,
-    library: { exhibitions },
-  } = useCollection();
+function PeriodForm({
+  ledger,
+  period,
+  day,
+}: {
+  ledger: Ledger;
+  period: Period | undefined;
+  day: Day | null;
+}): ReactElement {
+  const { show, today } = useCollection();
   const navigator = useNavigator();
-  const askToDelete = useDelete();
+  const askedEdit = useAskedEdit();
   const objectId = ledger.object.id;
-  const offered = period ?? nextPeriod(ledger, today);
+  const [forDay] = day === null ? [] : periodsNeeded(ledger, { start: day, end: day });
+  const offered = period ?? forDay ?? nextPeriods(ledger, today)[0]!;
   const form = useAppForm(
     read =>
       alsoCheck(
@@ -41,7 +47,6 @@ function PeriodForm({ ledger, period }: { ledger: Ledger; period: Period | undef
           prior: read.dose.orNull.transform(dose => dose ?? 0),
           priorCarriedOver: z.boolean(),
           approvedBy: read.note,
-          continues: z.boolean(),
         }),
         periodFields,
       ),
@@ -53,30 +58,34 @@ function PeriodForm({ ledger, period }: { ledger: Ledger; period: Period | undef
       prior: text.dose(offered.prior),
       priorCarriedOver: offered.priorCarriedOver,
       approvedBy: offered.approvedBy ?? '',
-      continues: true,
     }),
   );
   const live = useLiveValues(form) ?? offered;
-  const running = !period && live.start === offered.start ? runsToLastDay(ledger) : null;
-  const hasEarlier = (start: number): boolean =>
-    ledger.periods.some(other => other.id !== period?.id && other.end < start);
-  const entries = ledger.entries.filter(entry => entry.periodId === period?.id).length;
+  // A new period's label follows its dates, in sight, until the user types one.
+  const [labelTyped, setLabelTyped] = useState(Boolean(period));
+  const [start, end] = useWatch({ control: form.control, name: ['start', 'end'] }).map(
+    text => form.readers.date.required.safeParse(text).data,
+  );
+  const { setValue } = form;
+  useEffect(() => {
+    if (!labelTyped && start !== undefined && end !== undefined && start <= end)
+      setValue('label', periodLabel({ start, end }));
+  }, [labelTyped, start, end, setValue]);
+  const hasEarlier = (first: Day): boolean =>
+    ledger.periods.some(other => other.id !== period?.id && other.end < first);
+  const entries = ledger.entries.filter(entry => period && overlaps(entry, period)).length;
 
   return (
     <FormPage
-      title={period ? 'Edit budget period' : ledger.periods.length ? 'Next period' : 'New budget period'}
+      title={period ? 'Edit budget period' : ledger.periods.length && !forDay ? 'Next period' : 'New budget period'}
       overline={ledger.object.accessionNo}
       form={form}
-      onSave={({ continues, ...typed }, { finish }) => {
-        // A label that was filled in for other dates would mislead.
-        const label = typed.label === periodLabel(offered) ? periodLabel(typed) : typed.label;
-        const fields = { ...typed, label, priorCarriedOver: typed.priorCarriedOver && hasEarlier(typed.start) };
+      onSave={(typed, { finish }) => {
+        const fields = { ...typed, priorCarriedOver: typed.priorCarriedOver && hasEarlier(typed.start) };
         let periodId: Id | undefined;
         const action = editAction('Period saved', objectId, (held, context) => {
-          const saved = period
-            ? savePeriod(held, period.id, fields, context)
-            : renew(held, fields, continues && typed.start === offered.start, { ...context, exhibitions });
-          periodId = saved.periods.find(({ start }) => start === typed.start)?.id;
+          const saved = savePeriod(held, period?.id ?? null, fields, context);
+          periodId = saved.periods.find(each => each.start === typed.start)?.id;
           return saved;
         });
         return finish(action, () => navigator.popTo('ObjectDetail', { objectId, periodId }, { merge: true }));
@@ -84,7 +93,14 @@ function PeriodForm({ ledger, period }: { ledger: Ledger; period: Period | undef
     >
       {({ finish }) => (
         <>
-          <FormText name="label" label="Label" />
+          <FormText
+            name="label"
+            label="Label"
+            onChangeText={text => (
+              setLabelTyped(true),
+              setValue('label', text, { shouldDirty: true, shouldValidate: true })
+            )}
+          />
           <Columns least={160}>
             <FormDate name="start" label="Start date" />
             <FormDate name="end" label="End date" />
@@ -104,22 +120,29 @@ function PeriodForm({ ledger, period }: { ledger: Ledger; period: Period | undef
             />
           )}
           <FormText name="approvedBy" label="Approved by" />
-          {running && (
-            <FormCheckbox
-              name="continues"
-              label="Continue the display through this period"
-              detail={`It runs to ${show.date(running.end)} at ${lightSummary(running, show)}.`}
-            />
-          )}
           {period && (
             <Button
               kind="destructive"
               label="Delete period"
-              onPress={askToDelete(
-                'period',
-                `${period.label} and its ${show.count(entries, 'entry', 'entries')} will be removed.`,
-                () => finish(editAction('Period deleted', objectId, held => deletePeriod(held, period.id))),
-              )}
+              onPress={async () => {
+                const text = `${period.label} will be removed.${entries ? ' The light in it is still counted, without an allowance, unless you delete that too.' : ''}`;
+                const ticks = entries
+                  ? [
+                      {
+                        name: 'withDays',
+                        label: `Also delete its ${show.count(entries, 'entry', 'entries')}`,
+                        checked: false,
+                      },
+                    ]
+                  : [];
+                const action = await askedEdit({
+                  summary: 'Period deleted',
+                  question: { ...deleteQuestion('period', text), ticks },
+                  ledgers: [ledger],
+                  edit: (held, context, { withDays = false }) => deletePeriod(held, period.id, withDays, context),
+                });
+                await finish(action);
+              }}
             />
           )}
         </>
@@ -133,7 +156,11 @@ export function PeriodEditor({ route: { params } }: RouteProps<'PeriodEditor'>):
     <WithLedger id={params.objectId}>
       {ledger => {
         const period = ledger.periods.find(({ id }) => id === params.periodId);
-        return params.periodId && !period ? <Gone /> : <PeriodForm ledger={ledger} period={period} />;
+        return params.periodId && !period ? (
+          <Gone />
+        ) : (
+          <PeriodForm ledger={ledger} period={period} day={fromIso(params.day ?? '')} />
+        );
       }}
     </WithLedger>
   );

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { lifetimeOf, yearlyExposure } from '../../domain/dose/lifetime';
 import { forecast } from '../../domain/limits/forecast';
+import { lifetimeOf, yearlyExposure } from '../../domain/limits/lifetime';
 import type { Ledger } from '../../domain/records/ledger';
 import type { Period } from '../../domain/records/records';
 import { approvalText } from '../../formats/wording/verdict';
@@ -13,6 +13,7 @@ import { Hint, Text } from '../../ui/Text';
 import { useNavigator } from '../routes';
 import { useCollection } from '../shared/session';
 import { BudgetLine } from './BudgetLine';
+import { Unbudgeted } from './Unbudgeted';
 
 const KEYS = [
   { label: 'Prior', colour: 'border' },
@@ -25,24 +26,26 @@ export const PeriodsPage = observer(function PeriodsPage({
   period: selected,
 }: {
   ledger: Ledger;
-  period: Period;
+  period: Period | null;
 }): ReactElement {
   const { show, today } = useCollection();
   const { navigate } = useNavigator();
   const { object, periods } = ledger;
-  const { total, notYetLogged, recordBegins } = lifetimeOf(ledger, today);
-  const years = yearlyExposure(ledger);
+  const { total, notYetLogged, outsidePeriods, recordBegins } = lifetimeOf(ledger, today);
+  const years = yearlyExposure(ledger, today);
   const spoken = years
     .map(({ year, prior, logged, planned }) => `${year}: ${show.dose(prior + logged + planned)}`)
     .join(', ');
   return (
     <Body>
+      <Unbudgeted ledger={ledger} />
       <Section title="Budget periods">
+        {!periods.length && <Hint>None yet.</Hint>}
         {[...periods].reverse().map(period => (
           <Ruled key={period.id} onPress={() => navigate('PeriodEditor', { objectId: object.id, periodId: period.id })}>
             <Inline>
               <Text kind="title">{period.label}</Text>
-              {period.id === selected.id && periods.length > 1 && <Badge label="Selected" />}
+              {period.id === selected?.id && periods.length > 1 && <Badge label="Selected" />}
             </Inline>
             <Hint>
               {show.range(period)} · {approvalText(period.approvedBy)}
@@ -58,7 +61,8 @@ export const PeriodsPage = observer(function PeriodsPage({
       <Section title="Lifetime" gap="s">
         <Figure strong label="Lifetime total" value={show.luxHours(total)} />
         {notYetLogged > 0 && <Figure label="Received and not yet logged" value={show.luxHours(notYetLogged)} />}
-        <Hint>Prior and logged exposure since the record begins, on {show.date(recordBegins ?? selected.start)}.</Hint>
+        {outsidePeriods > 0 && <Figure label="Received outside periods" value={show.luxHours(outsidePeriods)} />}
+        <Hint>Prior and logged exposure since the record begins, on {show.date(recordBegins ?? today)}.</Hint>
         <ColumnChart
           label={`Lux-hours year by year. ${spoken}`}
           keys={KEYS}

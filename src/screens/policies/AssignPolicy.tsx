@@ -6,7 +6,7 @@ import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
 import type { RouteProps } from '../routes';
 import { useLeaveGuard } from '../shared/Form';
-import { ObjectPicker } from '../shared/ObjectPicker';
+import { ObjectPicker, usePicking } from '../shared/ObjectPicker';
 import { Loaded, Page } from '../shared/Page';
 import { useCollection } from '../shared/session';
 import { useAction } from '../shared/useAction';
@@ -16,9 +16,10 @@ function Assignment({ policy, holders }: { policy: Policy; holders: readonly Id[
   const { show, queries, library } = useCollection();
   const { confirm } = useDialogs();
   const run = useAction();
-  const [chosen, setChosen] = useState(holders);
-  const [first] = useState(holders);
-  const leave = useLeaveGuard(chosen !== first);
+  const [first] = useState({ ticked: holders, pasted: '' });
+  const picking = usePicking(first);
+  const chosen = picking.ids;
+  const leave = useLeaveGuard(picking.picks !== first);
 
   const save = async (): Promise<void> => {
     const kept = new Set(chosen);
@@ -44,9 +45,17 @@ function Assignment({ policy, holders }: { policy: Policy; holders: readonly Id[
       title="Assign to objects"
       overline={policy.name}
       scrollsItself
-      footer={<Button grow kind="primary" label={`Assign to ${show.count(chosen.length, 'object')}`} onPress={save} />}
+      footer={
+        <Button
+          grow
+          kind="primary"
+          disabled={!picking.ready}
+          label={`Assign to ${show.count(chosen.length, 'object')}`}
+          onPress={save}
+        />
+      }
     >
-      <ObjectPicker chosen={chosen} onChange={setChosen} />
+      <ObjectPicker picking={picking} />
     </Page>
   );
 }

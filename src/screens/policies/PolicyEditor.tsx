@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { deletePolicy, savePolicy } from '../../domain/actions/library';
 import { policyFields } from '../../domain/records/checks';
 import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs';
 import { Section } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
 import type { RouteProps } from '../routes';
@@ -11,11 +12,11 @@ import { FormPage, useAppForm } from '../shared/Form';
 import { FormDose, FormLevel, FormNumber, FormText } from '../shared/formFields';
 import { alsoCheck } from '../shared/formValues';
 import { useCollection } from '../shared/session';
-import { useDelete } from '../shared/useDelete';
+import { deleteQuestion } from '../shared/useAsking';
 
 export function PolicyEditor({ route: { params } }: RouteProps<'PolicyEditor'>): ReactElement {
   const { policies } = useCollection().library;
-  const askToDelete = useDelete();
+  const { confirm } = useDialogs();
   const policy = policies.find(({ id }) => id === params?.policyId);
   const form = useAppForm(
     ({ text, note, dose: { orNull: dose }, count: { orNull: count }, level }) =>
@@ -34,12 +35,12 @@ export function PolicyEditor({ route: { params } }: RouteProps<'PolicyEditor'>):
         }),
         policyFields,
       ),
-    ({ dose, count, level }) => ({
+    ({ dose, count, limit }) => ({
       name: policy?.name ?? '',
       approvedBy: policy?.approvedBy ?? '',
       periodAllowance: dose(policy?.periodAllowance),
       periodMonths: count(policy?.periodMonths),
-      maxLux: level(policy?.maxLux),
+      maxLux: limit(policy?.maxLux),
       rollingYears: count(policy?.rollingYears),
       rollingDose: dose(policy?.rollingDose),
       rollingDays: count(policy?.rollingDays),
@@ -77,18 +78,18 @@ export function PolicyEditor({ route: { params } }: RouteProps<'PolicyEditor'>):
             <Button
               kind="destructive"
               label="Delete policy"
-              onPress={askToDelete(
-                'policy',
-                'Its objects keep their periods and entries, but its limits will no longer be checked.',
-                () =>
-                  finish(async (queries, context) =>
-                    deletePolicy(
-                      policy,
-                      (await queries.ledgers(await queries.idsWithPolicy(policy.id))).map(({ object }) => object),
-                      context,
-                    ),
-                  ),
-              )}
+              onPress={async () => {
+                const text = 'Its objects keep their periods and entries, but its limits will no longer be checked.';
+                if (!(await confirm(deleteQuestion('policy', text)))) return;
+                await finish(async (queries, context) => {
+                  const holders = await queries.ledgers(await queries.idsWithPolicy(policy.id));
+                  return deletePolicy(
+                    policy,
+                    holders.map(({ object }) => object),
+                    context,
+                  );
+                });
+              }}
             />
           )}
         </>

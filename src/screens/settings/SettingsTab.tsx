@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { version } from '../../../package.json';
-import { editLedgers } from '../../domain/actions/ledgerEdit';
 import { changeSettings } from '../../domain/actions/library';
+import { withoutSample } from '../../domain/actions/sample';
 import { DATE_FORMATS, type Settings } from '../../domain/records/records';
 import { Show } from '../../formats/wording/show';
 import { Segmented } from '../../ui/choices';
@@ -16,6 +16,7 @@ import { useBackUp } from '../backup/useBackUp';
 import { useNavigator } from '../routes';
 import { useCollection } from '../shared/session';
 import { useAction, useUndo } from '../shared/useAction';
+import { useAskedEdit } from '../shared/useAsking';
 import { useQuery } from '../shared/useQuery';
 import { exportChoices } from '../sharing/exportChoices';
 import { useSharing } from '../sharing/useSharing';
@@ -36,6 +37,7 @@ export const SettingsTab = observer(function SettingsTab(): ReactElement {
   const { navigate } = useNavigator();
   const { menu } = useDialogs();
   const run = useAction();
+  const askedEdit = useAskedEdit();
   const undo = useUndo();
   const sharing = useSharing();
   const samples = useQuery(() => queries.sampleIds()).answer?.value ?? [];
@@ -46,8 +48,27 @@ export const SettingsTab = observer(function SettingsTab(): ReactElement {
     label: new Show({ ...show.options, dateFormat }).date(today),
     detail: dateFormat,
   }));
-  const removeSamples = (): void =>
-    void run(async () => editLedgers('Sample collection removed', await queries.ledgers(samples), () => null));
+  const removeSamples = async (): Promise<void> => {
+    const ledgers = await queries.ledgers(samples);
+    const edited = ledgers
+      .filter(({ object }) => object.sampleEdited)
+      .map(({ object }) => `${object.accessionNo} ${object.title}`);
+    const action = await askedEdit({
+      summary: 'Sample collection removed',
+      question: {
+        title: 'Remove the sample collection?',
+        text: edited.length
+          ? `You have changed ${edited.join(', ')}.`
+          : `Its ${show.count(ledgers.length, 'object')} will be deleted.`,
+        confirm: 'Remove',
+        destructive: true,
+        ticks: edited.length ? [{ name: 'keepsEdited', label: 'Keep what I have changed', checked: true }] : [],
+      },
+      ledgers,
+      edit: (held, _, { keepsEdited = true }) => withoutSample(held, keepsEdited),
+    });
+    if (action) await run(action);
+  };
 
   return (
     <Screen title="Settings">

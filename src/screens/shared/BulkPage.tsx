@@ -1,10 +1,11 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import type { BulkPlan, BulkRow } from '../../domain/actions/bulk';
-import { timelineOf } from '../../domain/dose/timeline';
-import type { Dose } from '../../domain/quantities';
-import { type ActionContext, Refusal } from '../../domain/records/changes';
-import type { Ledger } from '../../domain/records/ledger';
+import { type BulkPlan, type BulkRow, isIncomplete } from '../../domain/actions/bulk';
+import type { Day } from '../../domain/day';
+import { unbudgetedDays } from '../../domain/limits/outlook';
+import { type ActionContext, Refusal, sameValue } from '../../domain/records/changes';
+import { mapped } from '../../domain/work';
+import { correctionSentences, effectsOf, leftOutText, lossSentence } from '../../formats/wording/changes';
 import type { Show } from '../../formats/wording/show';
 import type { Queries } from '../../state/listing';
 import type { Task } from '../../state/task';
@@ -12,18 +13,20 @@ import { Ruled } from '../../ui/layout';
 import { Flag, Notice } from '../../ui/notices';
 import { List } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
-import { type AppForm, FormPage, useLiveValues } from './Form';
+import { type AppForm, FormPage, type FormTools, useLiveValues } from './Form';
 import { FormDose } from './formFields';
+import { LossLine } from './Losses';
 import { ObjectLabel } from './ObjectLabel';
 import { Pending } from './Page';
 import { useCollection } from './session';
+import { useConfirmedPlan } from './useAsking';
 import { useQuery } from './useQuery';
 
 interface Props<In extends FieldValues, Out, Plan extends BulkPlan> {
   readonly title: string;
   readonly overline?: string;
   readonly saveLabel: string;
-  /** It has an `allowance` field, which is shown when a new period needs one. */
+  /** If it has an `allowance` field, that is shown when a new period needs one. */
   readonly form: AppForm<In, Out>;
   readonly plan: (values: Out, queries: Queries, context: ActionContext, task: Task) => Promise<Plan>;
   /** The records that `plan` closes over. The preview is made again when they change. */
@@ -35,29 +38,9 @@ interface Props<In extends FieldValues, Out, Plan extends BulkPlan> {
   readonly rowDetail?: (row: BulkRow, plan: Plan) => ReactNode;
   /** Keeps rows in their own order and lists unchanged ones too, for rows that hold fields. */
   readonly listAll?: boolean;
+  /** It is about the one object that the page already names. */
+  readonly single?: boolean;
   readonly children?: ReactNode;
-}
-
-function doseOf(ledger: Ledger | null, status?: 'logged'): Dose {
-  return ledger
-    ? timelineOf(ledger).entries.reduce(
-        (sum, { entry, total }) => sum + (!status || entry.status === status ? total : 0),
-        0,
-      )
-    : 0;
-}
-
-function effects({ before, after }: BulkRow, show: Show): string[] {
-  const added = doseOf(after) - doseOf(before);
-  const logged = doseOf(after, 'logged') - doseOf(before, 'logged');
-  return [
-    before ? '' : 'New object',
-    ...after.periods
-      .filter(({ id }) => !before?.periods.some(old => old.id === id))
-      .map(period => `New period ${period.label}: ${show.luxHours(period.allowance)}`),
-    added ? `${show.luxHours(Math.abs(added))} ${added > 0 ? 'more' : 'fewer'}` : '',
-    logged && logged !== added ? `${show.luxHours(logged)} logged` : '',
-  ].filter(Boolean);
 }
 
 /** It lacks only something that the form asks for. */
@@ -65,32 +48,56 @@ function isWaiting({ refusal }: BulkRow): boolean {
   return refusal?.field === 'lux' || refusal?.field === 'allowance';
 }
 
+function lacksAllowance({ refusal, changes, before, after }: BulkRow, today: Day): boolean {
+  if (refusal) return refusal.field === 'allowance';
+  const days = changes.length ? unbudgetedDays(after, today) : null;
+  return days !== null && !sameValue(days, before && unbudgetedDays(before, today));
+}
+
 function tally({ rows }: BulkPlan, show: Show): string {
   if (rows.some(isWaiting)) return show.count(rows.length, 'object');
   const changed = rows.filter(row => row.changes.length).length;
-  const refused = rows.filter(row => row.refusal).length;
+  const refused = rows.filter(row => !row.changes.length && isIncomplete(row)).length;
   const same = rows.length - changed - refused;
   return [
-    show.count(changed, 'object changes', 'objects change'),
-    refused && `${show.number(refused)} cannot`,
+    changed && show.count(changed, 'object changes', 'objects change'),
+    refused && show.count(refused, 'is left out', 'are left out'),
     same && show.count(same, 'stays as it is', 'stay as they are'),
   ]
     .filter(Boolean)
     .join(', ');
 }
 
+function Cautions({ plan }: { plan: BulkPlan }): ReactElement {
+  const { show } = useCollection();
+  const incomplete = plan.rows.filter(row => isIncomplete(row) && !isWaiting(row)).length;
+  return (
+    <>
+      <LossLine losses={plan.losses} />
+      {incomplete > 0 && plan.rows.length > 1 && (
+        <Flag tone="plum" text={`Not all of this applies to ${show.count(incomplete, 'object')}.`} />
+      )}
+    </>
+  );
+}
+
 /** A change to many objects: its fields, a live preview of who is affected, and one transaction with one undo. */
 export function BulkPage<In extends FieldValues, Out, Plan extends BulkPlan>(
   props: Props<In, Out, Plan>,
 ): ReactElement {
-  const { form, plan, basis, after, summary, rowDetail, listAll, children, ...page } = props;
+  const { form, plan, basis, after, summary, rowDetail, listAll, single, saveLabel, children, ...page } = props;
   const collection = useCollection();
-  const { show } = collection;
+  const { show, today } = collection;
+  const confirmPlan = useConfirmedPlan();
   const values = useLiveValues(form);
   const inputs = useMemo(() => [values, basis], [values, basis]);
+  const [asked, setAsked] = useState(false);
   const query = useQuery(async (queries, task) => {
     try {
-      return values && (await plan(values, queries, collection.context(), task));
+      const made = values && (await plan(values, queries, collection.context(), task));
+      if (made && !asked && 'allowance' in form.getValues())
+        if ((await task.run(mapped(made.rows, row => lacksAllowance(row, today)))).includes(true)) setAsked(true);
+      return made;
     } catch (error) {
       if (error instanceof Refusal) return error;
       throw error;
@@ -101,12 +108,10 @@ export function BulkPage<In extends FieldValues, Out, Plan extends BulkPlan>(
   // Rows may hold fields, so they stay while one of those is half typed.
   const [shown, setShown] = useState(current);
   if (current && current !== shown) setShown(current);
-  const lacking = (made: BulkPlan | null, field: string): Refusal | null =>
-    made?.rows.find(row => row.refusal?.field === field)?.refusal ?? null;
-  const [asked, setAsked] = useState(false);
-  if (!asked && lacking(current, 'allowance')) setAsked(true);
 
   const rows = (listAll ? shown : current)?.rows ?? [];
+  const losses = new Map(current?.losses.map(loss => [loss.objectId, loss]));
+  const [correction, ...moreCorrections] = current ? correctionSentences(current, show) : [];
   const header = (
     <>
       {children}
@@ -119,46 +124,60 @@ export function BulkPage<In extends FieldValues, Out, Plan extends BulkPlan>(
       )}
       {query.error !== null && <Pending query={query} />}
       {answer instanceof Refusal && <Notice tone="plum" text={answer.message} />}
+      {correction ? <Notice text={correction} details={moreCorrections} /> : null}
       {current && summary?.(current)}
-      {current && current.rows.length > 0 && (
+      {current && current.rows.length > 0 && !single && (
         <Text kind="heading" level={2}>
           {tally(current, show)}
         </Text>
       )}
     </>
   );
+  const complete = (made: Plan): Plan => {
+    const refusal = made.rows.find(isWaiting)?.refusal;
+    if (refusal) throw refusal;
+    if (!made.changes.length) throw made.rows.find(row => row.refusal)?.refusal ?? new Refusal('Nothing would change');
+    return made;
+  };
+  const save = async (typed: Out, { finish, prepare }: FormTools): Promise<void> => {
+    if (query.current && current) return finish(() => ({ ...complete(current), stated: current.losses }), after);
+    // Save came before the preview, so what that would have said is asked instead.
+    const made = await prepare(async task =>
+      complete(await plan(typed, collection.queries, collection.context(), task)),
+    );
+    await finish(made && (await confirmPlan(made)), after);
+  };
   return (
     <FormPage
       {...page}
       scrollsItself
       form={form}
-      onSave={(typed, { finish }) =>
-        finish(async (queries, context, task) => {
-          const made = (query.current && current) || (await plan(typed, queries, context, task));
-          const refusal = lacking(made, 'lux') ?? lacking(made, 'allowance');
-          if (refusal) throw refusal;
-          if (!made.changes.length)
-            throw made.rows.find(row => row.refusal)?.refusal ?? new Refusal('Nothing would change');
-          return made;
-        }, after)
-      }
+      saveLabel={correction ? 'Correct the logged days' : saveLabel}
+      aboveSave={current && <Cautions plan={current} />}
+      onSave={save}
     >
       <List
-        items={listAll ? rows : [...rows.filter(row => row.refusal), ...rows.filter(row => row.changes.length)]}
+        items={
+          listAll
+            ? rows
+            : [...rows.filter(isIncomplete), ...rows.filter(row => row.changes.length && !isIncomplete(row))]
+        }
         keyOf={({ before, after: { object } }) => (before ? object.id : object.accessionNo)}
         header={header}
         version={shown}
-        render={row => (
-          <Ruled>
-            <ObjectLabel object={row.after.object} />
-            {row.refusal && !isWaiting(row) ? (
-              <Flag tone="plum" text={`Not saved. ${row.refusal.message}`} />
-            ) : (
-              <Hint>{row.refusal?.message ?? effects(row, show).join(' · ')}</Hint>
-            )}
-            {shown && rowDetail?.(row, shown)}
-          </Ruled>
-        )}
+        render={row => {
+          const loss = losses.size > 1 && losses.get(row.after.object.id);
+          const effects = isWaiting(row) ? row.refusal!.message : effectsOf(row, today, show).join(' · ');
+          return (
+            <Ruled>
+              {!single && <ObjectLabel object={row.after.object} />}
+              {effects ? <Hint>{effects}</Hint> : null}
+              {isIncomplete(row) && !isWaiting(row) && <Flag tone="plum" text={leftOutText(row)} />}
+              {loss && <Flag tone="plum" text={lossSentence(loss, show)} />}
+              {shown && rowDetail?.(row, shown)}
+            </Ruled>
+          );
+        }}
       />
     </FormPage>
   );

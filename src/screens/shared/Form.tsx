@@ -14,6 +14,7 @@ import type { z } from 'zod';
 import type { Refusal } from '../../domain/records/changes';
 import { warnBeforeClosing } from '../../platform/host';
 import type { Action } from '../../state/collection';
+import type { Task } from '../../state/task';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
 import type { ScreenProps } from '../../ui/Screen';
@@ -21,7 +22,8 @@ import { useNavigator } from '../routes';
 import { FormReaders, FormTexts } from './formValues';
 import { Page } from './Page';
 import { useCollection } from './session';
-import { useAction } from './useAction';
+import { SAVE_FAILED, useAction } from './useAction';
+import { useTask } from './useTask';
 
 export interface AppForm<In extends FieldValues, Out> extends UseFormReturn<In, unknown, Out> {
   readonly schema: z.ZodType<Out, In>;
@@ -75,8 +77,10 @@ export function useLeaveGuard(unsaved: boolean): (go?: () => void) => void {
 }
 
 export interface FormTools {
-  /** Saves the action and leaves, by default to the screen before. */
-  readonly finish: (action: Action, go?: () => void) => Promise<void>;
+  /** Saves the action and leaves, by default to the screen before. Null is an action that the user declined. */
+  readonly finish: (action: Action | null, go?: () => void) => Promise<void>;
+  /** Works something out before saving. Null if that is refused, which the form then shows. */
+  readonly prepare: <T>(job: (task: Task) => Promise<T>) => Promise<T | null>;
 }
 
 interface Props<In extends FieldValues, Out> extends Omit<ScreenProps, 'children' | 'footer'> {
@@ -85,6 +89,7 @@ interface Props<In extends FieldValues, Out> extends Omit<ScreenProps, 'children
   readonly saveLabel?: string;
   /** There is input outside the form's fields. */
   readonly changed?: boolean;
+  readonly aboveSave?: ReactNode;
   readonly besideSave?: (tools: FormTools) => ReactNode;
   readonly children: ReactNode | ((tools: FormTools) => ReactNode);
 }
@@ -94,11 +99,13 @@ export function FormPage<In extends FieldValues, Out>({
   onSave,
   saveLabel = 'Save',
   changed,
+  aboveSave,
   besideSave,
   children,
   ...page
 }: Props<In, Out>): ReactElement {
   const run = useAction();
+  const start = useTask();
   const leave = useLeaveGuard(form.formState.isDirty || Boolean(changed));
   const finished = useRef(false);
   const { toast } = useDialogs();
@@ -112,9 +119,14 @@ export function FormPage<In extends FieldValues, Out>({
   };
   const tools: FormTools = {
     finish: async (action, go) => {
-      if (finished.current || !(await run(action, showOnField))) return;
+      if (!action || finished.current || !(await run(action, showOnField))) return;
       finished.current = true;
       leave(go);
+    },
+    prepare: async job => {
+      const made: Awaited<ReturnType<typeof job>>[] = [];
+      await start(async task => made.push(await job(task)), { message: SAVE_FAILED, onRefusal: showOnField });
+      return made[0] ?? null;
     },
   };
   const save = (): void => void form.handleSubmit(values => onSave(values, tools))();
@@ -122,6 +134,7 @@ export function FormPage<In extends FieldValues, Out>({
     <FormProvider {...form}>
       <Page
         {...page}
+        aboveFooter={aboveSave}
         footer={
           <>
             {besideSave?.(tools)}

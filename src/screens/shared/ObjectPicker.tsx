@@ -1,6 +1,7 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { uniqueKey } from '../../domain/accession';
 import type { Id } from '../../domain/records/values';
+import type { Queries } from '../../state/listing';
 import { Button } from '../../ui/Button';
 import { Checkbox, Segmented } from '../../ui/choices';
 import { SearchField, TextField } from '../../ui/fields';
@@ -10,45 +11,77 @@ import { Hint } from '../../ui/Text';
 import { Pending } from './Page';
 import { useCollection } from './session';
 import { useObjectPages } from './useObjectPages';
+import { useQuery } from './useQuery';
 import { useTask } from './useTask';
 
+export interface Picks {
+  /** In the order in which they were ticked. */
+  readonly ticked: readonly Id[];
+  readonly pasted: string;
+}
+
+export interface Picking {
+  readonly picks: Picks;
+  readonly setPicks: (picks: Picks) => void;
+  /** Ticked and pasted together. */
+  readonly ids: readonly Id[];
+  readonly unknown: readonly string[];
+  /** The pasted numbers have been looked up. */
+  readonly ready: boolean;
+}
+
+async function lookUp(pasted: string, queries: Queries): Promise<{ ids: Id[]; unknown: string[] }> {
+  const lines = pasted
+    .split(/[\r\n\t;]+/)
+    .map(line => line.trim())
+    .filter(Boolean);
+  const found = await queries.ledgersByNumber(lines.flatMap(line => [line, ...line.split(',')]));
+  const ids = new Map(found.map(({ object }) => [uniqueKey(object.accessionNo), object.id]));
+  // A comma separates numbers unless it is part of one, as in `1975.1a, b`.
+  const numbers = lines
+    .flatMap(line => (ids.has(uniqueKey(line)) ? line : line.split(',')))
+    .map(number => number.trim())
+    .filter(Boolean);
+  return {
+    ids: numbers.flatMap(number => ids.get(uniqueKey(number)) ?? []),
+    unknown: numbers.filter(number => !ids.has(uniqueKey(number))),
+  };
+}
+
+/** Pasted numbers count as chosen as soon as they are there. */
+export function usePicking(first: Picks): Picking {
+  const [picks, setPicks] = useState(first);
+  const query = useQuery(queries => lookUp(picks.pasted, queries), picks.pasted);
+  const found = query.answer?.value;
+  const ids = useMemo(() => [...new Set([...picks.ticked, ...(found?.ids ?? [])])], [picks.ticked, found]);
+  return { picks, setPicks, ids, unknown: found?.unknown ?? [], ready: query.current || !picks.pasted };
+}
+
 interface Props {
-  /** In the order in which they were chosen. */
-  readonly chosen: readonly Id[];
-  readonly onChange: (chosen: Id[]) => void;
+  readonly picking: Picking;
   /** A third way, for objects that are not in the collection yet. */
   readonly newObjects?: ReactNode;
   readonly numbered?: boolean;
 }
 
 /** Fills the body of a page that scrolls itself. */
-export function ObjectPicker({ chosen, onChange, newObjects, numbered }: Props): ReactElement {
+export function ObjectPicker({
+  picking: { picks, setPicks, ids, unknown },
+  newObjects,
+  numbered,
+}: Props): ReactElement {
   const { queries } = useCollection();
   const start = useTask();
   const [way, setWay] = useState('Search');
   const [search, setSearch] = useState('');
-  const [pasted, setPasted] = useState('');
-  const [unknown, setUnknown] = useState<string[] | null>(null);
   const { query, ledgers, more } = useObjectPages({ search });
-
-  const add = (find: () => Promise<Id[]>): void =>
-    void start(async () => onChange([...new Set([...chosen, ...(await find())])]), {
+  // Once ticks change, the pasted objects become ticks too, so that each can be taken off.
+  const choose = (chosen: readonly Id[]): void =>
+    setPicks({ ticked: [...new Set(chosen)], pasted: unknown.join('\n') });
+  const chooseAll = (): void =>
+    void start(async () => choose([...ids, ...(await queries.ids({ search }))]), {
       message: 'Could not read the records – try again',
     });
-  const findPasted = async (): Promise<Id[]> => {
-    const lines = pasted
-      .split(/[\r\n\t;]+/)
-      .map(line => line.trim())
-      .filter(Boolean);
-    const found = await queries.ledgersByNumber(lines.flatMap(line => [line, ...line.split(',')]));
-    const ids = new Map(found.map(({ object }) => [uniqueKey(object.accessionNo), object.id]));
-    // A comma separates numbers unless it is part of one, as in `1975.1a, b`.
-    const numbers = lines
-      .flatMap(line => (ids.has(uniqueKey(line)) ? line : line.split(',')))
-      .filter(number => number.trim());
-    setUnknown(numbers.filter(number => !ids.has(uniqueKey(number))));
-    return numbers.flatMap(number => ids.get(uniqueKey(number)) ?? []);
-  };
 
   const ways = ['Search', 'Paste numbers', ...(newObjects ? ['New objects'] : [])];
   const header = (
@@ -61,33 +94,23 @@ export function ObjectPicker({ chosen, onChange, newObjects, numbered }: Props):
       />
       {way === 'New objects' && newObjects}
       {way === 'Paste numbers' && (
-        <>
-          <TextField
-            multiline
-            label="Accession numbers"
-            hint="One on each line, or with commas between."
-            value={pasted}
-            onChangeText={setPasted}
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-          <Button label="Choose these" onPress={() => add(findPasted)} />
-          {unknown &&
-            (unknown.length ? (
-              <Flag tone="plum" text={`Not in the collection: ${unknown.join(', ')}`} />
-            ) : (
-              <Hint>All were found.</Hint>
-            ))}
-        </>
+        <TextField
+          multiline
+          label="Accession numbers"
+          hint="One on each line, or with commas between."
+          value={picks.pasted}
+          onChangeText={pasted => setPicks({ ...picks, pasted })}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
       )}
+      {unknown.length > 0 && <Flag tone="plum" text={`Not in the collection: ${unknown.join(', ')}`} />}
       {way === 'Search' && (
         <>
           <SearchField label="Search objects to choose" value={search} onChange={setSearch} />
           {!query.answer && <Pending query={query} />}
           {query.answer && !ledgers.length && <Hint>No object matches.</Hint>}
-          {ledgers.length > 1 && (
-            <Button kind="quiet" label="Choose all that match" onPress={() => add(() => queries.ids({ search }))} />
-          )}
+          {ledgers.length > 1 && <Button kind="quiet" label="Choose all that match" onPress={chooseAll} />}
         </>
       )}
     </>
@@ -96,17 +119,17 @@ export function ObjectPicker({ chosen, onChange, newObjects, numbered }: Props):
     <List
       items={way === 'Search' ? ledgers : []}
       keyOf={({ object }) => object.id}
-      version={chosen}
+      version={ids}
       header={header}
       onEnd={more}
       render={({ object }) => {
-        const place = chosen.indexOf(object.id) + 1;
+        const place = ids.indexOf(object.id) + 1;
         return (
           <Checkbox
             label={numbered && place ? `${place}. ${object.title}` : object.title}
             detail={object.accessionNo}
             checked={place > 0}
-            onChange={checked => onChange(checked ? [...chosen, object.id] : chosen.filter(id => id !== object.id))}
+            onChange={checked => choose(checked ? [...ids, object.id] : ids.filter(id => id !== object.id))}
           />
         );
       }}

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { displayOf, type WholeDisplay } from '../../domain/records/display';
 import type { Ledger } from '../../domain/records/ledger';
 import type { Entry } from '../../domain/records/records';
 import type { Id } from '../../domain/records/values';
@@ -77,6 +78,24 @@ export function WithEntry({
         const entry = ledger.entries.find(({ id }) => id === entryId);
         return entry ? children(ledger, entry) : <Gone />;
       }}
+    </WithLedger>
+  );
+}
+
+export function WithDisplay({
+  objectId,
+  displayId,
+  children,
+}: {
+  objectId: Id;
+  displayId: Id;
+  children: (ledger: Ledger, display: WholeDisplay) => ReactNode;
+}): ReactElement {
+  return (
+    <WithLedger id={objectId}>
+      {ledger =>
+        ledger.displays.some(({ id }) => id === displayId) ? children(ledger, displayOf(ledger, displayId)) : <Gone />
+      }
     </WithLedger>
   );
 }

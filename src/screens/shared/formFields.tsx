@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Platform } from 'react-native';
-import { typedDate } from '../../formats/typed/typed';
-import { IconButton } from '../../ui/Button';
+import { Platform, View } from 'react-native';
+import { NO_END } from '../../domain/day';
+import { meansNoEnd, typedDate } from '../../formats/typed/typed';
+import { Button, IconButton } from '../../ui/Button';
 import { Calendar } from '../../ui/Calendar';
 import { Checkbox, type ChoiceProps, Segmented } from '../../ui/choices';
 import { Select, TextField, type TextFieldProps } from '../../ui/fields';
-import type { LevelText } from './formValues';
+import { FormTexts, type LevelText } from './formValues';
 import { useCollection } from './session';
 
 /** The kit's fields, bound by name to the form around them. */
@@ -112,6 +113,25 @@ export function FormDate({ name, ...props }: Props & { onPick?: (text: string) =
       error={fieldState.error?.message}
       {...props}
     />
+  );
+}
+
+/** An end date that can also be none. */
+export function FormLastDay(props: Props): ReactElement {
+  const { field } = useController({ name: props.name });
+  const { show } = useCollection();
+  const hint = meansNoEnd(field.value) ? 'Its light is counted until you take it down.' : undefined;
+  return (
+    <View>
+      <FormDate hint={hint} {...props} />
+      {!field.value && (
+        <Button
+          kind="quiet"
+          label="Until further notice"
+          onPress={() => field.onChange(new FormTexts(show).date(NO_END))}
+        />
+      )}
+    </View>
   );
 }
 

@@ -1,18 +1,19 @@
 import { z } from 'zod';
 import { tidyAccessionNo } from '../../domain/accession';
-import type { Day } from '../../domain/day';
+import { type Day, NO_END } from '../../domain/day';
 import {
   type Dose,
   fromHundredths,
   type Hundredths,
   levelToLux,
+  levelWithin,
   luxToLevel,
   toDose,
   toHundredths,
   toLuxHours,
 } from '../../domain/quantities';
+import { meansNoEnd, numberForField, type Typed, typedDate, typedHours, typedNumber } from '../../formats/typed/typed';
 import type { Show } from '../../formats/wording/show';
-import { numberForField, type Typed, typedDate, typedHours, typedNumber } from '../../formats/typed/typed';
 
 /** A light level keeps its exact lux until it is edited, so foot-candles are never converted back. */
 export interface LevelText {
@@ -41,7 +42,7 @@ function reader<T, In extends string | LevelText = string>(
   return { required: schema(false) as z.ZodType<T, In>, orNull: schema(true) };
 }
 
-function mapped(typed: Typed<number>, convert: (value: number) => number): Typed<number> {
+function converted(typed: Typed<number>, convert: (value: number) => number): Typed<number> {
   return typed.error === undefined ? { value: convert(typed.value) } : typed;
 }
 
@@ -51,6 +52,8 @@ export class FormReaders {
   readonly accessionNo = z.string().transform(tidyAccessionNo);
   readonly note = z.string().transform(text => text.trim() || null);
   readonly date: Reader<Day>;
+  /** A date, or `NO_END` for words such as “ongoing”. */
+  readonly lastDay: Reader<Day>;
   readonly hours: Reader<Hundredths>;
   readonly level: Reader<Hundredths, LevelText>;
   readonly dose: Reader<Dose>;
@@ -60,14 +63,17 @@ export class FormReaders {
   constructor(show: Show, today: Day) {
     const { options } = show;
     this.date = reader('Enter a date', text => typedDate(text, show, today));
-    this.hours = reader('Enter the hours', text => mapped(typedHours(text, options), toHundredths));
+    this.lastDay = reader('Enter a date', text =>
+      meansNoEnd(text) ? { value: NO_END } : typedDate(text, show, today),
+    );
+    this.hours = reader('Enter the hours', text => converted(typedHours(text, options), toHundredths));
     this.level = reader('Enter the light level', (text, { lux }: LevelText) =>
       lux === undefined
-        ? mapped(typedNumber(text, options), level => levelToLux(level, options.lightUnit))
+        ? converted(typedNumber(text, options), level => levelToLux(level, options.lightUnit))
         : { value: lux },
     );
-    this.dose = reader('Enter the lux-hours', text => mapped(typedNumber(text, options), toDose));
-    this.exactDose = reader('Enter the lux-hours', text => mapped(typedNumber(text, options, 4), toDose));
+    this.dose = reader('Enter the lux-hours', text => converted(typedNumber(text, options), toDose));
+    this.exactDose = reader('Enter the lux-hours', text => converted(typedNumber(text, options, 4), toDose));
     this.count = reader('Enter a number', text => typedNumber(text, options, 0));
   }
 }
@@ -84,11 +90,21 @@ export class FormTexts {
 
   readonly count = (value: number | Blank): string =>
     typeof value === 'number' ? numberForField(value, this.show.options) : '';
-  readonly date = (day: Day | Blank): string => (typeof day === 'number' ? this.show.date(day) : '');
+  readonly date = (day: Day | Blank): string =>
+    day === NO_END ? 'Ongoing' : typeof day === 'number' ? this.show.date(day) : '';
   readonly hours = (hours: Hundredths | Blank): string => this.count(hours && fromHundredths(hours));
   readonly dose = (dose: Dose | Blank): string => this.count(dose && toLuxHours(dose));
   readonly level = (lux: Hundredths | Blank): LevelText =>
     typeof lux === 'number' ? { text: this.count(luxToLevel(lux, this.show.options.lightUnit)), lux } : { text: '' };
+  readonly limit = (lux: Hundredths | Blank): LevelText =>
+    typeof lux === 'number' ? { text: this.count(levelWithin(lux, this.show.options.lightUnit)), lux } : { text: '' };
+}
+
+/** Anything is typed in this field, or in these fields. */
+export function holdsText(value: unknown): boolean {
+  return typeof value === 'object' && value !== null
+    ? Object.values(value).some(holdsText)
+    : typeof value === 'string' && value !== '';
 }
 
 /** Puts what a form has read through one of the domain's schemas, and shows its complaints on the fields. */

@@ -48,11 +48,11 @@ export function useSharing(): Sharing {
     task: Task,
     onRows: (rows: ExportRow[]) => unknown,
   ): Promise<void> => {
-    const exhibitionName = (id: Id): string => collection.library.exhibitions.find(each => each.id === id)?.name ?? '';
+    const context = collection.context();
     const pages = chunks(await ids(), PAGE);
     for (const [index, page] of pages.entries()) {
       await onRows(
-        (await collection.queries.ledgers(page)).flatMap(ledger => ledgerRows(ledger, exhibitionName, exhibitionId)),
+        (await collection.queries.ledgers(page)).flatMap(ledger => ledgerRows(ledger, context, exhibitionId)),
       );
       await task.step(index / pages.length);
     }

@@ -1,0 +1,4 @@
+import { saysWhatHappened } from '../../test/journeys/displays';
+import { runJourneys } from '../../test/phone/user';
+
+runJourneys(saysWhatHappened);

@@ -1,0 +1,4 @@
+import { screensAgree } from '../../test/journeys/displays';
+import { runJourneys } from '../../test/phone/user';
+
+runJourneys(screensAgree);
