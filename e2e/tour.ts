@@ -163,7 +163,7 @@ export async function tour(user, at) {
   await user.tap('Back');
   await user.tap('Exhibitions', 'tab');
   await user.tap(/Long gallery/);
-  await stop('room', /needs its next period/);
+  await stop('room', /^Wall holds both/);
   await startAct(user, 'Close the room', { 'Last open day': '1 Apr 2027' });
   await stop('room-closing', /^After this/);
 }

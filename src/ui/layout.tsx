@@ -95,15 +95,18 @@ export function Figure({
   value,
   colour,
   strong,
+  note,
 }: {
   label: string;
   value: string;
   colour?: Colour;
   strong?: boolean;
+  note?: string;
 }): ReactElement {
   return (
     <View
       accessible
+      accessibilityHint={note}
       role="group"
       aria-label={`${label}: ${value}`}
       style={[styles.figure, { borderColor: useColours().rule }]}
@@ -114,6 +117,7 @@ export function Figure({
       <Text kind={strong ? 'strong' : 'body'} colour={colour} style={styles.value}>
         {value}
       </Text>
+      {note ? <Hint style={styles.note}>{note}</Hint> : null}
     </View>
   );
 }
@@ -160,5 +164,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.s,
     borderBottomWidth: 1,
   },
+  note: { width: '100%' },
   value: { flexGrow: 1, textAlign: 'right' },
 });

@@ -214,6 +214,7 @@ export const lightIsCounted = {
     await addPolicy(user, { Name: 'Rolling year', Years: '1', 'Most lux-hours': '15000' });
     await user.tap(/Sampler/, 'checkbox');
     await user.tap('Assign to 1 object');
+    await user.see(/^1 object ·/);
     await user.tap('Back');
     await user.tap('Objects', 'tab');
     await user.see('No current period (0)');
@@ -475,6 +476,7 @@ export const screensAgree = {
     await addPolicy(user, { Name: 'Paper', 'Highest lux': '50' });
     await user.tap(/Print P\.1/, 'checkbox');
     await user.tap('Assign to 1 object');
+    await user.see(/^1 object ·/);
     await user.tap('Back');
     await user.tap('Foot-candles', 'radio');
     await user.see('Setting changed');

@@ -24,6 +24,8 @@ export function exhibitionDates({ start, end }: Exhibition, show: Show): string 
 export function answerNote({ value, reason }: Answer, policy: Policy | null, today: Day, show: Show): string {
   if (reason === null) return '';
   if (typeof reason === 'string') return NO_ANSWER[reason];
+  if (value === null && reason.kind === 'allowance')
+    return `No change to this alone keeps it within the allowance for ${reason.period.label}.`;
   if (value === null) return obstacleSentence(reason, policy, today, show);
   if (reason.kind === 'noPeriod') return 'Its periods end there. With the next one it may go on.';
   return reason.kind === 'tooLong' ? 'No limit is reached in ten years.' : '';

@@ -9,7 +9,7 @@ import { lifetimeOf } from '../../domain/limits/lifetime';
 import type { Breach, BrighterSource, LimitName } from '../../domain/limits/limits';
 import { type Outlook, stretchesIn } from '../../domain/limits/outlook';
 import type { Standing } from '../../domain/limits/standing';
-import { displaysOf } from '../../domain/records/display';
+import { displaysOf, type WholeDisplay } from '../../domain/records/display';
 import type { Ledger } from '../../domain/records/ledger';
 import type { Policy } from '../../domain/records/records';
 import type { Show } from './show';
@@ -229,6 +229,11 @@ export function outsideFigures(
   ];
 }
 
+export function unsureSentence(displays: readonly WholeDisplay[], show: Show): string | null {
+  const unsure = displays.find(({ review }) => review === 'endUnknown');
+  return unsure ? `Did it come down on ${show.date(unsure.end)}? No light is counted after that.` : null;
+}
+
 /** All that the list has to warn of, for one object. */
 export function warningsOf(stands: Standing, ledger: Ledger, today: Day, show: Show): string[] {
   const { shown, overPeriod, unbudgeted } = stands;
@@ -244,10 +249,9 @@ export function warningsOf(stands: Standing, ledger: Ledger, today: Day, show: S
     ({ kind }) => kind !== 'noPeriod' && !(kind === 'allowance' && overPeriod) && !(kind === 'limit' && breach),
   );
   const early = ledger.entries.find(({ readOn }) => readOn !== null && readOn > today);
-  const unsure = displaysOf(ledger).find(({ review }) => review === 'endUnknown');
   return [
     over,
-    unsure && `Did it come down on ${show.date(unsure.end)}? No light is counted after that.`,
+    unsureSentence(displaysOf(ledger), show),
     breach && breachSentence(breach, ledger.policy, today, show),
     unbudgeted && noAllowanceSentence(unbudgeted, show),
     untold && obstacleSentence(untold, ledger.policy, today, show),

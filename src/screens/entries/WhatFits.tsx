@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { View } from 'react-native';
 import { answersFor, type Proposal } from '../../domain/actions/proposal';
 import type { Day } from '../../domain/day';
 import { EntryDoses } from '../../domain/dose/entryDoses';
@@ -32,14 +31,7 @@ function Answers({ proposal }: { proposal: Proposal }): ReactElement {
   ): ReactElement => {
     const { value } = found;
     const note = answerNote(found, check.ledger.policy, today, show);
-    if (value === null) {
-      return (
-        <View>
-          <Figure label={label} value="None" />
-          {note ? <Hint>{note}</Hint> : null}
-        </View>
-      );
-    }
+    if (value === null) return <Figure label={label} value="None" note={note} />;
     const use = (): void =>
       Object.entries(typed(value)).forEach(([name, each]) =>
         setValue(name, each, { shouldDirty: true, shouldValidate: true }),

@@ -4,7 +4,7 @@ import { contains, type DateRange, dayCount, isOngoing, within } from '../../dom
 import { marginsOf, type Member, memberFits } from '../../domain/planning/checklist';
 import type { Exhibition } from '../../domain/records/records';
 import { marginsText, memberVerdict } from '../../formats/wording/checklist';
-import { brighterSentences } from '../../formats/wording/verdict';
+import { brighterSentences, unsureSentence } from '../../formats/wording/verdict';
 import { Bar } from '../../ui/bars';
 import { Checkbox } from '../../ui/choices';
 import { Inline, Ruled } from '../../ui/layout';
@@ -25,6 +25,7 @@ export const ChecklistRow = observer(function ChecklistRow({
   const { navigate } = useNavigator();
   const { ledger, dates, obstacles } = member;
   const margins = marginsOf(member, exhibition, today, show.options.lightUnit);
+  const unsure = unsureSentence(member.displays, show);
   const [latest, level] = margins ? marginsText(margins, show) : [];
   const day = obstacles[0]?.day ?? Math.min(Math.max(today, dates.start), dates.end);
   const periodId = ledger.periods.find(period => contains(period, day))?.id ?? OUTSIDE;
@@ -35,6 +36,7 @@ export const ChecklistRow = observer(function ChecklistRow({
       <Hint>
         {`${show.level(member.lux)} · ${show.range(dates)} · ${show.luxHours(member.dose)}${isOngoing(dates) ? ' so far' : ''}`}
       </Hint>
+      {unsure ? <Flag text={unsure} /> : null}
       {margins && (
         <Text kind="small">
           {`Latest end: ${latest} · Level that fits${dates.start < today ? ' from today' : ''}: ${level}`}
