@@ -1,7 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './scripts/chromium.mjs';
 
-const PORT = 15701;
+// Set it to test two checkouts at once.
+const PORT = Number(process.env.TEST_PORT ?? 15701);
 
 export default defineConfig({
   testDir: 'e2e',

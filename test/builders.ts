@@ -5,7 +5,7 @@ import { plannedEntry } from '../src/domain/records/entry';
 import { blanksOf, namesOf, pick } from '../src/domain/records/field';
 import { byId } from '../src/domain/records/ledger';
 import { EVERY_WEEKDAY, ROOM_FIELDS } from '../src/domain/records/light';
-import { BLANK_DISPLAY, BLANK_ENTRY, BLANK_OBJECT, BLANK_POLICY, ENTRY_FIELDS } from '../src/domain/records/records';
+import { BLANK_ENTRY, BLANK_POLICY, ENTRY_FIELDS, RECORDS } from '../src/domain/records/records';
 
 // Records for tests. Overrides are in the records' own units: see `day`, `toHundredths` and `toDose`.
 
@@ -28,7 +28,7 @@ export const aContext = (today = TODAY) => ({
 });
 
 export const anObject = (fields = {}) => ({
-  ...BLANK_OBJECT,
+  ...blanksOf(RECORDS.objects),
   id: newId(),
   accessionNo: 'A-001',
   title: 'Sampler',
@@ -99,7 +99,7 @@ export function aLedger({ object = {}, policy = null, periods = [aPeriod()], dis
     periods: periods.map(period => ({ ...period, objectId })).sort(byStart),
     displays: entries
       .map((entry, index) => ({
-        ...BLANK_DISPLAY,
+        ...blanksOf(RECORDS.displays),
         id: entry.id,
         objectId,
         ending: isOngoing(entry) ? 'whenTakenDown' : 'onDate',

@@ -167,6 +167,8 @@ export const exhibitionSteps = {
       { start, end, spot: 'Wall', changeover: world.int(0, 6), objects },
       world.context(),
     );
+    // The screen asks for the allowance, and saves nothing until it has one.
+    for (const { refusal } of plan.rows) if (refusal?.field === 'allowance') throw refusal;
     await mustSucceed(() =>
       world.commit(plan, () => {
         for (const { object } of doneRows(world, plan)) freeFrom(object, exhibition, start);

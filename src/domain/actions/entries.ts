@@ -13,12 +13,12 @@ import { namesOf, pick } from '../records/field';
 import type { Ledger } from '../records/ledger';
 import { type Light, WEEKLY_FIELDS } from '../records/light';
 import {
-  BLANK_DISPLAY,
   type Display,
   type Entry,
   ENTRY_FIELDS,
   type EntryFields,
   type Exhibition,
+  makeDisplay,
 } from '../records/records';
 import type { Id } from '../records/values';
 import { daysNeedingPeriods, entryInTheWay, type PlanContext, refuseOverlap, roomOfDisplay, TOO_LONG } from './days';
@@ -105,10 +105,17 @@ export function readiedFor(ledger: Ledger, request: EntryRequest, context: PlanC
   return withDrafts(edited, drafts, context);
 }
 
-export function newDisplay(ledger: Ledger, fields: Partial<Display> & DateRange, { newId }: ActionContext): Display {
-  const { start, end, ...own } = fields;
-  const ending = isOngoing({ start, end }) ? 'whenTakenDown' : 'onDate';
-  return { ...BLANK_DISPLAY, ending, ...own, id: newId(), objectId: ledger.object.id };
+export function newDisplay(
+  ledger: Ledger,
+  dates: DateRange,
+  { newId }: Pick<ActionContext, 'newId'>,
+  facts: Partial<Omit<Display, 'id' | 'objectId'>> = {},
+): Display {
+  return makeDisplay(facts, {
+    id: newId(),
+    objectId: ledger.object.id,
+    ending: facts.ending ?? (isOngoing(dates) ? 'whenTakenDown' : 'onDate'),
+  });
 }
 
 /** Adds a display, or puts these days in place of the edited ones. */
@@ -129,7 +136,7 @@ export function saveEntry(ledger: Ledger, request: EntryRequest, context: PlanCo
   if (old && parts.length === 1 && sameValue(fields, pick(old, namesOf(ENTRY_FIELDS)))) return settled(ready, context);
 
   const was = entry && displayOf(ready, entry.displayId);
-  const display = was ?? newDisplay(ledger, pick(fields, ['start', 'end']), context);
+  const display = was ?? newDisplay(ledger, fields, context);
   const room = roomOfDisplay(display, context);
   const place = { objectId: ledger.object.id, displayId: display.id, sequence: old?.sequence ?? nextSequence(ready) };
   const unused = [...run];

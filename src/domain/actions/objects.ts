@@ -2,7 +2,7 @@ import { tidyAccessionNo } from '../accession';
 import { type ActionContext, Refusal, sameValue } from '../records/changes';
 import { checked, objectFields } from '../records/checks';
 import type { Ledger } from '../records/ledger';
-import { BLANK_OBJECT, type MuseumObject, type ObjectFields, type Policy } from '../records/records';
+import { makeObject, type MuseumObject, type ObjectFields, type Policy } from '../records/records';
 
 /** The policy is given as a record. */
 export type Description = Omit<ObjectFields, 'policyId'>;
@@ -21,7 +21,7 @@ export function checkAccessionFree(holder: MuseumObject | null | undefined, edit
 }
 
 export function newLedger(fields: Description, policy: Policy | null, { newId, now }: ActionContext): Ledger {
-  const object = { ...BLANK_OBJECT, ...tidied(fields, policy), id: newId(), createdAt: now, updatedAt: now };
+  const object = makeObject(tidied(fields, policy), { id: newId(), createdAt: now, updatedAt: now });
   return { object, policy, periods: [], displays: [], entries: [], loggerImports: [] };
 }
 

@@ -5,7 +5,7 @@ import type { Dose } from '../quantities';
 import { type ActionContext, found, Refusal } from '../records/changes';
 import { checked, periodFields } from '../records/checks';
 import type { Ledger } from '../records/ledger';
-import type { Period, PeriodFields } from '../records/records';
+import { makePeriod, type PeriodFields } from '../records/records';
 import type { Id } from '../records/values';
 import { mapped, type Work } from '../work';
 import { type BulkPlan, bulkPlan, bulkRow } from './bulk';
@@ -42,13 +42,12 @@ export function withPeriod(
       outside.start < fields.start ? 'start' : 'end',
     );
   }
-  const period: Period = {
-    ...fields,
+  const period = makePeriod(fields, {
     id: old?.id ?? context.newId(),
     objectId: ledger.object.id,
     priorEnteredOn: priorEnteredOn ?? (old?.prior === fields.prior ? old.priorEnteredOn : context.today),
     createdAt: old?.createdAt ?? context.now,
-  };
+  });
   return withPeriods(ledger, [...others, period]);
 }
 

@@ -49,17 +49,12 @@ export function addStay(ledger: Ledger, exhibition: Exhibition, request: StayReq
     context,
   );
   const free = request.endsOngoing ? makeRoomFor(ledger, dates, undefined, context) : ledger;
-  const display = newDisplay(
-    ledger,
-    {
-      ...dates,
-      exhibitionId: exhibition.id,
-      spot: request.spot,
-      ending: request.end === null ? 'withExhibition' : 'onDate',
-      startsWithExhibition: request.start === null,
-    },
-    context,
-  );
+  const display = newDisplay(ledger, dates, context, {
+    exhibitionId: exhibition.id,
+    spot: request.spot,
+    ending: request.end === null ? 'withExhibition' : 'onDate',
+    startsWithExhibition: request.start === null,
+  });
   const fields = checked(entryFields, roomEntry(exhibition, dates, request.lux));
   const entry = newEntry(
     fields,

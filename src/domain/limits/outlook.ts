@@ -1,6 +1,6 @@
 import { contains, type DateRange, type Day, earliest, LAST_DAY, within } from '../day';
 import { isPlanned, outsideOf, type Stretch, timelineOf, timesUp } from '../dose/timeline';
-import { displaysOf, isAllLogged, isUpOn } from '../records/display';
+import { displaysOf, isAllLogged, isUpOn, type WholeDisplay } from '../records/display';
 import type { Ledger } from '../records/ledger';
 import type { Entry, Period } from '../records/records';
 import { fitOf } from './fit';
@@ -36,12 +36,17 @@ export function stretchesIn(ledger: Ledger, period: Period | null, today: Day): 
   return period ? within(stretches, period) : outsideOf(ledger.periods, stretches);
 }
 
+function displaysWith(ledger: Ledger, days: readonly Stretch<Entry>[], onlyUnfinished: boolean): WholeDisplay[] {
+  const ids = new Set(days.map(({ doses }) => doses.entry.displayId));
+  const entries = ledger.entries.filter(({ displayId }) => ids.has(displayId));
+  if (onlyUnfinished && isAllLogged({ entries })) return [];
+  return displaysOf({ ...ledger, entries }).filter(display => !onlyUnfinished || !isAllLogged(display));
+}
+
 export function outlook(ledger: Ledger, period: Period | null, today: Day): Outlook {
   const days = stretchesIn(ledger, period, today);
   const bounds = period ?? { start: days[0]?.start ?? LAST_DAY, end: days[days.length - 1]?.end ?? LAST_DAY };
-  const ids = new Set(days.map(({ doses }) => doses.entry.displayId));
-  const displays = displaysOf({ ...ledger, displays: ledger.displays.filter(({ id }) => ids.has(id)) });
-  const { obstacles, until } = fitOf(ledger, period ? displays.filter(each => !isAllLogged(each)) : displays, today);
+  const { obstacles, until } = fitOf(ledger, displaysWith(ledger, days, period !== null), today);
 
   const figures = period && forecast(ledger, period, today);
   const [laterOver = null] = obstacles
@@ -84,13 +89,13 @@ export function outlook(ledger: Ledger, period: Period | null, today: Day): Outl
 /** The first days with light that lack the allowance that they need. An ongoing display's count once they have come. */
 export function unbudgetedDays(ledger: Ledger, today: Day): DateRange | null {
   if (goesWithoutPeriods(ledger) || ledger.entries.every(({ periodId }) => periodId !== null)) return null;
-  const ids = new Set(stretchesIn(ledger, null, today).map(({ doses }) => doses.entry.displayId));
-  const displays = ids.size ? displaysOf(ledger).filter(({ id }) => ids.has(id)) : [];
+  const displays = displaysWith(ledger, stretchesIn(ledger, null, today), false);
   return fitOf(ledger, displays, today).obstacles.find(obstacle => obstacle.kind === 'noPeriod')?.range ?? null;
 }
 
 /** Whether days outside the periods are worth a page of their own. The far end of an ongoing display is not. */
 export function hasDaysOutside(ledger: Ledger, today: Day): boolean {
-  const days = stretchesIn(ledger, null, today);
-  return days.length > 0 && (goesWithoutPeriods(ledger) || unbudgetedDays(ledger, today) !== null);
+  return goesWithoutPeriods(ledger)
+    ? stretchesIn(ledger, null, today).length > 0
+    : unbudgetedDays(ledger, today) !== null;
 }

@@ -16,7 +16,7 @@ export interface WholeDisplay extends Display, DateRange {
 function whole(display: Display, entries: Entry[]): WholeDisplay {
   const first = entries.sort(byStart)[0]!;
   const last = entries[entries.length - 1]!;
-  return { ...display, entries, first, last, start: first.start, end: last.end };
+  return Object.assign({ entries, first, last, start: first.start, end: last.end }, display);
 }
 
 /** In date order. */

@@ -2,32 +2,23 @@ import { contains, type DateRange, type Day, dayCount, isOngoing, NO_END, onward
 import type { ActionContext } from './changes';
 import { datedLight } from './datedLight';
 import type { WholeDisplay } from './display';
-import { blanksOf } from './field';
 import { type Light, roomOf } from './light';
-import { BLANK_ENTRY, type Entry, ENTRY_FIELDS, type EntryFields } from './records';
+import { type Entry, type EntryFields, makeEntry, makeEntryFields } from './records';
 
 export type DatedDetails = Pick<EntryFields, 'holidays' | 'extraLight' | 'confirmedLowDays' | 'importedLoggerDays'>;
 
-export const UNMEASURED = blanksOf(ENTRY_FIELDS);
-
 /** A plan with no measurement or note. */
 export function plannedEntry({ start, end }: DateRange, light: Light): EntryFields {
-  return { ...UNMEASURED, ...roomOf(light), displayLux: light.displayLux, start, end };
+  return makeEntryFields(roomOf(light), { displayLux: light.displayLux, start, end });
 }
 
 export function newEntry(
   fields: EntryFields,
-  place: Pick<Entry, 'objectId' | 'displayId' | 'periodId' | 'sequence'>,
+  { objectId, displayId, periodId, sequence }: Pick<Entry, 'objectId' | 'displayId' | 'periodId' | 'sequence'>,
   { newId, now }: ActionContext,
 ): Entry {
-  return {
-    ...BLANK_ENTRY,
-    ...fields,
-    ...place,
-    id: newId(),
-    loggedAt: fields.status === 'logged' ? now : null,
-    updatedAt: now,
-  };
+  const loggedAt = fields.status === 'logged' ? now : null;
+  return makeEntry(fields, { id: newId(), objectId, displayId, periodId, sequence, loggedAt, updatedAt: now });
 }
 
 /** The same light for the same number of days, from another date. */

@@ -63,6 +63,21 @@ export function blanksOf<F extends Fields>(fields: F): Pick<RecordOf<F>, Blanks<
   return Object.fromEntries(blanks.map(([name, { blank }]) => [name, blank])) as never;
 }
 
+type Given<F extends Fields, Known> = Omit<RecordOf<F>, Blanks<F> | keyof Known> & Partial<RecordOf<F>>;
+
+/**
+ * Makes records from two halves, and gives the rest their blanks. Each is a copy of one whole template: a spread that adds
+ * fields gives every object a shape of its own, which takes several times the memory and time.
+ */
+export function makerOf<F extends Fields>(
+  fields: F,
+): <Known extends Partial<RecordOf<F>>>(known: Known, rest: Given<F, Known>) => RecordOf<F> {
+  // Parsed objects get a fixed shape, where one that is built key by key becomes a dictionary.
+  const template = JSON.parse(JSON.stringify(Object.fromEntries(namesOf(fields).map(name => [name, null]))));
+  for (const name of namesOf(fields)) template[name] = fields[name]!.blank;
+  return (known, rest) => Object.assign({ ...template }, known, rest) as RecordOf<F>;
+}
+
 export function namesOf<F extends object>(fields: F): (keyof F & string)[] {
   return Object.keys(fields) as (keyof F & string)[];
 }

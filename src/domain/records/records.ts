@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { NO_END } from '../day';
 import { isPacked } from '../dose/readings';
-import { blanksOf, field, type RecordOf, UNSEEN } from './field';
+import { blanksOf, field, makerOf, type RecordOf, UNSEEN } from './field';
 import { ROOM_FIELDS, WEEK_FIELDS, WEEKLY_FIELDS } from './light';
 import { bounded, type DayDose, listOf, optionalText, requiredText, VALID } from './values';
 
@@ -240,7 +240,11 @@ export type EntryStatus = Entry['status'];
 export type DateFormat = Settings['dateFormat'];
 export type PaperSize = Settings['paperSize'];
 
-export const BLANK_OBJECT = blanksOf(RECORDS.objects);
-export const BLANK_DISPLAY = blanksOf(RECORDS.displays);
 export const BLANK_ENTRY = blanksOf(RECORDS.entries);
 export const BLANK_POLICY = blanksOf(RECORDS.policies);
+
+export const makeObject = makerOf(RECORDS.objects);
+export const makePeriod = makerOf(RECORDS.periods);
+export const makeDisplay = makerOf(RECORDS.displays);
+export const makeEntry = makerOf(RECORDS.entries);
+export const makeEntryFields = makerOf(ENTRY_FIELDS);

@@ -1,5 +1,5 @@
 import { type Day, fromIso, NO_END, toIso } from '../day';
-import type { FieldKind, Fields } from './field';
+import { type FieldKind, type Fields, makerOf } from './field';
 import type { ExtraLight } from './light';
 import { RECORDS, type RecordTypes, TABLE_NAMES, type TableName } from './records';
 import type { DayDose } from './values';
@@ -95,11 +95,10 @@ export function recordReader<T extends TableName>(
   table: T,
   names: readonly string[],
 ): (row: StoredRow) => RecordTypes[T] {
-  const fields: Fields = RECORDS[table];
-  const blank = Object.fromEntries(Object.entries(fields).map(([name, each]) => [name, each.blank]));
+  const make = makerOf<Fields>(RECORDS[table]);
   const columns = names.map(name => STORED[table].columns.find(column => column.name === name));
   return row => {
-    const record = { ...blank };
+    const record: Record<string, unknown> = make({}, {});
     columns.forEach((column, place) => column && (record[column.field] = column.decode(row[place] as StoredCell)));
     return record as RecordTypes[T];
   };
