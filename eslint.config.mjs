@@ -15,7 +15,7 @@ const extensions = ['.ts', '.tsx'];
 const PACKAGES = {
   domain: ['zod'],
   formats: ['zod', '@e965/xlsx', '@exodus/bytes', 'chardet', 'crc-32', 'fflate', 'ics', 'papaparse'],
-  storage: ['@op-engineering/op-sqlite'],
+  storage: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm', 'comlink'],
   state: ['mobx'],
 };
 

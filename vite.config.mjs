@@ -12,11 +12,10 @@ export default defineConfig(({ mode }) => ({
     extensions,
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },
-      { find: /^@sqlite\.org\/sqlite-wasm\/sqlite3\.wasm$/, replacement: '@sqlite.org/sqlite-wasm/sqlite3.wasm?url' },
     ],
   },
   optimizeDeps: {
-    exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
+    exclude: ['@sqlite.org/sqlite-wasm'],
     rolldownOptions: { resolve: { extensions } },
   },
   worker: { format: 'es' },

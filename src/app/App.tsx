@@ -21,7 +21,7 @@ const Content = observer(function Content({
   elsewhere: boolean;
 }): ReactElement {
   const { state } = session;
-  if (state.kind === 'failed') return <Recovery reason={state.reason} />;
+  if (state.kind === 'failed') return <Recovery fault={state.fault} reason={state.reason} />;
   if (state.kind === 'open') {
     return (
       <CollectionContext value={state.collection}>

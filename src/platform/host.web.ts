@@ -4,17 +4,16 @@ export const BACKUP_REMINDER_DAYS = 7;
 /** Long enough for the page before a reload to let go. */
 const LOCK_WAIT_MS = 1500;
 
-/** False when another tab has the database. Opening it there would fail, and the failure tries to delete the storage. */
+/** False when another tab has the database. A window that may store nothing is refused a lock too, and finds out on opening. */
 export function claimStorage(): Promise<boolean> {
   return new Promise(resolve => {
     const holdForEver = (): Promise<never> => {
-      void navigator.storage.persist?.();
       resolve(true);
       return new Promise(() => {});
     };
     navigator.locks
       .request('museum-light', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, holdForEver)
-      .catch(() => resolve(false));
+      .catch((error: Error) => resolve(error.name === 'SecurityError'));
   });
 }
 

@@ -3,12 +3,25 @@ import { Refusal } from '../domain/records/changes';
 import { BACKUP_EXTENSION, isBackup, LineSplitter } from '../formats/backup/backupFile';
 import { type Backup, BackupReader } from '../formats/backup/backupReader';
 import { CHUNK_BYTES, type FileToShare, type PickedFile } from '../platform/fileTypes';
-import type { SafetyCopies, SafetyCopy } from '../storage/safetyCopies';
-import { replaceAll } from '../storage/wholeDatabase';
+import { isDamagedCopy, type SafetyCopies, type SafetyCopy } from '../storage/safetyCopies';
+import { type BackupSource, replaceAll } from '../storage/wholeDatabase';
 import type { Collection } from './collection';
 import { Task } from './task';
 
 export type { SafetyCopy };
+
+export function backupFile(source: BackupSource, now: Date, task: Task): FileToShare {
+  task.begin('Writing the backup');
+  return {
+    name: `museum-light-${toIso(localDay(now))}${BACKUP_EXTENSION}`,
+    mimeType: 'application/octet-stream',
+    write: put =>
+      source(now.toISOString(), async (line, progress) => {
+        await put(`${line}\n`);
+        await task.step(progress);
+      }),
+  };
+}
 
 export function backUp(
   collection: Collection,
@@ -16,26 +29,19 @@ export function backUp(
   task: Task,
 ): Promise<boolean> {
   return collection.write(async () => {
-    const { now, today } = collection.context();
-    task.begin('Writing the backup');
-    const shared = await share({
-      name: `museum-light-${toIso(today)}${BACKUP_EXTENSION}`,
-      mimeType: 'application/octet-stream',
-      write: put =>
-        collection.writeBackup(now, async (line, progress) => {
-          await put(`${line}\n`);
-          await task.step(progress);
-        }),
-    });
+    const now = collection.device.now();
+    const shared = await share(backupFile(collection.writeBackup, now, task));
     // The file is already with the user, so a full disk must not report it as failed.
-    if (shared) await collection.noteOnDevice({ lastBackupAt: now, unsavedSince: null }).catch(() => {});
+    if (shared) await collection.noteOnDevice({ lastBackupAt: now.toISOString(), unsavedSince: null }).catch(() => {});
     return shared;
   });
 }
 
+/** A change dated after today was made by a wrong clock, and may be of any age. */
 export function isBackupDue({ library, today, device }: Collection): boolean {
   const since = library.deviceState.unsavedSince;
-  return Boolean(since) && today - localDay(new Date(since!)) >= device.backupReminderDays;
+  const age = since ? today - localDay(new Date(since)) : 0;
+  return age < 0 || age >= device.backupReminderDays;
 }
 
 export async function readBackupFile(file: PickedFile, task: Task): Promise<Backup> {
@@ -57,41 +63,39 @@ export async function readBackupFile(file: PickedFile, task: Task): Promise<Back
 export async function readSafetyCopy(copies: SafetyCopies, copy: SafetyCopy, task: Task): Promise<Backup> {
   task.begin('Checking the safety copy');
   const reader = new BackupReader();
-  await copies.read(copy, (line, progress) => {
-    reader.add(line);
-    return task.step(progress);
-  });
+  try {
+    await copies.read(copy, (line, progress) => {
+      reader.add(line);
+      return task.step(progress);
+    });
+  } catch (error) {
+    throw isDamagedCopy(error) ? new Refusal('This safety copy is damaged. Try an older one, or a backup.') : error;
+  }
   return task.run(reader.finish());
 }
 
-/** A file is itself a backup of what it restores; a safety copy is not. `copies` is null where there is nothing to keep. */
-export function restore(
+/** A file is itself a backup of what it restores. A safety copy brings back what was known of backups when it was made. */
+export function replaceRecords(
   collection: Collection,
-  copies: SafetyCopies | null,
   backup: Backup,
-  fromFile: boolean,
+  copy: SafetyCopy | null,
   task: Task,
 ): Promise<void> {
-  return collection.write(async () => {
-    await copies?.make(
-      collection.writeBackup,
-      'restore',
-      collection.context().now,
-      task.begin('Keeping a safety copy').step,
-    );
-    const state = fromFile ? { lastBackupAt: backup.createdAt, unsavedSince: null } : {};
-    await collection.commit(task.begin('Restoring'), (sql, context) => replaceAll(sql, backup, context), state);
-  });
+  const { createdAt } = backup;
+  const state = copy
+    ? { lastBackupAt: copy.lastBackupAt, unsavedSince: copy.unsavedSince, changedAt: copy.changedAt ?? createdAt }
+    : { lastBackupAt: createdAt, unsavedSince: null, changedAt: createdAt };
+  return collection.commit(task.begin('Restoring'), (sql, context) => replaceAll(sql, backup, context), state);
 }
 
 /** At most one a day, and only after a change. Any write cancels it, and it is tried again later. */
 export function makeDailyCopy(collection: Collection, copies: SafetyCopies): Promise<void> {
   const task = (collection.background = new Task(collection.device));
   return collection.writes.run(async () => {
-    const last = (await copies.list()).find(copy => copy.reason === 'daily');
+    const last = (await copies.list().catch(() => [])).find(copy => copy.reason === 'daily');
     if (!collection.library.deviceState.uncopiedSince || (last && localDay(new Date(last.madeAt)) === collection.today))
       return;
-    await copies.make(collection.writeBackup, 'daily', collection.context().now, task.step);
+    await collection.copyTo(copies, 'daily', task);
     await collection.noteOnDevice({ uncopiedSince: null });
   });
 }

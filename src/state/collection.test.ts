@@ -95,7 +95,7 @@ test('a backup leaves out no table, and restores every row', async () => {
   expect(Object.keys(before).filter(table => !before[table].length)).toEqual([]);
   const text = await backupText(collection());
   await install();
-  await session.restore(await readBackup(text), true, aTask());
+  await session.restore(await readBackup(text), null, aTask());
   expect(dump(...UNSAVED_TABLES)).toEqual(before);
   expect(UNSAVED_TABLES).toEqual(['object_index', 'device_state']);
 });
@@ -108,7 +108,7 @@ test('backup then restore gives identical records and figures', () =>
       const before = dump('device_state');
       const text = await backupText(collection());
       await collection().run(editAll(() => null));
-      await session.restore(await readBackup(text), true, aTask());
+      await session.restore(await readBackup(text), null, aTask());
       expect(dump('device_state')).toEqual(before);
       expect((await all()).map(ledger => standing(ledger, TODAY))).toEqual(
         ledgers.map(ledger => standing(ledger, TODAY)),
@@ -265,11 +265,8 @@ test.each([
   await makeDailyCopy(collection(), session.copies);
   await reopen(() => writeFileSync(mainFile(), content));
   expect(session.state.kind).toBe('failed');
-  await session.restore(
-    await readSafetyCopy(session.copies, (await session.copies.list())[0], aTask()),
-    false,
-    aTask(),
-  );
+  const [copy] = await session.copies.list();
+  await session.restore(await readSafetyCopy(session.copies, copy, aTask()), copy, aTask());
   await reopen();
   expect((await all())[0].entries).toHaveLength(2);
   expect(readFileSync(mainFile(), 'utf8')).toBe(content);
@@ -317,7 +314,7 @@ test('the database and backup of each format open whole', async () => {
       { logged: toDose(1400), planned: toDose(4000) },
     ]);
     await install();
-    await session.restore(await readBackup(readFileSync(`test/fixtures/format-${version}.mlbackup`)), true, aTask());
+    await session.restore(await readBackup(readFileSync(`test/fixtures/format-${version}.mlbackup`)), null, aTask());
     expect(dump(...UNSAVED_TABLES)).toEqual(opened);
   }
 });
@@ -341,7 +338,7 @@ test('a backup that lacks a column restores with that field’s blank', async ()
   mainDatabase().exec('ALTER TABLE exposure_entries DROP COLUMN service_hours');
   const text = await backupText(collection());
   await install();
-  await session.restore(await readBackup(text), true, aTask());
+  await session.restore(await readBackup(text), null, aTask());
   expect(dump(...UNSAVED_TABLES)).toEqual(before);
 });
 

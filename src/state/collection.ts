@@ -11,6 +11,7 @@ import { type DeviceState, readDeviceState, writeDeviceState } from '../storage/
 import { LEDGER_PAGE, LedgerReader } from '../storage/ledgerReader';
 import { staleIds } from '../storage/objectIndex';
 import { Queries } from '../storage/queries';
+import type { CopyReason, SafetyCopies } from '../storage/safetyCopies';
 import { select } from '../storage/tables';
 import { type BackupSource, writeBackup } from '../storage/wholeDatabase';
 import { reindex, writeChanges, type WriteContext, type Written } from '../storage/writeChanges';
@@ -136,6 +137,7 @@ export class Collection {
       await writeDeviceState(sql, {
         unsavedSince: this.library.deviceState.unsavedSince ?? now,
         uncopiedSince: now,
+        changedAt: now,
         ...state,
       });
       this.queries.forget(written?.objectIds);
@@ -148,6 +150,11 @@ export class Collection {
 
   /** The caller keeps writes waiting meanwhile. */
   readonly writeBackup: BackupSource = (createdAt, put) => writeBackup(this.database, createdAt, put);
+
+  /** The caller keeps writes waiting meanwhile. */
+  copyTo(copies: SafetyCopies, reason: CopyReason, task: Task): Promise<void> {
+    return copies.make(this.database, reason, this.context().now, task.step);
+  }
 
   async noteOnDevice(state: DeviceState): Promise<void> {
     await this.database.read(sql => writeDeviceState(sql, state));

@@ -1,4 +1,6 @@
-import { type DB, openAsync, type Scalar } from '@op-engineering/op-sqlite';
+import { driver } from './driver';
+import type { Connection, Scalar } from './driverTypes';
+import { DatabaseError } from './faults';
 
 /** Runs jobs one after another. A job that fails does not stop the next. */
 export class Queue {
@@ -13,14 +15,20 @@ export class Queue {
 
 /** Statements for a job that has the connection to itself. */
 export class Sql {
-  private readonly connection: DB;
+  private readonly connection: Connection;
+  private readonly file: string;
 
-  constructor(connection: DB) {
+  constructor(connection: Connection, file: string) {
     this.connection = connection;
+    this.file = file;
   }
 
   async rows<T>(statement: string, ...values: Scalar[]): Promise<T[]> {
-    return (await this.connection.execute(statement, values)).rows as T[];
+    try {
+      return (await this.connection.rows(statement, values)) as T[];
+    } catch (error) {
+      throw new DatabaseError(this.file, error);
+    }
   }
 
   async run(statement: string, ...values: Scalar[]): Promise<void> {
@@ -37,23 +45,30 @@ export class Sql {
   }
 }
 
+const PRAGMAS = [
+  // Phones start with foreign keys off, and the setting cannot change inside a transaction.
+  'foreign_keys = ON',
+  // Android 7 to 12 gives SQLite no folder for temporary files.
+  'temp_store = MEMORY',
+  'synchronous = FULL',
+  'cache_size = -16000',
+];
+
 /** One connection. A statement joins whichever transaction is open, so reads queue too and never see half a change. */
 export class Database {
   private readonly queue = new Queue();
-  private readonly connection: DB;
+  private readonly connection: Connection;
   private readonly sql: Sql;
 
-  private constructor(connection: DB) {
+  private constructor(connection: Connection, file: string) {
     this.connection = connection;
-    this.sql = new Sql(connection);
+    this.sql = new Sql(connection, file);
   }
 
   static async open(name: string): Promise<Database> {
-    const database = new Database(await openAsync({ name }));
+    const database = new Database(await driver.open(name), name);
     try {
-      // Phones start with foreign keys off, and the setting cannot change inside a transaction.
-      for (const pragma of ['foreign_keys = ON', 'synchronous = FULL', 'cache_size = -16000'])
-        await database.sql.run(`PRAGMA ${pragma}`);
+      for (const pragma of PRAGMAS) await database.sql.run(`PRAGMA ${pragma}`);
       return database;
     } catch (error) {
       await database.close();
@@ -80,7 +95,12 @@ export class Database {
     });
   }
 
+  /** Reads every page. */
+  async isSound(): Promise<boolean> {
+    return (await this.read(sql => sql.value('PRAGMA quick_check(1)')).catch(() => null)) === 'ok';
+  }
+
   close(): Promise<void> {
-    return this.queue.run(() => this.connection.closeAsync());
+    return this.queue.run(() => this.connection.close());
   }
 }

@@ -1,4 +1,4 @@
-import type { Scalar } from '@op-engineering/op-sqlite';
+import type { Scalar } from './driverTypes';
 import { HISTORY_COLUMNS, type HistoryEvent } from '../domain/records/history';
 import type { RecordTypes, TableName } from '../domain/records/records';
 import { recordReader, STORED, type StoredRow, toRow } from '../domain/records/stored';

@@ -32,7 +32,7 @@ const backup = await readBackup(await backupText(collection));
 for (; ; step++) {
   const ids = await collection.queries.ids();
   if (step % 5 === 4) {
-    await attempt('restore', backupIds, () => session.restore(backup, true, aTask()));
+    await attempt('restore', backupIds, () => session.restore(backup, null, aTask()));
   } else if (ids.length > 150) {
     const doomed = await collection.queries.ledgers(ids.slice(20));
     await attempt('delete', ids.slice(0, 20), () => collection.run(() => editLedgers('Deleted', doomed, () => null)));

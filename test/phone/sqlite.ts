@@ -1,11 +1,12 @@
-import { mkdtempSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 // What op-sqlite's phone code calls, backed by real SQLite files.
 
-export const storage = { folder: '', connections: new Map() };
+/** While `full` is set, no file can be written. */
+export const storage = { folder: '', full: false, connections: new Map() };
 
 export function useNewFolder() {
   return (storage.folder = mkdtempSync(join(tmpdir(), 'museum-light-test-')));
@@ -47,14 +48,24 @@ export function dump(...without) {
 }
 
 globalThis.__OPSQLiteProxy = {
-  open({ name }) {
-    const database = new Sqlite(join(storage.folder, name));
+  open({ name, failOnCreate = false }) {
+    const file = join(storage.folder, name);
+    const database = new Sqlite(file, { fileMustExist: failOnCreate });
     database.pragma('foreign_keys = OFF');
-    storage.connections.set(name, database);
+    if (!failOnCreate) storage.connections.set(name, database);
     return {
       close: () => database.close(),
+      delete() {
+        database.close();
+        rmSync(file);
+      },
       async execute(sql, values = []) {
         try {
+          // Android 7 to 12 has no folder for temporary files, which SQLite wants once a statement changes many rows.
+          if (JSON.stringify(values).length > 65536 && database.pragma('temp_store', { simple: true }) !== 2)
+            throw new Error('disk I/O error');
+          if (storage.full && /^(INSERT|UPDATE|DELETE|CREATE|ALTER)/.test(sql))
+            throw new Error('database or disk is full');
           const statement = database.prepare(sql);
           return statement.reader
             ? { rows: statement.all(values) }

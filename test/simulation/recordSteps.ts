@@ -75,7 +75,7 @@ export const recordSteps = {
   async backUpAndRestore(world) {
     const before = dump(...UNSAVED_TABLES);
     const text = await backupText(world.collection);
-    await mustSucceed(async () => world.session.restore(await readBackup(text), true, aTask()));
+    await mustSucceed(async () => world.session.restore(await readBackup(text), null, aTask()));
     assert.deepEqual(dump(...UNSAVED_TABLES), before);
     await world.check();
 

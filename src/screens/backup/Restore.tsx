@@ -1,5 +1,6 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import type { Refusal } from '../../domain/records/changes';
+import type { Timestamp } from '../../domain/records/values';
 import type { Backup } from '../../formats/backup/backupReader';
 import { showMoment } from '../../formats/wording/history';
 import type { Show } from '../../formats/wording/show';
@@ -8,25 +9,30 @@ import { readBackupFile, readSafetyCopy, type SafetyCopy } from '../../state/bac
 import type { Task } from '../../state/task';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
-import { Row, Section } from '../../ui/layout';
+import { Section } from '../../ui/layout';
 import { Notice } from '../../ui/notices';
 import { Hint } from '../../ui/Text';
 import { useSession } from '../shared/session';
 import { useTask } from '../shared/useTask';
+import { SafetyCopyList } from './SafetyCopyList';
 
-const REASONS = { daily: 'Daily copy', restore: 'Before a restore', migration: 'Before an upgrade' };
+interface Props {
+  readonly show: Show;
+  /** Says what is there now. */
+  readonly replaces: string;
+  /** The last change to what is there now. */
+  readonly changedAt?: Timestamp | null;
+}
 
-/** Restoring from a file or a safety copy. `replaces` says what is there now. */
-export function Restore({ show, replaces }: { show: Show; replaces: string }): ReactElement {
+/** Restoring from a file or a safety copy. */
+export function Restore({ show, replaces, changedAt }: Props): ReactElement {
   const session = useSession();
   const start = useTask();
   const { confirm, toast } = useDialogs();
-  const [copies, setCopies] = useState<SafetyCopy[]>([]);
   const [restores, setRestores] = useState(0);
   const [refusal, setRefusal] = useState<string | null>(null);
-  useEffect(() => void session.copies?.list().then(setCopies, () => setCopies([])), [session, restores]);
 
-  const restore = async (read: (task: Task) => Promise<Backup>, fromFile: boolean): Promise<void> => {
+  const restore = async (read: (task: Task) => Promise<Backup>, copy: SafetyCopy | null): Promise<void> => {
     const onRefusal = ({ message }: Refusal): boolean => {
       setRefusal(message);
       return true;
@@ -46,10 +52,14 @@ export function Restore({ show, replaces }: { show: Show; replaces: string }): R
       show.count(entries.length, 'entry', 'entries'),
       show.count(exhibitions.length, 'exhibition'),
     ];
-    const text = `Made on ${showMoment(backup.createdAt, show)}, it holds ${holds.join(', ')} and its settings. ${replaces}`;
+    const newer =
+      changedAt && changedAt > backup.createdAt
+        ? ` This device has newer changes, made up to ${showMoment(changedAt, show)}, which it does not hold.`
+        : '';
+    const text = `Made on ${showMoment(backup.createdAt, show)}, it holds ${holds.join(', ')} and its settings.${newer} ${replaces}`;
     if (!(await confirm({ title: 'Replace everything?', text, confirm: 'Restore', destructive: true }))) return;
     if (
-      await start(task => session.restore(backup, fromFile, task), {
+      await start(task => session.restore(backup, copy, task), {
         message: 'Could not restore. Nothing was changed.',
         onRefusal,
       })
@@ -59,7 +69,7 @@ export function Restore({ show, replaces }: { show: Show; replaces: string }): R
   };
   const fromFile = async (): Promise<void> => {
     const file = await pickFile().catch(() => toast({ text: 'Could not open the file – try again' }));
-    if (file) await restore(task => readBackupFile(file, task), true);
+    if (file) await restore(task => readBackupFile(file, task), null);
   };
 
   return (
@@ -69,21 +79,11 @@ export function Restore({ show, replaces }: { show: Show; replaces: string }): R
         <Button icon="upload" label="Restore from a file" onPress={fromFile} />
         {refusal ? <Notice tone="plum" text={refusal} details={['Nothing was changed.']} /> : null}
       </Section>
-      <Section title="Safety copies">
-        <Hint>
-          {copies.length ? '' : 'None yet. '}The app keeps a few on this device. They go with the device, so they are no
-          backup.
-        </Hint>
-        {copies.map(copy => (
-          <Row
-            key={copy.id}
-            icon="history"
-            label={showMoment(copy.madeAt, show)}
-            detail={REASONS[copy.reason]}
-            onPress={() => void restore(task => readSafetyCopy(session.copies!, copy, task), false)}
-          />
-        ))}
-      </Section>
+      <SafetyCopyList
+        key={restores}
+        show={show}
+        onRestore={copy => void restore(task => readSafetyCopy(session.copies, copy, task), copy)}
+      />
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
 import { sampleCollection } from '../../domain/actions/sample';
-import { isBackupDue } from '../../state/backups';
 import { type Filter, FILTERS } from '../../state/listing';
 import { Button, IconButton } from '../../ui/Button';
 import { Chip, ChipGroup } from '../../ui/choices';
@@ -11,7 +10,7 @@ import { Row } from '../../ui/layout';
 import { Empty } from '../../ui/notices';
 import { List, Screen } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
-import { useBackUp } from '../backup/useBackUp';
+import { StorageNotices } from '../backup/StorageNotices';
 import { useNavigator } from '../routes';
 import { Pending } from '../shared/Page';
 import { useCollection } from '../shared/session';
@@ -52,7 +51,6 @@ export const ObjectsTab = observer(function ObjectsTab(): ReactElement {
   const { navigate } = useNavigator();
   const { menu } = useDialogs();
   const sharing = useSharing();
-  const backUp = useBackUp();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<Filter | null>(null);
   const [byShare, setByShare] = useState(false);
@@ -62,7 +60,12 @@ export const ObjectsTab = observer(function ObjectsTab(): ReactElement {
   const counts = useQuery(() => queries.counts()).answer?.value;
 
   if (!query.answer || !counts?.all) {
-    return <Screen title="Objects">{query.answer && counts ? <NoObjects /> : <Pending query={query} />}</Screen>;
+    return (
+      <Screen title="Objects">
+        <StorageNotices />
+        {query.answer && counts ? <NoObjects /> : <Pending query={query} />}
+      </Screen>
+    );
   }
   const narrowed = Boolean(search || filter);
   const openMenu = (): void =>
@@ -103,14 +106,7 @@ export const ObjectsTab = observer(function ObjectsTab(): ReactElement {
           onPress={() => navigate('Review')}
         />
       )}
-      {isBackupDue(collection) && (
-        <Row
-          icon="backup"
-          label="Back up now"
-          detail="Your latest changes are on this device alone."
-          onPress={backUp}
-        />
-      )}
+      <StorageNotices />
       {filter === 'noCurrentPeriod' && (
         <Row
           icon="extend"

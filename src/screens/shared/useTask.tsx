@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { type ReactElement, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Refusal } from '../../domain/records/changes';
+import { isStorageFull } from '../../state/session';
 import { Cancelled, Task } from '../../state/task';
 import { Bar } from '../../ui/bars';
 import { Button } from '../../ui/Button';
@@ -61,6 +62,8 @@ export function useTask(): StartTask {
       // The keyboard would hide the message.
       if (!(error instanceof Refusal)) Keyboard.dismiss();
       if (error instanceof Cancelled) dialogs.toast({ text: 'Cancelled. Nothing was changed.' });
+      else if (isStorageFull(error))
+        dialogs.toast({ text: 'Storage is full. Nothing was changed. Make room, then try again.' });
       else if (!(error instanceof Refusal)) dialogs.toast({ text: message });
       else if (!onRefusal?.(error)) dialogs.toast({ text: error.message });
       return false;
