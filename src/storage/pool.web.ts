@@ -21,9 +21,16 @@ Object.assign(globalThis, {
   },
 });
 
+/** A pool begins by making a scratch file to test for browsers older than ours. A full disk would fail that test. */
+function skipTrialFile(root: FileSystemDirectoryHandle): void {
+  const scratch = { createSyncAccessHandle: () => ({ close() {} }) };
+  Object.assign(root, { getFileHandle: () => scratch, removeEntry() {} });
+  navigator.storage.getDirectory = async () => root;
+}
+
 async function install(): Promise<SAHPoolUtil> {
   try {
-    await navigator.storage.getDirectory();
+    skipTrialFile(await navigator.storage.getDirectory());
   } catch (cause) {
     throw new Error(NO_STORAGE, { cause });
   }
