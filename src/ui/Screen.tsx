@@ -1,6 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { Activity, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Fill, Inline } from './layout';
@@ -99,25 +100,30 @@ interface ListProps<T> {
 
 /** Draws only the rows in view. */
 export function List<T>({ items, keyOf, render, version, header, footer, onEnd }: ListProps<T>): ReactElement {
+  // In a browser, a screen under another is `display: none`. LegendList would measure its rows there as 0 high, and draw
+  // more and more to fill the view. It measures in effects, which a hidden Activity does not run.
+  const hidden = !useIsFocused() && Platform.OS === 'web';
   const padded = (content: ReactNode): ReactElement => (
     <View style={content ? [READABLE, styles.body, styles.listPart] : null}>{content}</View>
   );
   return (
-    <LegendList
-      data={items}
-      extraData={version}
-      keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={[READABLE, styles.top]}>{render(item)}</View>}
-      estimatedItemSize={96}
-      recycleItems={false}
-      ListHeaderComponent={padded(header)}
-      ListFooterComponent={padded(footer)}
-      onEndReached={onEnd}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      testID="list"
-      style={styles.list}
-    />
+    <Activity mode={hidden ? 'hidden' : 'visible'}>
+      <LegendList
+        data={items}
+        extraData={version}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => <View style={[READABLE, styles.top]}>{render(item)}</View>}
+        estimatedItemSize={96}
+        recycleItems={false}
+        ListHeaderComponent={padded(header)}
+        ListFooterComponent={padded(footer)}
+        onEndReached={onEnd}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        testID="list"
+        style={styles.list}
+      />
+    </Activity>
   );
 }
 

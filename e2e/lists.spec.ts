@@ -1,0 +1,30 @@
+import { expect } from '@playwright/test';
+import { addAllObjects, importTable, newExhibition, printList } from '../test/journeys/steps';
+import { test } from './user';
+
+test('lists under other screens draw few rows, and come back up to date where they were', async ({ page, user }) => {
+  await importTable(user, printList(Array(1000).fill(50000)));
+  await newExhibition(user, '1 Jun 2027', '30 Jun 2027');
+  await addAllObjects(user, '1,000');
+  await page.getByRole('button', { name: /Print 2\b/ }).hover();
+  await page.mouse.wheel(0, 3000);
+  const row = page.getByRole('button', { name: /Print 30\b/ });
+  await row.scrollIntoViewIfNeeded();
+  const place = (await row.boundingBox()).y;
+
+  await row.click();
+  await user.tap('Edit object');
+  await user.fill('Title', 'Harbour');
+  await user.tap('Save');
+  await user.seeNo('Edit object');
+  await user.see('Harbour');
+  expect(await page.getByText(/^Print \d+$/).count()).toBeLessThan(100);
+
+  await user.tap('Back');
+  const renamed = page.getByRole('button', { name: /Harbour/ });
+  await expect(renamed).toBeInViewport();
+  expect(Math.abs((await renamed.boundingBox()).y - place)).toBeLessThan(2);
+  await renamed.hover();
+  await page.mouse.wheel(0, 1e6);
+  await user.see(/^Print 99\d$/);
+});
