@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, type LinkingOptions, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { Backup } from '../screens/backup/Backup';
 import { DisplayStep } from '../screens/entries/DisplayStep';
@@ -30,7 +30,9 @@ import { AssignPolicy } from '../screens/policies/AssignPolicy';
 import { Policies } from '../screens/policies/Policies';
 import { PolicyEditor } from '../screens/policies/PolicyEditor';
 import type { RouteProps, Routes } from '../screens/routes';
+import { ROUTES } from '../screens/routeTable';
 import { SettingsTab } from '../screens/settings/SettingsTab';
+import { WrongAddress } from '../screens/shared/Page';
 import { useColours } from '../ui/theme';
 import { TabBar } from './TabBar';
 
@@ -75,6 +77,13 @@ const SCREENS: { [Name in keyof Routes]: ComponentType<RouteProps<Name>> } = {
   ImportTable,
 };
 
+/** A screen gets only the parameters that its route declares, and only if they are sound. */
+function Checked({ route: { name, params } }: { route: { name: keyof Routes; params?: object } }): ReactElement {
+  const checked = useMemo(() => ROUTES[name].safeParse(params), [name, params]);
+  const Shown = SCREENS[name] as ComponentType<RouteProps<keyof Routes>>;
+  return checked.success ? <Shown route={{ params: checked.data }} /> : <WrongAddress />;
+}
+
 /** In a browser each screen has an address, so that Back, Forward and reload work. */
 const LINKING: LinkingOptions<Routes> = {
   enabled: Platform.OS === 'web',
@@ -93,8 +102,8 @@ export function Navigation(): ReactElement {
   return (
     <NavigationContainer linking={LINKING} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {Object.entries(SCREENS).map(([name, screen]) => (
-          <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+        {Object.keys(SCREENS).map(name => (
+          <Stack.Screen key={name} name={name} component={Checked as ComponentType} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -34,6 +34,18 @@ export function Gone(): ReactElement {
   );
 }
 
+export function WrongAddress(): ReactElement {
+  return (
+    <Page title="Not found">
+      <Empty
+        icon="info"
+        title="This address leads nowhere"
+        text="Part of it is missing or mistyped. Go back to your records."
+      />
+    </Page>
+  );
+}
+
 /** A whole page that needs an answer first. A null answer means that the record no longer exists. */
 export const Loaded = observer(function Loaded<T>({
   query,
