@@ -31,7 +31,7 @@ export interface TableColumn {
   readonly figure?: boolean;
 }
 
-/** Its header repeats on every page, and no row breaks over two. */
+/** In the body of a `reportPage`, its header repeats on every page, and no row breaks over two. */
 export function table(columns: readonly TableColumn[], rows: readonly (readonly Content[])[]): Markup {
   const align = (index: number): string => (columns[index]?.figure ? 'figure' : '');
   const head = columns.map(

@@ -22,7 +22,7 @@ import type { Show } from '../wording/show';
 import { approvalText, describeLimit, forecastFigures, outsideFigures, verdictOf } from '../wording/verdict';
 import { cumulativeChart } from './chart';
 import { type Content, lines, markup, table } from './html';
-import { type ReportContext, reportPage, verdictBox } from './page';
+import { figureColumns, type ReportContext, reportPage, verdictBox } from './page';
 
 function entriesTable(ledger: Ledger, period: Period | null, { show, today }: ReportContext): Content {
   const rows = listedEntries(ledger, period, today, show).map(({ entry, doses, dates, counted }) => {
@@ -98,19 +98,15 @@ export function objectReport(
     {
       label: `Lifetime total since ${show.date(lifetime.recordBegins ?? today)}`,
       value: show.luxHours(lifetime.total),
-      over: false,
     },
-  ].map(
-    ({ label, value, over }) =>
-      markup`<div class="pair"><span>${label}</span><b class="${over && 'red'}">${value}</b></div>`,
-  );
+  ];
   const body = [
     period
       ? markup`<div><b>Budget period ${period.label}</b>, ${show.range(period)}. ${approvalText(period.approvedBy)}.</div>`
       : markup`<div><b>Days outside any budget period</b></div>`,
     verdictBox(verdictOf(ahead, ledger.policy, today, show)),
     ahead.forecast && cumulativeChart(curvesOf(ledger, ahead.forecast, today), ahead.forecast.period, show),
-    markup`<div class="figures">${figures}</div>`,
+    figureColumns(figures),
     markup`<h2>Entries</h2>`,
     entriesTable(ledger, period, context),
     limitsSection(ledger, context),
