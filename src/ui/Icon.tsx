@@ -10,6 +10,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -21,6 +23,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import Save from 'lucide-react-native/icons/save';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
@@ -52,6 +55,8 @@ const ICONS = {
   exhibitions: Landmark,
   expand: ChevronDown,
   extend: CalendarPlus,
+  farNext: ChevronsRight,
+  farPrevious: ChevronsLeft,
   file: FileText,
   history: RotateCcwClock,
   info: Info,
@@ -64,6 +69,7 @@ const ICONS = {
   previous: ChevronLeft,
   reading: Sun,
   rotate: Repeat,
+  save: Save,
   search: Search,
   settings: Settings,
   share: Share,

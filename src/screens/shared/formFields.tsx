@@ -87,6 +87,7 @@ function DateField({ onPick, ...props }: TextFieldProps & { onPick: (text: strin
         <Calendar
           title={props.label}
           day={typed.error === undefined ? typed.value : today}
+          today={today}
           onClose={() => setPicking(false)}
           onPick={day => {
             setPicking(false);
