@@ -7,6 +7,14 @@ export interface FileToShare {
   readonly write: (put: Put) => Promise<void>;
 }
 
+export interface ReadyFile {
+  readonly name: string;
+  /** Opens a phone's share sheet, which does not say whether the file went, and on iOS may never answer at all. */
+  readonly send: () => Promise<void>;
+  /** False if the user chose nowhere to keep it. */
+  readonly save: () => Promise<boolean>;
+}
+
 export interface PickedFile {
   readonly name: string;
   readonly size: number;

@@ -1,20 +1,32 @@
-import type { FileToShare, PickedFile, Report } from './fileTypes';
+import type { FileToShare, PickedFile, ReadyFile, Report } from './fileTypes';
+
+/** A browser downloads a file and prints a report, so sending one is saving it. */
+export const HAS_SHARE_SHEET: boolean = false;
 
 const DOWNLOAD_MS = 60_000;
 
-export async function shareFile({ name, mimeType, write }: FileToShare): Promise<boolean> {
+function ready(name: string, send: () => Promise<void>): ReadyFile {
+  return { name, send, save: () => send().then(() => true) };
+}
+
+export async function prepareFile({ name, mimeType, write }: FileToShare): Promise<ReadyFile> {
   const parts: Blob[] = [];
   await write(async chunk => void parts.push(new Blob([chunk as BlobPart])));
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
-  link.download = name;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_MS);
-  return true;
+  return ready(name, async () => {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
+    link.download = name;
+    link.click();
+    setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_MS);
+  });
+}
+
+export async function saveFile(file: FileToShare): Promise<boolean> {
+  return (await prepareFile(file)).save();
 }
 
 /** The frame stays until the next report: some browsers return from `print` while their dialog is still open. */
-export async function printReport({ html }: Report): Promise<void> {
+export async function prepareReport({ name, html }: Report): Promise<ReadyFile> {
   document.getElementById('report')?.remove();
   const frame = Object.assign(document.createElement('iframe'), {
     id: 'report',
@@ -26,7 +38,7 @@ export async function printReport({ html }: Report): Promise<void> {
   const loaded = new Promise(resolve => frame.addEventListener('load', resolve));
   document.body.append(frame);
   await loaded;
-  frame.contentWindow?.print();
+  return ready(name, async () => frame.contentWindow?.print());
 }
 
 export function pickFile(): Promise<PickedFile | null> {

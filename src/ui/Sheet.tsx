@@ -1,10 +1,24 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
+import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Beside, Fill } from './layout';
 import { Text } from './Text';
 import { RADIUS, SCRIM, SPACE, useColours } from './theme';
+
+const RETRY_MS = 600;
+
+/** iOS drops a modal that is presented while another, such as the file picker, is closing. React Native never retries. */
+function usePresenting(): { attempt: number; onShow: () => void } {
+  const [attempt, setAttempt] = useState(0);
+  const [shown, setShown] = useState<number | null>(null);
+  useEffect(() => {
+    if (Platform.OS !== 'ios' || shown === attempt) return;
+    const timer = setTimeout(() => setAttempt(attempt + 1), RETRY_MS);
+    return () => clearTimeout(timer);
+  }, [attempt, shown]);
+  return { attempt, onShow: () => setShown(attempt) };
+}
 
 export function Sheet({
   title,
@@ -17,8 +31,18 @@ export function Sheet({
 }): ReactElement {
   const { surface } = useColours();
   const insets = useSafeAreaInsets();
+  const { attempt, onShow } = usePresenting();
+  // The keyboard would cover the sheet.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose} supportedOrientations={['portrait', 'landscape']}>
+    <Modal
+      key={attempt}
+      onShow={onShow}
+      transparent
+      aria-label={title}
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
       <View style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}>
         <View style={[styles.sheet, { backgroundColor: surface, paddingBottom: insets.bottom }]}>
           <View style={styles.title}>

@@ -1,5 +1,5 @@
-import { createContext, type ReactElement, type ReactNode, useContext, useMemo, useState } from 'react';
-import { Keyboard, Platform, View } from 'react-native';
+import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useMemo, useState } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
 import { Asking, type Question, type Ticked } from './Asking';
 import type { ChoiceProps } from './choices';
 import { Row, type RowProps } from './layout';
@@ -32,13 +32,20 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
   const [cover, setCover] = useState<ReactNode>(null);
   const [toast, setToast] = useState<ToastMessage | null>(null);
 
+  const covered = Boolean(cover);
+  useEffect(() => {
+    if (!covered || Platform.OS === 'web') return;
+    // The newest listener is asked first, so Android's Back never reaches the screens underneath.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
+  }, [covered]);
+
   const dialogs = useMemo((): Dialogs => {
     const closeThen = (next?: () => void) => (): void => {
       setSheet(null);
       if (next) setTimeout(next, CLOSING_MS);
     };
     const open = (title: string, content: ReactNode, onClose?: () => void): void => {
-      Keyboard.dismiss();
       setSheet(
         <Sheet title={title} onClose={closeThen(onClose)}>
           {content}

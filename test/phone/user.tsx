@@ -1,11 +1,9 @@
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
-import { pathToFileURL } from 'node:url';
-import { pick } from '@react-native-documents/picker';
+import { rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, StyleSheet } from 'react-native';
-import Share from 'react-native-share';
 import { App } from '../../src/app/App';
+import { phone, resetPhone } from './fileModules';
 import { mainDatabase, storage, useNewFolder } from './sqlite';
 
 // The whole app on a real SQLite file, driven as a user would. e2e/user.ts does the same in Chromium.
@@ -23,6 +21,8 @@ const REAL = [
   'hrtime',
   'requestAnimationFrame',
   'cancelAnimationFrame',
+  'requestIdleCallback',
+  'cancelIdleCallback',
 ];
 const laidOut = new WeakSet();
 
@@ -101,21 +101,22 @@ export const user = {
   see: text => eventually(() => screen.getAllByText(text)),
   seeNo: text => eventually(() => expect(screen.queryAllByText(text).length).toBe(0)),
   figure: (label, value) => eventually(() => screen.getAllByLabelText(`${label}: ${value}`)),
+  /** The file that the button shares or saves. */
   async share(name) {
-    Share.open.mockClear();
+    const before = phone.received.length;
     await user.tap(name);
-    const { url, type } = await eventually(() => Share.open.mock.calls[0][0]);
-    const bytes = readFileSync(new URL(url));
-    return { name: basename(url), type, bytes, text: bytes.toString() };
+    await eventually(() => expect(phone.received).toHaveLength(before + 1));
+    await settle();
+    return phone.received[before];
   },
   async print(name) {
     const file = await user.share(name);
-    expect([file.type, file.name.slice(-4)]).toEqual(['application/pdf', '.pdf']);
+    expect(file.name).toMatch(/-\d{4}-\d\d-\d\d\.pdf$/);
     return file.text;
   },
   async pick(button, name, content) {
     writeFileSync(join(storage.folder, name), content);
-    pick.mockResolvedValueOnce([{ name, uri: pathToFileURL(join(storage.folder, name)).href }]);
+    phone.toPick = join(storage.folder, name);
     await user.tap(button);
     await settle(50);
   },
@@ -138,6 +139,7 @@ export function withFreshInstall() {
     // The app reads and writes by itself between steps, as it does on a phone.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     useNewFolder();
+    resetPhone();
     await start();
   });
   afterEach(async () => {

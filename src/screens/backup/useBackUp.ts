@@ -1,4 +1,4 @@
-import { shareFile } from '../../platform/files';
+import { saveFile } from '../../platform/files';
 import { backUp } from '../../state/backups';
 import { useDialogs } from '../../ui/dialogs';
 import { useCollection } from '../shared/session';
@@ -11,8 +11,8 @@ export function useBackUp(): () => void {
   return () =>
     void start(
       async task => {
-        const shared = await backUp(collection, shareFile, task);
-        toast({ text: shared ? 'Backup made. Keep it away from this device.' : 'No backup was kept.' });
+        const saved = await backUp(collection, saveFile, task);
+        toast({ text: saved ? 'Backup made. Keep it away from this device.' : 'No backup was kept.' });
       },
       { message: 'Could not make the backup – try again' },
     );

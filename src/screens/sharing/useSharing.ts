@@ -6,9 +6,10 @@ import { fileName } from '../../formats/export/fileName';
 import { type ExportRow, LEDGER_HEADER, ledgerRows, POLICY_HEADER, policyRows } from '../../formats/export/ledgerRows';
 import { WORKBOOK_TYPE, WorkbookWriter } from '../../formats/export/workbook';
 import type { ReportContext } from '../../formats/report/page';
-import { printReport, shareFile } from '../../platform/files';
-import type { Put } from '../../platform/fileTypes';
+import { HAS_SHARE_SHEET, prepareFile, prepareReport } from '../../platform/files';
+import type { Put, ReadyFile } from '../../platform/fileTypes';
 import type { Task } from '../../state/task';
+import { useDialogs } from '../../ui/dialogs';
 import { useCollection } from '../shared/session';
 import { useTask } from '../shared/useTask';
 
@@ -19,9 +20,12 @@ export interface LedgerExport {
   readonly exhibitionId?: Id;
 }
 
+/** To the share sheet, or to a folder that the user chooses. */
+type Way = 'share' | 'save';
+
 export interface Sharing {
-  readonly csv: (what: LedgerExport) => void;
-  readonly workbook: (what: LedgerExport) => void;
+  readonly csv: (what: LedgerExport, way: Way) => void;
+  readonly workbook: (what: LedgerExport, way: Way) => void;
   readonly rows: (name: string, rows: readonly ExportRow[], separator?: string) => void;
   readonly calendar: (name: string, text: (task: Task) => Promise<string>) => void;
   readonly report: (name: string, html: (context: ReportContext, task: Task) => Promise<string>) => void;
@@ -29,19 +33,38 @@ export interface Sharing {
 
 const PAGE = 150;
 
-/** Builds a file and hands it to the share sheet, with progress and a message if it fails. */
+/** Builds a file and shares or saves it, with progress and a message if it fails. */
 export function useSharing(): Sharing {
   const collection = useCollection();
   const start = useTask();
   const named = (name: string): string => `${fileName(name)}-${toIso(collection.today)}`;
-  const run = (job: (task: Task) => Promise<unknown>): void =>
-    void start(task => job(task.begin('Preparing the file')), { message: 'Could not share the file – try again' });
+  const { toast } = useDialogs();
+  const save = (file: ReadyFile): Promise<void> =>
+    file.save().then(
+      saved => toast({ text: saved ? 'File saved' : 'No file was saved.' }),
+      () => toast({ text: 'Could not save the file – try again' }),
+    );
+  // Android's share sheet may offer only apps that need a network, so every file can also be saved.
+  const send = (file: ReadyFile): Promise<void> =>
+    file.send().then(
+      () => {
+        if (HAS_SHARE_SHEET) toast({ text: file.name, action: { label: 'Save a copy', onPress: () => save(file) } });
+      },
+      () => toast({ text: 'Could not share the file – try again' }),
+    );
+  // The task ends once the file is ready, so that its cover never waits on a share sheet.
+  const run = (prepare: (task: Task) => Promise<ReadyFile>, way: Way = 'share'): void =>
+    void start(async task => void (way === 'save' ? save : send)(await prepare(task.begin('Preparing the file'))), {
+      message: `Could not ${way} the file – try again`,
+    });
   const share = (
     name: string,
     extension: string,
     mimeType: string,
     write: (put: Put, task: Task) => Promise<void>,
-  ): void => run(task => shareFile({ name: `${named(name)}.${extension}`, mimeType, write: put => write(put, task) }));
+    way?: Way,
+  ): void =>
+    run(task => prepareFile({ name: `${named(name)}.${extension}`, mimeType, write: put => write(put, task) }), way);
 
   const eachPage = async (
     { ids, exhibitionId }: LedgerExport,
@@ -59,25 +82,37 @@ export function useSharing(): Sharing {
   };
 
   return {
-    csv: what =>
-      share(what.name, 'csv', CSV_TYPE, async (put, task) => {
-        await put(BYTE_ORDER_MARK + csvLines([LEDGER_HEADER]));
-        await eachPage(what, task, rows => put(csvLines(rows)));
-      }),
-    workbook: what =>
-      share(what.name, 'xlsx', WORKBOOK_TYPE, async (put, task) => {
-        const book = new WorkbookWriter();
-        const putAll = async (pieces: readonly Uint8Array[]): Promise<void> => {
-          for (const piece of pieces) await put(piece);
-        };
-        await putAll(book.startSheet('Ledger', LEDGER_HEADER));
-        await eachPage(what, task, rows => putAll(book.addRows(rows)));
-        await putAll([
-          ...book.startSheet('Policies', POLICY_HEADER),
-          ...book.addRows(policyRows(collection.library.policies)),
-          ...book.end(),
-        ]);
-      }),
+    csv: (what, way) =>
+      share(
+        what.name,
+        'csv',
+        CSV_TYPE,
+        async (put, task) => {
+          await put(BYTE_ORDER_MARK + csvLines([LEDGER_HEADER]));
+          await eachPage(what, task, rows => put(csvLines(rows)));
+        },
+        way,
+      ),
+    workbook: (what, way) =>
+      share(
+        what.name,
+        'xlsx',
+        WORKBOOK_TYPE,
+        async (put, task) => {
+          const book = new WorkbookWriter();
+          const putAll = async (pieces: readonly Uint8Array[]): Promise<void> => {
+            for (const piece of pieces) await put(piece);
+          };
+          await putAll(book.startSheet('Ledger', LEDGER_HEADER));
+          await eachPage(what, task, rows => putAll(book.addRows(rows)));
+          await putAll([
+            ...book.startSheet('Policies', POLICY_HEADER),
+            ...book.addRows(policyRows(collection.library.policies)),
+            ...book.end(),
+          ]);
+        },
+        way,
+      ),
     rows: (name, rows, separator) =>
       share(name, 'csv', CSV_TYPE, put => put(BYTE_ORDER_MARK + csvLines(rows, separator))),
     calendar: (name, text) => share(name, 'ics', 'text/calendar', async (put, task) => put(await text(task))),
@@ -85,7 +120,7 @@ export function useSharing(): Sharing {
       run(async task => {
         const { show, today, library } = collection;
         const { paperSize } = library.settings;
-        await printReport({ name: named(name), paperSize, html: await html({ show, today, paperSize }, task) });
+        return prepareReport({ name: named(name), paperSize, html: await html({ show, today, paperSize }, task) });
       }),
   };
 }
