@@ -1,3 +1,5 @@
+require('./scripts/licences.mjs').writeAppNotices();
+
 const transform = { '\\.[mc]?[jt]sx?$': 'babel-jest' };
 const PUBLISHED_AS_MODULES = [
   '(jest-)?react-native',

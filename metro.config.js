@@ -1,5 +1,7 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
+require('./scripts/licences.mjs').writeAppNotices();
+
 /**
  * Metro configuration
  * https://reactnative.dev/docs/metro

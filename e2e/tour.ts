@@ -98,6 +98,10 @@ export async function tour(user, at) {
   await user.tap('Back');
   await user.tap('Back');
   await stop('settings', 'Your records');
+  await user.tap('Open-source licences');
+  await user.tap(/^@babel\/runtime/);
+  await stop('licences', /Permission is hereby granted/);
+  await user.tap('Close');
   await user.tap(/Week patterns/);
   await stop('week-patterns', 'No week patterns yet');
   await user.tap('New week pattern');

@@ -1,14 +1,17 @@
 // Bundles the command line, so that the installed package needs none of the app's libraries.
-import { rmSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { build } from 'esbuild';
+import { noticesOfFiles, noticesText } from './licences.mjs';
 
 const outdir = process.argv[2] ?? 'dist/cli';
 rmSync(outdir, { recursive: true, force: true });
-await build({
+const { metafile } = await build({
   entryPoints: { 'museum-light': 'src/cli/main.ts' },
   outdir,
   outExtension: { '.js': '.mjs' },
   bundle: true,
+  metafile: true,
   splitting: true,
   platform: 'node',
   format: 'esm',
@@ -21,3 +24,4 @@ await build({
   },
   logLevel: 'warning',
 });
+writeFileSync(join(outdir, 'third-party-licences.txt'), noticesText(noticesOfFiles(Object.keys(metafile.inputs))));

@@ -4,6 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { assertNoticed } from './licences.mjs';
 
 const folder = mkdtempSync(join(tmpdir(), 'museum-light-native-'));
 const run = (command, ...args) => execFileSync(command, args, { encoding: 'utf8', maxBuffer: 2 ** 28 });
@@ -11,6 +12,9 @@ const reactNative = (...args) => run(process.execPath, 'node_modules/react-nativ
 const read = path => readFileSync(path, 'utf8');
 const filesIn = path => readdirSync(path, { recursive: true }).map(name => join(path, name));
 const hermesc = `node_modules/hermes-compiler/hermesc/${{ linux: 'linux64', darwin: 'osx', win32: 'win64' }[process.platform]}-bin/hermesc`;
+
+const linked = Object.values(JSON.parse(reactNative('config')).dependencies);
+const linkedOn = platform => linked.filter(({ platforms }) => platforms[platform]);
 
 for (const platform of ['android', 'ios']) {
   const bundle = join(folder, `${platform}.js`);
@@ -26,7 +30,18 @@ for (const platform of ['android', 'ios']) {
     'index.js',
     '--bundle-output',
     bundle,
+    '--sourcemap-output',
+    `${bundle}.map`,
   );
+  const { sources } = JSON.parse(read(`${bundle}.map`));
+  assertNoticed(sources);
+  // A library that is bundled but not linked throws as the app starts.
+  for (const { name } of linked.filter(({ platforms }) => !platforms[platform])) {
+    assert.ok(
+      !sources.some(path => path.includes(join('node_modules', name, '/'))),
+      `${name} is not linked on ${platform}`,
+    );
+  }
   // fflate's one worker (ch2) belongs to its asynchronous calls, which the app does not make.
   const lacking = read(bundle).match(
     /\.toSorted\(|\bTemporal\.Now|new Worker\((?!ch2)|WebAssembly\.|Intl\.(PluralRules|RelativeTimeFormat|ListFormat|Segmenter)\(/g,
@@ -38,31 +53,27 @@ for (const platform of ['android', 'ios']) {
   );
 }
 
-const linked = Object.values(JSON.parse(reactNative('config')).dependencies);
 const NATIVE = [
   '@op-engineering/op-sqlite',
   '@react-native-documents/picker',
-  ...[
-    'file-access',
-    'get-random-values',
-    'html-to-pdf',
-    'localize',
-    'safe-area-context',
-    'screens',
-    'share',
-    'svg',
-  ].map(name => `react-native-${name}`),
+  ...['file-access', 'get-random-values', 'html-to-pdf', 'localize', 'safe-area-context', 'screens', 'svg'].map(
+    name => `react-native-${name}`,
+  ),
 ];
-assert.deepEqual(
-  linked
-    .filter(({ platforms }) => platforms.android && platforms.ios)
+const namesOn = platform =>
+  linkedOn(platform)
     .map(({ name }) => name)
-    .sort(),
-  NATIVE,
-);
+    .sort();
+assert.deepEqual(namesOn('android'), [...NATIVE, 'react-native-share'].sort());
+assert.deepEqual(namesOn('ios'), NATIVE);
 reactNative('codegen', '--platform', 'all', '--outputPath', join(folder, 'codegen'));
 const generated = filesIn(join(folder, 'codegen')).filter(path => /\.(h|cpp|mm|java)$/.test(path));
 assert.ok(generated.length > 0, 'Codegen wrote nothing');
+const providers = generated.filter(path => /RCT\w+Providers?\.mm$/.test(path));
+assert.ok(
+  providers.length > 0 && !providers.some(path => read(path).includes('RNShare')),
+  'iOS would look for react-native-share',
+);
 console.log(`autolinking found ${linked.length} libraries, and codegen wrote ${generated.length} files`);
 
 const tagsIn = path =>
@@ -87,10 +98,23 @@ const permissions = manifests.flatMap(path =>
     .map(name => `${name} in ${path}`),
 );
 assert.deepEqual(permissions, [], 'A release build would ask for permissions');
+// The App Store refuses an upload whose code names one of these without a purpose string, even if it is never run.
+const NEEDS_PURPOSE =
+  /\b(PHPhotoLibrary|PHAsset|ALAssetsLibrary|UIImageWriteToSavedPhotosAlbum|AVCaptureDevice|AVAudioRecorder|CLLocationManager|CNContactStore|EKEventStore|CBCentralManager|CMMotionActivityManager|MPMediaLibrary|SFSpeechRecognizer|HKHealthStore|ATTrackingManager)\b/;
+const iosSources = ['ios/MuseumLight', ...linkedOn('ios').map(({ root }) => root)]
+  .flatMap(filesIn)
+  .filter(path => /\.(m|mm|swift)$/.test(path));
+assert.deepEqual(
+  iosSources.filter(path => NEEDS_PURPOSE.test(read(path))),
+  [],
+  'The App Store would ask for a purpose string',
+);
 assert.doesNotMatch(read('ios/MuseumLight/Info.plist'), /UsageDescription/);
 assert.match(
   read('ios/MuseumLight/PrivacyInfo.xcprivacy'),
   /NSPrivacyCollectedDataTypes<\/key>\s*<array\/>\s*<key>NSPrivacyTracking<\/key>\s*<false\/>/,
 );
-console.log(`no permission in ${manifests.length} release manifests or in Info.plist, and no data collected`);
+console.log(
+  `no permission in ${manifests.length} release manifests, ${iosSources.length} iOS sources or Info.plist, and no data collected`,
+);
 rmSync(folder, { recursive: true });

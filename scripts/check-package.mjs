@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -21,6 +21,17 @@ const installed = readdirSync(join(folder, 'node_modules'), { recursive: true })
 const megabytes = installed.reduce((sum, name) => sum + statSync(join(folder, 'node_modules', name)).size, 0) / 2 ** 20;
 assert.ok(megabytes < 25, `${megabytes} MB`);
 assert.ok(!installed.includes('react-native'));
+
+for (const [bundle, library] of [
+  ['cli', 'commander'],
+  ['web', 'react'],
+]) {
+  const notices = readFileSync(
+    join(folder, 'node_modules/museum-light-tracker/dist', bundle, 'third-party-licences.txt'),
+    'utf8',
+  );
+  assert.match(notices, new RegExp(`^${library} [\\d.]+\\n[^=]*Permission is hereby granted`, 'm'));
+}
 
 const command = join(folder, 'node_modules/.bin/museum-light');
 const sheet = utils.aoa_to_sheet([

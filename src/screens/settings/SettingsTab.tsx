@@ -20,6 +20,7 @@ import { useAskedEdit } from '../shared/useAsking';
 import { useQuery } from '../shared/useQuery';
 import { exportChoices } from '../sharing/exportChoices';
 import { useSharing } from '../sharing/useSharing';
+import { Licences } from './Licences';
 
 const UNITS = [
   { value: 'lux', label: 'Lux' },
@@ -152,6 +153,7 @@ export const SettingsTab = observer(function SettingsTab(): ReactElement {
         </Hint>
         <Hint>It works offline, has no account and collects no data.</Hint>
         <Figure label="Version" value={version} />
+        <Licences />
       </Section>
     </Screen>
   );
