@@ -33,7 +33,7 @@ for (const platform of ['android', 'ios']) {
     '--sourcemap-output',
     `${bundle}.map`,
   );
-  const { sources } = JSON.parse(read(`${bundle}.map`));
+  const sources = JSON.parse(read(`${bundle}.map`)).sections.flatMap(({ map }) => map.sources);
   assertNoticed(sources);
   // A library that is bundled but not linked throws as the app starts.
   for (const { name } of linked.filter(({ platforms }) => !platforms[platform])) {

@@ -11,6 +11,7 @@ const manifestOf = folder => JSON.parse(read(join(folder, 'package.json')));
 /** Brought in by the bundlers, or by a library that has them as peers. */
 const UNIMPORTED = [
   '@babel/runtime',
+  '@react-native/js-polyfills',
   '@sqlite.org/sqlite-wasm',
   'react-native-screens',
   'react-native-web',
