@@ -62,7 +62,7 @@ globalThis.__OPSQLiteProxy = {
       async execute(sql, values = []) {
         try {
           // Android 7 to 12 has no folder for temporary files, which SQLite wants once a statement changes many rows.
-          if (JSON.stringify(values).length > 65536 && database.pragma('temp_store', { simple: true }) !== 2)
+          if (JSON.stringify(values).length > 16_384 && database.pragma('temp_store', { simple: true }) !== 2)
             throw new Error('disk I/O error');
           if (storage.full && /^(INSERT|UPDATE|DELETE|CREATE|ALTER)/.test(sql))
             throw new Error('database or disk is full');

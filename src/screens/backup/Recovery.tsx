@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { PLAIN_OPTIONS, Show } from '../../formats/wording/show';
-import { shareFile } from '../../platform/files';
+import { saveFile } from '../../platform/files';
 import type { SessionState } from '../../state/session';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
@@ -16,7 +16,7 @@ function WithoutRoom(): ReactElement {
   const session = useSession();
   const start = useTask();
   const backUp = (): void =>
-    void start(task => shareFile(session.backupOfUnopened(task)), { message: 'Could not make the backup – try again' });
+    void start(task => saveFile(session.backupOfUnopened(task)), { message: 'Could not make the backup – try again' });
   return <>{session.holdsRecords && <Button icon="backup" label="Back up now" onPress={backUp} />}</>;
 }
 
