@@ -38,7 +38,7 @@ test('a backup is saved, recorded and leaves no copy in the cache', async () => 
 test.each([
   ['cancelled', 'No backup was kept.'],
   ['unwritten', /^Could not make the backup/],
-  ['throws', /^Could not make the backup/],
+  ['throws', /^Storage is full/],
 ])('a backup whose saving is %s does not count', async (saving, message) => {
   phone.saving = saving;
   await user.tap('Settings', 'tab');

@@ -145,6 +145,7 @@ export const files = {
     await user.see(/holds 1 object, 1 period, 1 entry.*replace the 2 objects/);
     await user.tap('Restore');
     await user.tap(/Before a restore/);
+    await user.tap('Restore this copy');
     await user.see(/holds 2 objects.*replace the 1 object/);
     await user.tap('Restore');
     await user.see(/with changes since/);
