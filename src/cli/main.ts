@@ -8,6 +8,11 @@ function isoDate(text: string): Day {
   return day;
 }
 
+function rowNumber(text: string): number {
+  if (!/^[1-9]\d*$/.test(text)) throw new InvalidArgumentError('Give a row number, counting from 1.');
+  return Number(text);
+}
+
 function fileCommand(name: string): Command {
   return program
     .command(name)
@@ -21,6 +26,8 @@ function fileCommand(name: string): Command {
     .addOption(
       new Option('--decimal <mark>', 'for a file whose numbers could be read either way').choices(['point', 'comma']),
     )
+    .option('--sheet <name>', 'the one sheet of a workbook to read')
+    .option('--header-row <number>', 'the row that holds the headings', rowNumber)
     .option('--json', 'print exact figures as JSON');
 }
 
@@ -35,6 +42,7 @@ const program = new Command('museum-light')
 fileCommand('forecast')
   .description('forecast each object in object lists, ledgers, policy tables or a backup')
   .argument('<file...>', 'CSV, TSV, workbook or backup files, read in order')
+  .option('--id-column <name>', 'the column that identifies an object, by heading or letter')
   .option('--replace', 'let a later file replace what an earlier one says of the same days')
   .option('--today <date>', 'the day to forecast from, as YYYY-MM-DD', isoDate)
   .action(async (files, options) => (await import('./forecast')).forecastCommand(files, { today, ...options }));
@@ -42,6 +50,7 @@ fileCommand('forecast')
 fileCommand('dose')
   .description('add up the readings of a light logger')
   .argument('<file>', 'a CSV, TSV or workbook of times and light levels')
+  .option('--time-column <name>', 'the column of times, by heading or letter')
   .option('--column <name>', 'the light column, where there are several')
   .option('--sensor <name>', 'the sensor, where the rows of several are mixed')
   .addOption(new Option('--unit <unit>', 'the unit, where the header does not give it').choices(['lux', 'fc']))

@@ -20,6 +20,10 @@ export const show = new Show(PLAIN_OPTIONS);
 const FLAGS: Record<keyof Answers, string> = {
   dateOrder: '--date-order',
   decimal: '--decimal',
+  sheet: '--sheet',
+  headerRow: '--header-row',
+  idColumn: '--id-column',
+  timeColumn: '--time-column',
   column: '--column',
   unit: '--unit',
   sensor: '--sensor',

@@ -6,6 +6,8 @@ import { insertRows } from './tables';
 export interface DeviceState {
   readonly lastBackupAt?: Timestamp | null;
   readonly changedAt?: Timestamp | null;
+  /** How the last files were read, as JSON. */
+  readonly importChoices?: string;
   /** The first change that no backup holds. */
   readonly unsavedSince?: Timestamp | null;
   /** Set by a change, and cleared by the daily safety copy. */

@@ -82,8 +82,8 @@ export class SafetyCopies {
       database.transaction(async sql => {
         const state = await records.read(readDeviceState);
         const facts: Partial<SafetyCopy> = {
-          unsavedSince: null,
-          ...state,
+          lastBackupAt: state.lastBackupAt ?? null,
+          unsavedSince: state.unsavedSince ?? null,
           changedAt: state.changedAt ?? state.uncopiedSince,
           objects: await records.read(main => main.value<number>('SELECT count(*) FROM objects')),
           irreplaceable: reason === 'restore' && Boolean(state.unsavedSince),

@@ -1,6 +1,7 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
-import { Refusal } from '../../domain/records/changes';
 import { toIso } from '../../domain/day';
+import { Refusal } from '../../domain/records/changes';
+import { columnLetters } from '../table/pointing';
 import type { ExportCell, ExportRow } from './ledgerRows';
 
 /** SheetJS builds a workbook in one step, which stops the interface for seconds, so sheets are streamed here instead. */
@@ -47,10 +48,6 @@ function cellXml(cell: ExportCell, place: string): string {
   return serial < FIRST_SOUND_SERIAL ? cellXml(toIso(cell.day), place) : `<c r="${place}" s="2"><v>${serial}</v></c>`;
 }
 
-function columnName(index: number): string {
-  return (index < 26 ? '' : columnName(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
-}
-
 function relations(targets: readonly (readonly [type: string, path: string])[]): string {
   const links = targets.map(
     ([type, path], index) => `<Relationship Id="rId${index + 1}" Type="${RELATION}/${type}" Target="${path}"/>`,
@@ -87,7 +84,7 @@ export class WorkbookWriter {
   addRows(rows: readonly ExportRow[]): Uint8Array[] {
     const xml = rows.map(cells => {
       const row = ++this.rowCount;
-      return `<row r="${row}">${cells.map((cell, index) => cellXml(cell, columnName(index) + row)).join('')}</row>`;
+      return `<row r="${row}">${cells.map((cell, index) => cellXml(cell, columnLetters(index) + row)).join('')}</row>`;
     });
     if (this.rowCount > MOST_ROWS)
       throw new Refusal('These are more rows than a workbook allows. Export as CSV instead.');

@@ -1,8 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-browser.js';
 import { detect } from 'chardet';
 import { Refusal } from '../../domain/records/changes';
+import { finish } from '../../domain/work';
 import { delimitedTable } from './delimited';
-import { NOT_A_TABLE, type Table } from './table';
+import { NOT_A_TABLE, type Run, type Table } from './table';
 
 const MAX_BYTES = 50 * 1024 * 1024;
 const SAMPLE_BYTES = 4096;
@@ -24,7 +25,11 @@ function decode(bytes: Uint8Array): string {
 }
 
 /** The sheets of a workbook, or the one table of a text file. `isKnown` marks the cells that show the right separator. */
-export async function openTables(bytes: Uint8Array, isKnown: (text: string) => boolean): Promise<Table[]> {
+export async function openTables(
+  bytes: Uint8Array,
+  isKnown: (text: string) => boolean,
+  _run: Run = finish,
+): Promise<Table[]> {
   checkFileSize(bytes.length);
   const startsWith = (magic: number[]): boolean => magic.every((byte, index) => bytes[index] === byte);
   const workbooks = startsWith(ZIP) || startsWith(OLD_EXCEL) ? await import('./workbook') : null;

@@ -16,6 +16,8 @@ export type OnRow = (cells: readonly Cell[], row: number, fault?: string) => voi
 export interface Table {
   /** The sheet's name in a workbook. */
   readonly sheet: string | null;
+  /** A sheet that the workbook does not show. It is read only when chosen. */
+  readonly hidden?: boolean;
   /** Null in a workbook. */
   readonly separator: string | null;
   /** The first rows, in which to look for the header. */
@@ -31,12 +33,28 @@ export interface Problem {
   readonly sheet?: string;
 }
 
+/** Each row of a file is counted in exactly one of these. Rows with nothing in them are no rows. */
+export interface RowCounts {
+  readonly imported: number;
+  readonly unchanged: number;
+  readonly problems: number;
+  /** In or above the header, or skipped. */
+  readonly passedOver: number;
+}
+
+/** Runs long work: at once in the command, and with progress in the app. */
+export type Run = <T>(work: Work<T>, label: string) => T | Promise<T>;
+
 export type DecimalMark = 'point' | 'comma';
 
 /** What a user has said about a file that could not tell. */
 export interface Answers {
   readonly dateOrder?: DateOrder;
   readonly decimal?: DecimalMark;
+  readonly sheet?: string;
+  readonly headerRow?: number;
+  readonly idColumn?: string;
+  readonly timeColumn?: string;
   readonly column?: string;
   readonly unit?: 'lux' | 'fc';
   readonly sensor?: string;

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import type { Refusal } from '../../domain/records/changes';
-import { type Answers, type Problem, Question } from '../../formats/table/table';
+import { namesOf } from '../../domain/records/field';
+import { type Answers, type Problem, Question, type RowCounts } from '../../formats/table/table';
 import { Button } from '../../ui/Button';
-import { Row, Ruled, Section, Stack } from '../../ui/layout';
+import { Figure, Row, Ruled, Section, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notices';
 import { Text } from '../../ui/Text';
 import { useCollection } from '../shared/session';
@@ -45,6 +46,27 @@ export function Problems({ problems }: { problems: readonly Problem[] }): ReactE
       {problems.length > shown && (
         <Button kind="quiet" label="Show more problems" onPress={() => setShown(shown * 3)} />
       )}
+    </Section>
+  );
+}
+
+const COUNTS: Record<keyof RowCounts, string> = {
+  imported: 'To import',
+  unchanged: 'Unchanged',
+  problems: 'With a problem',
+  passedOver: 'Header, or passed over',
+};
+
+/** Where every row of the file goes. */
+export function RowAccount({ counts }: { counts: RowCounts }): ReactElement {
+  const { show } = useCollection();
+  const kinds = namesOf(COUNTS).filter(kind => counts[kind]);
+  const total = kinds.reduce((sum, kind) => sum + counts[kind], 0);
+  return (
+    <Section title={`${show.count(total, 'row')} read`}>
+      {kinds.map(kind => (
+        <Figure key={kind} label={COUNTS[kind]} value={show.number(counts[kind])} />
+      ))}
     </Section>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Refusal } from '../../domain/records/changes';
 import { checkFileSize } from '../../formats/table/openTables';
+import type { Run } from '../../formats/table/table';
 import { pickFile } from '../../platform/files';
 import { readWhole } from '../../platform/fileTypes';
 import type { Task } from '../../state/task';
@@ -15,7 +16,7 @@ export interface Reading<Input, Result> {
 }
 
 interface Steps<Input, Result> {
-  readonly open: (bytes: Uint8Array) => Promise<Input>;
+  readonly open: (bytes: Uint8Array, run: Run) => Promise<Input>;
   readonly read: (input: Input, task: Task) => Promise<Result>;
 }
 
@@ -31,13 +32,13 @@ export function useReading<Input, Result>({
   const start = useTask();
   const { toast } = useDialogs();
   const [reading, setReading] = useState<Reading<Input, Result> | null>(null);
-  const run = (name: string, inputOf: () => Promise<Input>): Promise<boolean> =>
+  const run = (name: string, inputOf: (task: Task) => Promise<Input>): Promise<boolean> =>
     start(
       async task => {
         let input: Input | null = null;
         try {
           task.begin('Reading the file');
-          input = await inputOf();
+          input = await inputOf(task);
           setReading({ name, input, outcome: await read(input, task) });
         } catch (error) {
           if (!(error instanceof Refusal)) throw error;
@@ -52,9 +53,9 @@ export function useReading<Input, Result>({
     pick: async () => {
       const file = await pickFile().catch(() => toast({ text: 'Could not open the file – try again' }));
       if (!file) return;
-      await run(file.name, async () => {
+      await run(file.name, async task => {
         checkFileSize(file.size);
-        return open(await readWhole(file));
+        return open(await readWhole(file), (work, label) => task.begin(label).run(work));
       });
     },
   };
