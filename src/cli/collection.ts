@@ -7,9 +7,10 @@ import type { Id } from '../domain/records/values';
 import { finish } from '../domain/work';
 import { isBackup, LineSplitter } from '../formats/backup/backupFile';
 import { type Backup, BackupReader } from '../formats/backup/backupReader';
-import { importTables, openImport } from '../formats/import/importTables';
+import { importTables, omissions, openImport } from '../formats/import/importTables';
 import { unusedHeadings } from '../formats/import/mapping';
 import { checkFileSize } from '../formats/table/openTables';
+import type { RowCounts } from '../formats/table/table';
 import { type FileProblem, type Options, problemOf, readFile } from './output';
 
 /** Null for any other file. A backup has no limit on its size, so it is read in pieces. */
@@ -30,10 +31,21 @@ function readBackup(file: string): Backup | null {
   }
 }
 
+/** How a file was read. */
+export interface FileAccount {
+  readonly file: string;
+  readonly rows: RowCounts;
+  /** `columns` gives the file's heading for each of ours. */
+  readonly tables: readonly { sheet: string | null; headerRow: number; columns: Record<string, string> }[];
+  readonly unusedSheets: readonly string[];
+  readonly notes: readonly string[];
+}
+
 /** The records of several files, merged in memory by the app's own import. */
 export class FileCollection {
   readonly problems: FileProblem[] = [];
   readonly unusedColumns = new Set<string>();
+  readonly files: FileAccount[] = [];
   private readonly byId = new Map<Id, Ledger>();
   private policies: readonly Policy[] = [];
   private exhibitions: readonly Exhibition[] = [];
@@ -62,7 +74,7 @@ export class FileCollection {
   }
 
   private async addTables(file: string, options: Options): Promise<void> {
-    const mappings = await openImport(readFile(file, checkFileSize));
+    const mappings = await openImport(readFile(file, checkFileSize), options);
     const context = {
       today: options.today,
       now: new Date().toISOString(),
@@ -70,12 +82,25 @@ export class FileCollection {
       showDate: toIso,
       exhibitions: this.exhibitions,
     };
-    const { tables, edits, policies, problems } = await importTables(
+    const { tables, edits, policies, problems, counts } = await importTables(
       { mappings, answers: options, replace: Boolean(options.replace) },
       { policies: this.policies, ledgersFor: async () => this.ledgers, context, run: finish },
     );
     for (const { after } of edits) this.byId.set(after.object.id, after);
     for (const heading of tables.flatMap(({ mapping }) => unusedHeadings(mapping))) this.unusedColumns.add(heading);
+    this.files.push({
+      file,
+      rows: counts,
+      tables: tables.map(({ mapping }) => ({
+        sheet: mapping.table.sheet,
+        headerRow: mapping.headerRow,
+        columns: Object.fromEntries(
+          [...mapping.sources].map(([{ heading }, place]) => [heading, mapping.headings[place as number]!]),
+        ),
+      })),
+      unusedSheets: mappings.flatMap(({ used, table }) => (used ? [] : table.sheet!)),
+      notes: omissions(mappings),
+    });
     this.policies = policies;
     for (const problem of problems) this.problems.push({ file, ...problem });
   }

@@ -7,7 +7,7 @@ import { toLuxHours } from '../domain/quantities';
 import type { Ledger } from '../domain/records/ledger';
 import { chunks } from '../domain/work';
 import { verdictOf } from '../formats/wording/verdict';
-import { FileCollection } from './collection';
+import { type FileAccount, FileCollection } from './collection';
 import { type Options, printProblems, printTable, show } from './output';
 
 const TITLE_WIDTH = 32;
@@ -72,10 +72,23 @@ export function commandRows(ledger: Ledger, today: Day): string[][] {
   });
 }
 
+function accountLines({ file, rows, tables, notes }: FileAccount): string[] {
+  const { imported, unchanged, problems, passedOver } = rows;
+  const guessed = tables.flatMap(({ columns }) =>
+    Object.entries(columns).flatMap(([ours, theirs]) => (ours === theirs ? [] : `“${theirs}” as ${ours}`)),
+  );
+  const total = show.count(imported + unchanged + problems + passedOver, 'row');
+  return [
+    `${file}: ${total}, of which ${show.number(imported)} imported, ${show.number(unchanged)} unchanged, ${show.number(problems)} with a problem and ${show.number(passedOver)} header or passed over.`,
+    ...(guessed.length ? [`Read ${guessed.join(', ')}.`] : []),
+    ...notes,
+  ];
+}
+
 export async function forecastCommand(files: readonly string[], options: Options): Promise<void> {
   const collection = new FileCollection();
   for (const file of files) await collection.add(file, options);
-  const { ledgers, problems } = collection;
+  const { ledgers, problems, files: accounts } = collection;
   const unusedColumns = [...collection.unusedColumns];
 
   if (options.json) {
@@ -85,11 +98,14 @@ export async function forecastCommand(files: readonly string[], options: Options
         (index ? ',' : '') + JSON.stringify(page.map(ledger => commandFigures(ledger, options.today))).slice(1, -1),
       );
     }
-    process.stdout.write(`],${JSON.stringify({ unusedColumns, problems }).slice(1)}\n`);
+    process.stdout.write(
+      `],${JSON.stringify({ files: accounts, unusedSheets: accounts.flatMap(each => each.unusedSheets), unusedColumns, problems }).slice(1)}\n`,
+    );
   } else {
     const header = ['Number', 'Title', 'Period', 'Allowance', 'Remaining', 'Planned', 'Verdict'];
     if (ledgers.length) printTable([header, ...ledgers.flatMap(ledger => commandRows(ledger, options.today))], 3);
     console.log(`\n${show.count(ledgers.length, 'object')}, as of ${toIso(options.today)}. Figures are lux-hours.`);
+    for (const line of accounts.flatMap(accountLines)) printTable([[line]]);
     if (unusedColumns.length) printTable([['Columns not used:', unusedColumns.join(', ')]]);
   }
   printProblems(problems, options.json);

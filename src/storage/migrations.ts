@@ -52,6 +52,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   // Each entry starts as a display of its own, which `upgradeRecords` then joins up.
   [
     `ALTER TABLE objects ADD COLUMN sample_edited INTEGER NOT NULL DEFAULT 0`,
+    `ALTER TABLE objects ADD COLUMN details JSON_TEXT NOT NULL DEFAULT '[]'`,
     `CREATE TABLE displays (id TEXT PRIMARY KEY, object_id TEXT NOT NULL REFERENCES objects ON DELETE CASCADE,
       exhibition_id TEXT REFERENCES exhibitions, spot TEXT, ending TEXT NOT NULL, starts_with_exhibition INTEGER NOT NULL,
       taken_down INTEGER NOT NULL, review TEXT)`,

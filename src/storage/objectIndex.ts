@@ -33,10 +33,10 @@ const bitOf = (filter: Filter): number => 1 << FILTERS.indexOf(filter);
 
 export function writeIndex(sql: Sql, ledgers: readonly Ledger[], today: Day): Promise<void> {
   const rows = ledgers.map(ledger => {
-    const { id, accessionNo, title, location } = ledger.object;
+    const { id, accessionNo, title, location, details } = ledger.object;
     const stands = standing(ledger, today);
     const flags = FILTERS.reduce((bits, filter) => bits | (stands[filter] ? bitOf(filter) : 0), 0);
-    const text = searchKey(`${accessionNo} ${title} ${location ?? ''}`);
+    const text = searchKey([accessionNo, title, location, ...details.map(({ value }) => value)].join(' '));
     return [
       id,
       uniqueKey(accessionNo),
@@ -55,7 +55,7 @@ export function staleIds(sql: Sql, today: Day): Promise<Id[]> {
   return sql.values('SELECT object_id FROM object_index WHERE valid_until < ? OR valid_from > ?', today, today);
 }
 
-/** Every word of the search must stand in the number, title or location. */
+/** Every word of the search must stand in the number, title, location or details. */
 export async function selectIds(sql: Sql, { search = '', filter, byShare, limit = -1 }: Selection): Promise<Id[]> {
   const words = searchKey(search).split(/\s+/).filter(Boolean).slice(0, 20);
   const tests = ['true', ...words.map(() => 'instr(search_key, ?)'), ...(filter ? [`flags & ${bitOf(filter)}`] : [])];

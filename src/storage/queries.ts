@@ -1,3 +1,4 @@
+import { uniqueKey } from '../domain/accession';
 import { type Day, toIso } from '../domain/day';
 import type { HistoryEvent } from '../domain/records/history';
 import type { Ledger } from '../domain/records/ledger';
@@ -68,6 +69,14 @@ export class Queries {
 
   idsWithPolicy(policyId: Id): Promise<Id[]> {
     return this.inOrder('SELECT id FROM objects WHERE policy_id = ?', policyId);
+  }
+
+  /** Each name once, whatever its letter case. */
+  async detailNames(): Promise<string[]> {
+    const names = await this.database.read(sql =>
+      sql.values<string>(`SELECT DISTINCT value ->> 0 FROM objects, json_each(details) WHERE details <> '[]'`),
+    );
+    return [...new Map(names.map(name => [uniqueKey(name), name])).values()];
   }
 
   idsInExhibition(exhibitionId: Id): Promise<Id[]> {

@@ -1,14 +1,18 @@
-import { tidyAccessionNo } from '../accession';
+import { tidyAccessionNo, uniqueKey } from '../accession';
 import { type ActionContext, Refusal, sameValue } from '../records/changes';
 import { checked, objectFields } from '../records/checks';
 import type { Ledger } from '../records/ledger';
 import { makeObject, type MuseumObject, type ObjectFields, type Policy } from '../records/records';
+import type { Detail } from '../records/values';
 
 /** The policy is given as a record. */
-export type Description = Omit<ObjectFields, 'policyId'>;
+export type Description = Omit<ObjectFields, 'policyId' | 'details'> & Partial<Pick<ObjectFields, 'details'>>;
 
 function tidied(fields: Description, policy: Policy | null): ObjectFields {
+  const names = (fields.details ?? []).map(({ name }) => uniqueKey(name));
+  if (new Set(names).size < names.length) throw new Refusal('Two details have the same name');
   return checked(objectFields, {
+    details: [],
     ...fields,
     accessionNo: tidyAccessionNo(fields.accessionNo),
     policyId: policy?.id ?? null,
@@ -26,6 +30,16 @@ export function newLedger(fields: Description, policy: Policy | null, { newId, n
 }
 
 export function editObject(ledger: Ledger, fields: Description, policy: Policy | null, { now }: ActionContext): Ledger {
-  const object = { ...ledger.object, ...tidied(fields, policy) };
+  const object = { ...ledger.object, ...tidied({ details: ledger.object.details, ...fields }, policy) };
   return sameValue(object, ledger.object) ? ledger : { ...ledger, policy, object: { ...object, updatedAt: now } };
+}
+
+/** Those given replace those of their name, and the rest stay. */
+export function withDetails(held: readonly Detail[], given: readonly Detail[]): readonly Detail[] {
+  if (!given.length) return held;
+  const byName = new Map(held.map(detail => [uniqueKey(detail.name), detail]));
+  for (const { name, value } of given)
+    byName.set(uniqueKey(name), { name: byName.get(uniqueKey(name))?.name ?? name, value });
+  const merged = [...byName.values()];
+  return sameValue(merged, held) ? held : merged;
 }

@@ -21,6 +21,7 @@ export type FieldKind =
   | 'serviceHours'
   | 'extras'
   | 'dayDoses'
+  | 'details'
   /** Ids or names that only the app reads. */
   | 'names';
 

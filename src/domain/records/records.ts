@@ -3,7 +3,7 @@ import { NO_END } from '../day';
 import { isPacked } from '../dose/readings';
 import { blanksOf, field, makerOf, type RecordOf, UNSEEN } from './field';
 import { ROOM_FIELDS, WEEK_FIELDS, WEEKLY_FIELDS } from './light';
-import { bounded, type DayDose, listOf, optionalText, requiredText, VALID } from './values';
+import { bounded, type DayDose, type Detail, listOf, optionalText, requiredText, VALID } from './values';
 
 /**
  * Every record, defined once. Its type, checks, blank, stored row, history and table columns all come from here. Each
@@ -31,6 +31,12 @@ export const OBJECT_FIELDS = {
   policyId: field('text', VALID.id.nullable(), { blank: null, history: 'Policy', heading: 'Policy' }),
   location: field('text', optionalText('Location'), { blank: null, history: null, heading: 'Location' }),
   notes: field('text', optionalText('Notes', 30_000), { blank: null, history: null, heading: 'Notes' }),
+  /** In a table, each has a column of its own. */
+  details: field(
+    'details',
+    listOf<Detail>(z.object({ name: requiredText('A detail’s name'), value: requiredText('A detail', 30_000) })),
+    { blank: [], ...UNSEEN },
+  ),
 };
 
 const BUDGET_FIELDS = {

@@ -2,7 +2,7 @@ import { type Day, fromIso, NO_END, toIso } from '../day';
 import { type FieldKind, type Fields, makerOf } from './field';
 import type { ExtraLight } from './light';
 import { RECORDS, type RecordTypes, TABLE_NAMES, type TableName } from './records';
-import type { DayDose } from './values';
+import type { DayDose, Detail } from './values';
 
 /** Records as rows of plain values with readable dates. The database, the history and a backup all hold these. */
 
@@ -50,6 +50,11 @@ const CODECS: Record<FieldKind, Codec> = {
   extras: [
     (extras: ExtraLight[]) => extras.map(({ day, lux, hours }) => [toIso(day), lux, hours]),
     (cells: StoredRow[]) => cells.map(([day, lux, hours]) => ({ day: readDay(day), lux, hours })),
+    true,
+  ],
+  details: [
+    (details: Detail[]) => details.map(({ name, value }) => [name, value]),
+    (cells: StoredRow[]) => cells.map(([name, value]) => ({ name, value })),
     true,
   ],
   dayDoses: [

@@ -14,6 +14,12 @@ export interface DayDose {
   readonly dose: Dose;
 }
 
+/** A fact that the app has no field for, such as an object's artist. */
+export interface Detail {
+  readonly name: string;
+  readonly value: string;
+}
+
 export function bounded(least: number, most: number, message: string): z.ZodNumber {
   return z.number(message).int(message).min(least, message).max(most, message);
 }

@@ -12,11 +12,11 @@ function textOf(cell: ExportCell): string {
   return typeof cell === 'number' ? plainNumber(cell) : toIso(cell.day);
 }
 
-export function csvLines(rows: readonly ExportRow[], delimiter = ','): string {
+export function csvLines(rows: readonly ExportRow[]): string {
   return rows.length
     ? `${Papa.unparse(
         rows.map(row => row.map(textOf)),
-        { delimiter, escapeFormulae: FORMULA_START },
+        { escapeFormulae: FORMULA_START },
       )}\r\n`
     : '';
 }

@@ -1,3 +1,4 @@
+import { uniqueKey } from '../../domain/accession';
 import { type Day, isOngoing, NO_END, toIso } from '../../domain/day';
 import { DOSE_PARTS } from '../../domain/dose/dayDose';
 import { countedDoses } from '../../domain/dose/split';
@@ -8,7 +9,7 @@ import type { Ledger } from '../../domain/records/ledger';
 import { type ExtraLight, opensOn, WEEKDAYS } from '../../domain/records/light';
 import type { Entry, Period, Policy } from '../../domain/records/records';
 import type { DayDose, Id } from '../../domain/records/values';
-import { LEDGER_COLUMNS, type LedgerColumn, POLICY_COLUMNS } from '../import/columns';
+import { DETAIL_PREFIX, LEDGER_COLUMNS, type LedgerColumn, POLICY_COLUMNS } from '../import/columns';
 import { numberForField } from '../typed/typed';
 import { shortWeekday } from '../wording/show';
 import { PART_LABELS } from '../wording/verdict';
@@ -37,7 +38,7 @@ export function plainNumber(value: number): string {
 
 const hundredths = (value: number): string => plainNumber(fromHundredths(value));
 
-function cellOf({ kind }: LedgerColumn, value: unknown): ExportCell {
+export function exportCell({ kind }: LedgerColumn, value: unknown): ExportCell {
   if (value === null || value === undefined) return null;
   switch (kind) {
     case 'day':
@@ -79,6 +80,7 @@ function cellOf({ kind }: LedgerColumn, value: unknown): ExportCell {
         .trim();
     case 'names':
       return (value as string[]).join(' ');
+    case 'details':
     case 'text':
     case 'count':
     case 'status':
@@ -111,7 +113,7 @@ export function ledgerRows(
       period: period && (period.prior ? period : { ...period, priorEnteredOn: null }),
     };
     return LEDGER_COLUMNS.map(column =>
-      cellOf(column, (records[column.group] as Record<string, unknown> | undefined)?.[column.field]),
+      exportCell(column, (records[column.group] as Record<string, unknown> | undefined)?.[column.field]),
     );
   };
   const shows = new Map(ledger.displays.map(({ id, exhibitionId }) => [id, exhibitionId]));
@@ -140,6 +142,22 @@ export function ledgerRows(
   return [...rows, ...bare.map(period => [...cells(period), ...COMPUTED.map(() => null)])];
 }
 
+/** A header, and the rows of each ledger under it, with a column for each of these details. */
+export function ledgerTable(
+  detailNames: readonly string[],
+  ...given: [context: Parameters<typeof ledgerRows>[1], onlyExhibition?: Id]
+): { header: string[]; rowsOf: (ledger: Ledger) => ExportRow[] } {
+  const keys = detailNames.map(uniqueKey);
+  return {
+    header: [...LEDGER_HEADER, ...detailNames.map(name => DETAIL_PREFIX + name)],
+    rowsOf(ledger) {
+      const values = new Map(ledger.object.details.map(({ name, value }) => [uniqueKey(name), value]));
+      const details = keys.map(key => values.get(key) ?? null);
+      return ledgerRows(ledger, ...given).map(row => row.concat(details));
+    },
+  };
+}
+
 export function policyRows(policies: readonly Policy[]): ExportRow[] {
-  return policies.map(policy => POLICY_COLUMNS.map(column => cellOf(column, policy[column.field as keyof Policy])));
+  return policies.map(policy => POLICY_COLUMNS.map(column => exportCell(column, policy[column.field as keyof Policy])));
 }

@@ -9,7 +9,7 @@ import type { ExportCell, ExportRow } from './ledgerRows';
 const SERIAL_OF_1970 = 25_569;
 /** Excel counts a 29 February 1900 that never was, and has no dates before that year. */
 const FIRST_SOUND_SERIAL = 61;
-const LONGEST_CELL = 32_767;
+export const LONGEST_CELL = 32_767;
 const MOST_ROWS = 1_048_576;
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
@@ -53,6 +53,12 @@ function relations(targets: readonly (readonly [type: string, path: string])[]):
     ([type, path], index) => `<Relationship Id="rId${index + 1}" Type="${RELATION}/${type}" Target="${path}"/>`,
   );
   return `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${links.join('')}</Relationships>`;
+}
+
+export interface Sheet {
+  readonly name: string;
+  readonly header: readonly string[];
+  readonly rows: readonly ExportRow[];
 }
 
 /** Each call gives the bytes that follow those of the one before. */

@@ -72,3 +72,10 @@ export function rankOf(column: LedgerColumn, heading: string): number {
 export function inFootCandles(heading: string): boolean {
   return /\bfc\b|foot.?candle/i.test(heading);
 }
+
+export const ID_COLUMN = LEDGER_COLUMNS[0]!;
+export const DETAIL_PREFIX = 'Detail: ';
+
+export function columnKey({ group, field }: LedgerColumn): string {
+  return `${group}.${field}`;
+}

@@ -92,8 +92,9 @@ export function matchHeld(ledger: Ledger, row: GivenEntry, whole: EntryFields, c
       row,
       REMARKS.filter(name => name in row),
     );
+    const isNews = equal.some(entry => namesOf(remarks).some(name => entry[name] !== remarks[name]));
     return {
-      ledger: editDays(ledger, equal, row, part => ({ ...part, ...remarks }), context),
+      ledger: isNews ? editDays(ledger, equal, row, part => ({ ...part, ...remarks }), context) : ledger,
       displayIds: idsOf(equal),
       rest: [],
     };

@@ -1,20 +1,20 @@
 import type { ActionContext } from '../../domain/records/changes';
 import type { Ledger } from '../../domain/records/ledger';
 import type { Policy } from '../../domain/records/records';
-import type { Work } from '../../domain/work';
+import { finish } from '../../domain/work';
 import { openTables } from '../table/openTables';
-import type { Answers, Problem } from '../table/table';
+import type { Answers, Problem, Run } from '../table/table';
 import { isKnownHeading } from './columns';
-import { type Mapping, missingColumns, recogniseTables } from './mapping';
-import { type Merge, mergeTables, type Surveyed } from './mergeTables';
+import { fullRowsAbove, guessTables } from './guess';
+import { type Mapping, missingColumns } from './mapping';
+import { type Merge, type MergeChoices, mergeTables, type Surveyed } from './mergeTables';
 import { survey } from './rows';
 
 /** The steps of an import, which the app and the command share. */
 
-export interface ImportChoices {
+export interface ImportChoices extends MergeChoices {
   readonly mappings: readonly Mapping[];
   readonly answers: Answers;
-  readonly replace: boolean;
 }
 
 /** The records held before the file, and a way to run long work. */
@@ -23,15 +23,15 @@ export interface ImportHost {
   /** At least the objects with these numbers. */
   readonly ledgersFor: (accessionNos: readonly string[]) => Promise<Iterable<Ledger>>;
   readonly context: ActionContext;
-  readonly run: <T>(work: Work<T>, label: string) => T | Promise<T>;
+  readonly run: Run;
 }
 
 export interface Imported extends Merge {
   readonly tables: readonly Surveyed[];
 }
 
-export async function openImport(bytes: Uint8Array): Promise<Mapping[]> {
-  return recogniseTables(await openTables(bytes, isKnownHeading));
+export async function openImport(bytes: Uint8Array, answers: Answers = {}, run: Run = finish): Promise<Mapping[]> {
+  return run(guessTables(await openTables(bytes, isKnownHeading, run), answers), 'Reading the file');
 }
 
 /** What stops a whole table, before any row is read. */
@@ -40,21 +40,43 @@ function mappingProblems(mapping: Mapping): Problem[] {
   return [
     ...missingColumns(mapping).map(({ heading }) => ({
       column: heading,
-      message: `No column was recognised as “${heading}”. The header has: ${found}.`,
+      message: `No column was recognised as “${heading}”. The header, in row ${mapping.headerRow}, has: ${found}.`,
     })),
     ...mapping.doubled.map(heading => ({ column: heading, message: `More than one column could be “${heading}”.` })),
-  ];
+  ].map(problem => ({ ...problem, sheet: mapping.table.sheet ?? undefined }));
 }
 
 export async function importTables(
-  { mappings, answers, replace }: ImportChoices,
+  { mappings, answers, ...choices }: ImportChoices,
   { policies, ledgersFor, context, run }: ImportHost,
 ): Promise<Imported> {
-  const problems = mappings.flatMap(mappingProblems);
-  if (problems.length) return { tables: [], edits: [], policies, problems, replaceable: 0, rejected: [] };
+  const used = (['policies', 'ledger'] as const).flatMap(holds =>
+    mappings.filter(each => each.used && each.holds === holds),
+  );
+  const stops: Problem[] = used.length ? used.flatMap(mappingProblems) : [{ message: 'No sheet is chosen.' }];
   const tables: Surveyed[] = [];
-  for (const mapping of mappings)
+  for (const mapping of stops.length ? [] : used)
     tables.push({ mapping, ...(await run(survey(mapping, answers, context.today), 'Reading the file')) });
   const ledgers = await ledgersFor(tables.flatMap(table => table.accessionNos));
-  return { tables, ...(await run(mergeTables(tables, { ledgers, policies }, replace, context), 'Checking the rows')) };
+  const merge = await run(mergeTables(tables, { ledgers, policies }, choices, context), 'Checking the rows');
+  const { imported, unchanged, problems } = merge.counts;
+  if (!stops.length && !(imported + unchanged + problems))
+    stops.push({ message: 'This file has no rows under its header.' });
+  return { ...merge, tables, problems: stops.length ? stops : merge.problems };
+}
+
+/** What a user might not expect to be left out. */
+export function omissions(mappings: readonly Mapping[]): string[] {
+  const unused = mappings.flatMap(({ used, table }) =>
+    used ? [] : `${table.sheet}${table.hidden ? ' (hidden)' : ''}`,
+  );
+  return [
+    ...(unused.length ? [`Sheets not used: ${unused.join(', ')}.`] : []),
+    ...mappings
+      .filter(mapping => mapping.used && fullRowsAbove(mapping) > 0)
+      .map(
+        ({ table, headerRow }) =>
+          `Row ${headerRow}${table.sheet ? ` of ${table.sheet}` : ''} is taken as the header, and the rows above it are passed over.`,
+      ),
+  ];
 }

@@ -1,5 +1,16 @@
-import { isBlank, type Table, textOf } from '../table/table';
-import { type Group, isKnownHeading, LEDGER_COLUMNS, type LedgerColumn, POLICY_COLUMNS, rankOf } from './columns';
+import { uniqueKey } from '../../domain/accession';
+import { columnLetters, headingsAt } from '../table/pointing';
+import type { Table } from '../table/table';
+import {
+  columnKey,
+  DETAIL_PREFIX,
+  type Group,
+  ID_COLUMN,
+  LEDGER_COLUMNS,
+  type LedgerColumn,
+  POLICY_COLUMNS,
+  rankOf,
+} from './columns';
 
 /** A column of the file by its place, or one value for all rows. */
 export type Source = number | string;
@@ -7,10 +18,13 @@ export type Source = number | string;
 /** How one table's columns fill our own. */
 export interface Mapping {
   readonly table: Table;
+  readonly used: boolean;
   readonly holds: 'ledger' | 'policies';
   readonly headerRow: number;
   readonly headings: readonly string[];
   readonly sources: ReadonlyMap<LedgerColumn, Source>;
+  /** The columns that are kept as an object's details. */
+  readonly details: readonly number[];
   /** Headings that stand twice, so that the user must say which is meant. */
   readonly doubled: readonly string[];
 }
@@ -45,30 +59,38 @@ function match(columns: readonly LedgerColumn[], headings: readonly string[]): P
   };
 }
 
-function mappingOf(table: Table): Mapping {
-  const known = table.top.map(cells => cells.slice(0, 300).filter(cell => isKnownHeading(textOf(cell))).length);
-  const most = Math.max(0, ...known);
-  const header = Math.max(0, most ? known.indexOf(most) : table.top.findIndex(cells => !isBlank(cells.slice(1))));
-  const headings = (table.top[header] ?? []).slice(0, 2000).map(textOf);
-  const ledger = match(LEDGER_COLUMNS, headings);
-  const policies = match(POLICY_COLUMNS, headings);
-  const holdsPolicies =
-    !ledger.sources.has(LEDGER_COLUMNS[0]!) && [...policies.sources.keys()].some(({ kind }) => kind !== 'text');
-  return {
-    table,
-    headerRow: header + 1,
-    headings,
-    holds: holdsPolicies ? 'policies' : 'ledger',
-    ...(holdsPolicies ? policies : ledger),
-  };
+/** What the headings of this row suggest. */
+export function mappingAt(table: Table, headerRow: number, holds?: Mapping['holds']): Mapping {
+  const headings = headingsAt(table, headerRow);
+  const matches = { ledger: match(LEDGER_COLUMNS, headings), policies: match(POLICY_COLUMNS, headings) };
+  const hasLimits = [...matches.policies.sources.keys()].some(({ kind }) => kind !== 'text');
+  holds ??= hasLimits && !matches.ledger.sources.has(ID_COLUMN) ? 'policies' : 'ledger';
+  const details = headings.flatMap((heading, place) =>
+    holds === 'ledger' && heading.startsWith(DETAIL_PREFIX) ? place : [],
+  );
+  return { table, used: true, headerRow, headings, holds, details, ...matches[holds] };
 }
 
-/** The tables that hold objects or policies, policies first. With none, the first table, for the user to assign. */
-export function recogniseTables(tables: readonly Table[]): Mapping[] {
-  const all = tables.map(mappingOf);
-  const known = all.filter(mapping => mapping.sources.has(columnsFor(mapping)[0]!));
-  if (!known.length) return [all.find(({ sources }) => sources.size) ?? all[0]!];
-  return [...known.filter(({ holds }) => holds === 'policies'), ...known.filter(({ holds }) => holds === 'ledger')];
+export function detailName({ headings }: Mapping, place: number): string {
+  const heading = headings[place] || `Column ${columnLetters(place)}`;
+  const name = (heading.startsWith(DETAIL_PREFIX) ? heading.slice(DETAIL_PREFIX.length) : heading).trim().slice(0, 190);
+  const isRepeat = headings.slice(0, place).some(other => uniqueKey(other) === uniqueKey(heading));
+  return isRepeat ? `${name} (${columnLetters(place)})` : name;
+}
+
+export type Meaning = LedgerColumn | 'detail';
+
+export function meaningOf({ sources, details }: Mapping, place: number): Meaning | null {
+  return [...sources].find(([, source]) => source === place)?.[0] ?? (details.includes(place) ? 'detail' : null);
+}
+
+export function withMeaning(mapping: Mapping, place: number, meaning: Meaning | null): Mapping {
+  const details = mapping.details.filter(other => other !== place);
+  const cleared = [...mapping.sources]
+    .filter(([, source]) => source === place)
+    .reduce((each, [column]) => reassign(each, column, null), { ...mapping, details } as Mapping);
+  if (meaning === 'detail') return { ...cleared, details: [...details, place].sort((a, b) => a - b) };
+  return meaning ? reassign(cleared, meaning, place) : cleared;
 }
 
 export function reassign(mapping: Mapping, column: LedgerColumn, source: Source | null): Mapping {
@@ -82,11 +104,37 @@ export function reassign(mapping: Mapping, column: LedgerColumn, source: Source 
 export function missingColumns(mapping: Mapping): LedgerColumn[] {
   const used = new Set<Group>(['object', 'policy', ...[...mapping.sources.keys()].map(({ group }) => group)]);
   return columnsFor(mapping).filter(
-    column => column.required && used.has(column.group) && !mapping.sources.has(column),
+    column => column.required && used.has(column.group) && (mapping.sources.get(column) ?? '') === '',
   );
 }
 
-export function unusedHeadings({ headings, sources }: Mapping): string[] {
-  const used = new Set(sources.values());
-  return headings.filter((heading, index) => heading && !used.has(index));
+export function unusedPlaces(mapping: Mapping): number[] {
+  const used = new Set([...mapping.sources.values(), ...mapping.details]);
+  return mapping.headings.flatMap((heading, place) => (heading && !used.has(place) ? place : []));
+}
+
+export function unusedHeadings(mapping: Mapping): string[] {
+  return unusedPlaces(mapping).map(place => mapping.headings[place]!);
+}
+
+/** A user's choices as plain data, for the next file with the same headings. */
+export interface Layout extends Pick<Mapping, 'used' | 'holds' | 'details'> {
+  readonly sources: Readonly<Record<string, Source>>;
+}
+
+export function layoutOf({ used, holds, details, sources }: Mapping): Layout {
+  return {
+    used,
+    holds,
+    details,
+    sources: Object.fromEntries([...sources].map(([column, source]) => [columnKey(column), source])),
+  };
+}
+
+export function withLayout(table: Table, headerRow: number, layout: Layout): Mapping {
+  const sources = columnsFor(layout).flatMap(column => {
+    const source = layout.sources[columnKey(column)];
+    return source === undefined ? [] : [[column, source] as const];
+  });
+  return { ...mappingAt(table, headerRow), ...layout, sources: new Map(sources), doubled: [] };
 }

@@ -1,15 +1,18 @@
 import { uniqueKey } from '../../domain/accession';
 import { ledgerChanges } from '../../domain/actions/ledgerEdit';
-import { type ActionContext, type Change, changedRows } from '../../domain/records/changes';
+import { withPolicyPeriod } from '../../domain/actions/periods';
+import { type ActionContext, type Change, changedRows, sameValue } from '../../domain/records/changes';
 import { checked, RECORD_CHECKS } from '../../domain/records/checks';
 import type { Ledger } from '../../domain/records/ledger';
 import { BLANK_POLICY, type Policy } from '../../domain/records/records';
 import { mapped, stage, type Work } from '../../domain/work';
-import { type Cell, type Problem, textOf } from '../table/table';
+import type { Sheet } from '../export/workbook';
+import type { Cell, Problem, RowCounts } from '../table/table';
 import { columnsFor, type Mapping } from './mapping';
+import { type BadRow, sheetToMend } from './mend';
 import { checkAgrees, inGroup, RowRefusal } from './mergeFields';
 import { ObjectDraft } from './objectDraft';
-import { dataRows, rowReader, type Survey } from './rows';
+import { dataRows, rowReader, type RowValues, type Survey } from './rows';
 
 export interface Surveyed extends Survey {
   readonly mapping: Mapping;
@@ -23,9 +26,24 @@ export interface Merge {
   readonly problems: readonly Problem[];
   /** Rows that differ from what was held, and would be taken if that were replaced. */
   readonly replaceable: number;
-  /** For each table: its header, then its rows with problems, each with its messages in a last column. */
-  readonly rejected: readonly (readonly string[])[][];
+  readonly counts: RowCounts;
+  /** The rows with problems. */
+  readonly toMend: () => Sheet[];
+  /** The policy names in the file that are not those of a policy. */
+  readonly strangePolicies: readonly string[];
+  /** Objects that are left without a period by the file, and whose policy offers one. */
+  readonly lackingPeriods: number;
 }
+
+export interface MergeChoices {
+  readonly replace?: boolean;
+  /** For a name in the file, by its `uniqueKey`: the name of the policy that it stands for, or null for none. */
+  readonly policyNames?: ReadonlyMap<string, string | null>;
+  readonly addPeriods?: boolean;
+}
+
+const REPEATED =
+  'An earlier row has this number. If it is not what tells the objects apart, choose the column that does.';
 
 function problemOf({ message, group, field }: RowRefusal, mapping: Mapping): Problem {
   const column = columnsFor(mapping).find(each => each.group === group && each.field === field);
@@ -40,7 +58,7 @@ function problemOf({ message, group, field }: RowRefusal, mapping: Mapping): Pro
 export function* mergeTables(
   tables: readonly Surveyed[],
   held: { ledgers: Iterable<Ledger>; policies: readonly Policy[] },
-  replace: boolean,
+  { replace = false, policyNames, addPeriods }: MergeChoices,
   actionContext: ActionContext,
 ): Work<Merge> {
   const heldPolicies = new Map(held.policies.map(policy => [uniqueKey(policy.name), policy]));
@@ -49,11 +67,15 @@ export function* mergeTables(
   const givenPolicies = new Map<string, object>();
   const drafts = new Map<string, ObjectDraft>();
   const problems: Problem[] = [];
-  const rejected: string[][][] = [];
+  const rejected: [Surveyed, BadRow[]][] = [];
+  const counts = { imported: 0, unchanged: 0, problems: 0, passedOver: 0 };
+  const strangePolicies = new Map<string, string>();
   let replaceable = 0;
+  let lackingPeriods = 0;
 
-  const addPolicy = ({ name, ...given }: Partial<Policy> & { name: string }): void => {
+  const addPolicy = ({ name, ...given }: Partial<Policy> & { name: string }): boolean => {
     const key = uniqueKey(name);
+    const old = context.policies.get(key);
     // A limit that was not there before changes what fits, so it is no mere filling of a blank.
     const before =
       heldPolicies.get(key) &&
@@ -77,45 +99,68 @@ export function* mergeTables(
       ),
     );
     givenPolicies.set(key, { ...givenPolicies.get(key), ...given });
+    return !sameValue(old, context.policies.get(key));
+  };
+  const translatePolicy = (object: { policyId?: string }): void => {
+    const key = uniqueKey(object.policyId!);
+    if (context.policies.has(key)) return;
+    if (!strangePolicies.has(key)) strangePolicies.set(key, object.policyId!);
+    if (policyNames?.has(key)) object.policyId = policyNames.get(key) ?? undefined;
+  };
+  const finish = (draft: ObjectDraft): Merge['edits'][number] => {
+    const after = draft.finish(context);
+    const isLacking = !after.periods.length && Boolean(after.policy?.periodAllowance);
+    if (isLacking) lackingPeriods += 1;
+    return { before: draft.held, after: isLacking && addPeriods ? withPolicyPeriod(after, context) : after };
   };
 
-  for (const [index, { mapping, scalars }] of tables.entries()) {
+  for (const [index, table] of tables.entries()) {
+    const { mapping, scalars } = table;
     const read = rowReader(mapping, scalars);
-    const bad = [[...mapping.headings, 'Problem']];
-    const addRow = (cells: readonly Cell[], found: Problem[]): void => {
-      const values = read(cells, found);
-      if (found.length) return;
+    const bad: BadRow[] = [];
+    // A list has one row for each object, so a repeat would make two objects one. A row with no title may be a stub.
+    const listed = [...mapping.sources.keys()].every(({ group }) => group === 'object') ? new Set<string>() : null;
+    const addRow = (values: RowValues): boolean => {
       if (values.policy) return addPolicy(values.policy as { name: string });
       const key = uniqueKey(values.object!.accessionNo as string);
+      const mark = `${Boolean(values.object!.title)} ${key}`;
+      if (listed?.has(mark)) throw new RowRefusal(REPEATED, 'object', 'accessionNo');
+      listed?.add(mark);
+      if (values.object!.policyId) translatePolicy(values.object!);
       const draft = drafts.get(key) ?? new ObjectDraft(heldLedgers.get(key) ?? null);
-      draft.add(values, context);
+      const isNews = draft.add(values, context);
       drafts.set(key, draft);
+      return isNews;
     };
-    const rows = dataRows(mapping, (cells, row, fault) => {
+    const onRow = (cells: readonly Cell[], row: number, fault: string | null): void => {
       const found: Problem[] = fault ? [{ message: fault }] : [];
       try {
-        if (!fault) addRow(cells, found);
+        const values = fault ? {} : read(cells, found);
+        if (!found.length) return void (addRow(values) ? counts.imported++ : counts.unchanged++);
       } catch (error) {
         if (!(error instanceof RowRefusal)) throw error;
         found.push(problemOf(error, mapping));
         if (error.replaceable) replaceable += 1;
       }
-      if (!found.length) return;
       for (const problem of found)
         problems.push({ ...problem, row, ...(tables.length > 1 && { sheet: mapping.table.sheet! }) });
-      const width = mapping.headings.length;
-      bad.push([
-        ...mapping.headings.map((_, place) => textOf(cells[place])),
-        found.map(({ message }) => message).join(' '),
-        ...cells.slice(width).map(textOf),
-      ]);
-    });
+      counts.problems += 1;
+      bad.push({ cells, messages: found.map(({ message }) => message), shifted: Boolean(fault) });
+    };
+    const rows = dataRows(mapping, onRow, () => counts.passedOver++);
     yield* stage(rows, (0.9 * index) / tables.length, (0.9 * (index + 1)) / tables.length);
-    if (bad.length > 1) rejected.push(bad);
+    if (bad.length) rejected.push([table, bad]);
   }
-  const finished = mapped([...drafts.values()], draft => ({ before: draft.held, after: draft.finish(context) }));
-  const edits = yield* stage(finished, 0.9, 1);
-  return { edits, policies: [...context.policies.values()], problems, replaceable, rejected };
+  return {
+    edits: yield* stage(mapped([...drafts.values()], finish), 0.9, 1),
+    policies: [...context.policies.values()],
+    problems,
+    replaceable,
+    counts,
+    toMend: () => rejected.map(([{ mapping, scalars }, rows], index) => sheetToMend(mapping, scalars, rows, index + 1)),
+    strangePolicies: [...strangePolicies.values()],
+    lackingPeriods,
+  };
 }
 
 export function* changesOf(merge: Merge, heldPolicies: readonly Policy[]): Work<Change[]> {

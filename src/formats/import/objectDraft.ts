@@ -1,7 +1,7 @@
 import { uniqueKey } from '../../domain/accession';
 import { checkHasEnded, newDisplay } from '../../domain/actions/entries';
 import { nextSequence } from '../../domain/actions/ledgerEdit';
-import { editObject, newLedger } from '../../domain/actions/objects';
+import { editObject, newLedger, withDetails } from '../../domain/actions/objects';
 import { withPeriod } from '../../domain/actions/periods';
 import { settled } from '../../domain/actions/settle';
 import { withTouchingJoined } from '../../domain/actions/touching';
@@ -21,13 +21,14 @@ import {
   type PeriodFields,
   type Policy,
 } from '../../domain/records/records';
-import type { Id } from '../../domain/records/values';
+import type { Detail, Id } from '../../domain/records/values';
 import { quoted } from '../table/table';
 import { type GivenEntry, matchHeld } from './heldDays';
 import { checkAgrees, disagreement, inGroup, RowRefusal } from './mergeFields';
 import type { RowValues } from './rows';
 
 const NO_TITLE = '(no title)';
+const NO_DETAILS: readonly Detail[] = [];
 const PAIRS = [
   ['serviceLux', 'serviceHours'],
   ['daylightLux', 'daylightHours'],
@@ -60,7 +61,9 @@ export class ObjectDraft {
     this.held = this.edited = held;
   }
 
-  add(values: RowValues, context: MergeContext): void {
+  /** False if the row said nothing new. */
+  add(values: RowValues, context: MergeContext): boolean {
+    const [before, entries] = [this.edited, this.added.length];
     const object = values.object as GivenObject;
     const named = {
       title: object.title && object.title !== NO_TITLE ? titleKey(object.title) : undefined,
@@ -73,6 +76,7 @@ export class ObjectDraft {
     this.edited = ledger;
     this.named = { title: this.named?.title ?? named.title, policyId: this.named?.policyId ?? named.policyId };
     if (period) this.givenPeriods.push(period);
+    return ledger !== before || this.added.length > entries;
   }
 
   private withObject(given: GivenObject, named: NonNullable<ObjectDraft['named']>, context: MergeContext): Ledger {
@@ -80,7 +84,7 @@ export class ObjectDraft {
     const policy = named.policyId ? context.policies.get(named.policyId) : (ledger?.policy ?? null);
     if (policy === undefined)
       throw new RowRefusal(
-        `There is no policy called ${quoted(given.policyId!)}. Add or import it first.`,
+        `There is no policy called ${quoted(given.policyId!)}. Choose one for it, or add it first.`,
         'object',
         'policyId',
       );
@@ -100,13 +104,15 @@ export class ObjectDraft {
       title,
       location: given.location ?? old?.location ?? null,
       notes: given.notes ?? old?.notes ?? null,
+      details: withDetails(old?.details ?? NO_DETAILS, given.details ?? NO_DETAILS),
     };
     if (
       ledger &&
       policy === ledger.policy &&
       title === old!.title &&
       fields.location === old!.location &&
-      fields.notes === old!.notes
+      fields.notes === old!.notes &&
+      fields.details === old!.details
     )
       return ledger;
     return inGroup('object', () =>

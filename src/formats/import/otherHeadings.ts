@@ -11,12 +11,12 @@ export const OTHER_HEADINGS: {
 } = {
   object: {
     accessionNo:
-      'accession|acc no|object number|obj no|inventory number|inv no|museum number|registration number|reg no|catalogue number|catalog number|cat no|identification number|id number|idno|inventarnummer|inv nr|objektnummer|objectnummer|inventarisnummer|numero d inventaire|no d inventaire|numero de inventario|reference code|reference number|shelfmark|call number|item number|object id|identifier',
+      'accession|acc no|object number|obj no|inventory number|inv no|museum number|registration number|reg no|catalogue number|catalog number|cat no|identification number|id number|idno|inventarnummer|inv nr|objektnummer|objectnummer|inventarisnummer|numero d inventaire|no d inventaire|numero de inventario|titaccessionno|colregnumber|numero de l objet|numero d objet|inv|inventarienummer|inventarie nr|museumsnummer|foremalsnummer|gjenstandsnummer|genstandsnummer|inventaarionumero|esinenumero|identifikationsnummer|identifikasjonsnummer|reference code|reference number|shelfmark|call number|item number|object id|identifier',
     title:
-      'object title|title main|main title|primary title|name title|titles|titel|titre|titulo|titolo|object name|simple name|item name|name|brief description|description',
+      'object title|title main|main title|primary title|name title|titles|titel|titre|titulo|titolo|titmaintitle|titr|tittel|nimeke|object name|titobjectname|denomination|deno|sakord|betegnelse|benamning|nimi|simple name|item name|name|brief description|description',
     policyId: 'light policy|policy name',
     location:
-      'current location|object location|home location|normal location|standort|standplaats|emplacement|localisation|ubicacion|gallery number|gallery',
+      'current location|object location|home location|normal location|standort|standplaats|emplacement|localisation|ubicacion|loccurrentlocation|placering|plassering|sijainti|gallery number|gallery|room',
     notes: 'object notes|remarks|comments',
   },
   period: {

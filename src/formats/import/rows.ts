@@ -4,9 +4,9 @@ import type { FieldKind } from '../../domain/records/field';
 import { chunks, type Work } from '../../domain/work';
 import { type DateReading, settleDates } from '../table/dates';
 import { looksLikeNumber, readNumber, settleDecimal } from '../table/numbers';
-import { type Answers, type Cell, overrun, type Problem, textOf } from '../table/table';
+import { type Answers, type Cell, isBlank, overrun, type Problem, textOf } from '../table/table';
 import { type Group, inFootCandles, type LedgerColumn } from './columns';
-import { columnsFor, type Mapping, type Source } from './mapping';
+import { columnsFor, detailName, type Mapping, type Source } from './mapping';
 import { readValue, type Scalars } from './values';
 
 /** The fields that one row gives for each record. A blank cell gives none. */
@@ -26,7 +26,7 @@ function isDecoration(cells: readonly Cell[]): boolean {
   return cells.every(cell => /^[-=_*`~—]*$/.test(textOf(cell)));
 }
 
-function cellAt(cells: readonly Cell[], source: Source): Cell {
+export function cellAt(cells: readonly Cell[], source: Source): Cell {
   return typeof source === 'number' ? (cells[source] ?? '') : source;
 }
 
@@ -36,20 +36,23 @@ function isTotals(cells: readonly Cell[]): boolean {
   );
 }
 
-/** The rows under the header, without empty ones, repeats of the header and a line of totals. */
+/** The rows under the header, without repeats of it, rules and lines of totals. `onOther` hears of each one left out. */
 export function dataRows(
   { table, headerRow, headings }: Mapping,
   onRow: (cells: readonly Cell[], row: number, fault: string | null) => void,
+  onOther?: () => void,
 ): Work<void> {
+  const repeatsHeader = (cells: readonly Cell[]): boolean =>
+    headings.every((heading, index) => textOf(cells[index]) === heading) && isBlank(cells.slice(headings.length));
   return table.rows((cells, row, fault) => {
-    if (row <= headerRow || isDecoration(cells) || isTotals(cells)) return;
-    if (headings.every((heading, index) => textOf(cells[index]) === heading)) return;
-    onRow(cells, row, fault ?? (table.separator && overrun(cells, headings.length)));
+    if (row > headerRow && (fault || !(isDecoration(cells) || isTotals(cells) || repeatsHeader(cells))))
+      onRow(cells, row, fault ?? (table.separator && overrun(cells, headings.length)));
+    else if (!isBlank(cells)) onOther?.();
   });
 }
 
 /** Reads one column's cells. Dates, levels and weekdays repeat, so each spelling is read once and its value shared. */
-function cellReader(mapping: Mapping, column: LedgerColumn, scalars: Scalars): (cell: Cell) => unknown {
+export function cellReader(mapping: Mapping, column: LedgerColumn, scalars: Scalars): (cell: Cell) => unknown {
   const source = mapping.sources.get(column);
   const options = {
     footCandles: typeof source === 'number' && inFootCandles(mapping.headings[source]!),
@@ -81,6 +84,8 @@ export function rowReader(
     const own = columns.filter(({ column }) => column.group === group);
     return { group, own, places: own.map(({ source }) => source).filter(source => typeof source === 'number') };
   });
+  const details = mapping.details.map(place => ({ place, name: detailName(mapping, place) }));
+  const asText = { footCandles: false, escaped: mapping.table.separator !== null };
   return (cells, problems) => {
     const values: RowValues = {};
     for (const { group, own, places } of groups) {
@@ -101,6 +106,11 @@ export function rowReader(
           });
         }
       }
+    }
+    if (details.length && values.object) {
+      values.object.details = details.flatMap(({ place, name }) =>
+        textOf(cells[place]) ? { name, value: readValue('text', cells[place]!, scalars, asText) } : [],
+      );
     }
     return values;
   };

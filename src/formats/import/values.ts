@@ -84,6 +84,7 @@ export function readValue(
     return WEEKDAYS.map(weekday => given.find(([mask]) => mask & (1 << weekday))?.[1] ?? otherwise);
   };
   switch (kind) {
+    case 'details':
     case 'text': {
       const plain = options.escaped && text.startsWith("'") && FORMULA_START.test(text) ? text.slice(1) : text;
       return plain.includes('\r') ? plain.replace(/\r\n?/g, '\n') : plain;

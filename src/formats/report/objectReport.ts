@@ -112,7 +112,11 @@ export function objectReport(
     limitsSection(ledger, context),
     history && historySection(history, show),
   ];
-  const facts = [object.location && `Location: ${object.location}`, object.notes];
+  const facts = [
+    object.location && `Location: ${object.location}`,
+    ...object.details.map(({ name, value }) => `${name}: ${value}`),
+    object.notes,
+  ];
   return reportPage(
     { kind: 'Light exposure report', overline: object.accessionNo, title: object.title, facts, body },
     context,

@@ -1,97 +1,115 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import type { LedgerColumn } from '../../formats/import/columns';
 import {
   columnsFor,
   type Mapping,
+  mappingAt,
+  type Meaning,
+  meaningOf,
   missingColumns,
   reassign,
-  type Source,
   unusedHeadings,
+  unusedPlaces,
+  withMeaning,
 } from '../../formats/import/mapping';
-import { Button } from '../../ui/Button';
+import { columnLetters } from '../../formats/table/pointing';
+import { Checkbox, type Option, Segmented } from '../../ui/choices';
 import { Select, TextField } from '../../ui/fields';
 import { Disclosure, Section, Stack } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
+import { TablePreview } from './TablePreview';
 
 const ONE_VALUE = -1;
 
-function ColumnChoice({
-  mapping,
-  column,
-  onChange,
-}: {
-  mapping: Mapping;
-  column: LedgerColumn;
-  onChange: (source: Source | null) => void;
-}): ReactElement {
+interface Props {
+  readonly mapping: Mapping;
+  readonly onChange: (mapping: Mapping, whileTyping?: boolean) => void;
+}
+
+/** Where one of our columns comes from. */
+function SourceChoice({ mapping, column, onChange }: Props & { column: LedgerColumn }): ReactElement {
   const source = mapping.sources.get(column) ?? null;
-  const [value, setValue] = useState(typeof source === 'string' ? source : null);
   const options = [
     { value: null, label: 'Not in this file' },
     { value: ONE_VALUE, label: 'One value for all rows' },
-    ...mapping.headings.map((heading, place) => ({ value: place, label: heading || `Column ${place + 1}` })),
+    ...mapping.headings.map((heading, place) => ({ value: place, label: heading || `Column ${columnLetters(place)}` })),
   ];
-  const choose = (chosen: number | null): void => {
-    setValue(chosen === ONE_VALUE ? '' : null);
-    if (chosen !== ONE_VALUE) onChange(chosen);
-  };
   return (
     <Stack gap="xs">
       <Select
         label={column.heading}
         options={options}
-        value={value === null ? (source as number | null) : ONE_VALUE}
-        onChange={choose}
+        value={typeof source === 'string' ? ONE_VALUE : source}
+        onChange={chosen => onChange(reassign(mapping, column, chosen === ONE_VALUE ? '' : chosen))}
       />
-      {value !== null && (
+      {typeof source === 'string' && (
         <TextField
           label={`${column.heading} for all rows`}
           caption=""
-          value={value}
-          onChangeText={setValue}
-          onSubmitEditing={() => onChange(value.trim() || null)}
+          value={source}
+          onChangeText={text => onChange(reassign(mapping, column, text), true)}
         />
       )}
-      {value?.trim() && value.trim() !== source ? (
-        <Button label="Use this value" onPress={() => onChange(value.trim())} />
-      ) : null}
     </Stack>
   );
 }
 
-/** Which of the file's columns fills each of ours. Those that need an answer come first. */
+/** One table as it is read, with whatever needs an answer first. */
 export function ColumnChoices({
   mapping,
   onChange,
-}: {
-  mapping: Mapping;
-  onChange: (mapping: Mapping) => void;
-}): ReactElement {
-  const unclear = [
-    ...missingColumns(mapping),
-    ...columnsFor(mapping).filter(({ heading }) => mapping.doubled.includes(heading)),
+  onHeaderRow,
+}: Props & { onHeaderRow: (row: number) => void }): ReactElement {
+  const { table, headerRow, sources, doubled, details, holds } = mapping;
+  const missing = missingColumns(mapping);
+  const inView = columnsFor(mapping).filter(
+    column => missing.includes(column) || doubled.includes(column.heading) || typeof sources.get(column) === 'string',
+  );
+  const unused = unusedPlaces(mapping);
+  const meanings: Option<Meaning | null>[] = [
+    { value: null, label: 'Not used' },
+    ...(holds === 'ledger'
+      ? [{ value: 'detail' as const, label: 'A detail', detail: 'Kept with the object, such as its artist' }]
+      : []),
+    ...columnsFor(mapping).map(column => ({ value: column, label: column.heading })),
   ];
-  const used = [...mapping.sources].map(([{ heading }, source]) => {
-    const from = typeof source === 'number' ? mapping.headings[source] : source;
-    return from === heading ? heading : `${heading} (${from})`;
-  });
-  const unused = unusedHeadings(mapping);
   const choice = (column: LedgerColumn): ReactElement => (
-    <ColumnChoice
-      key={column.heading}
-      mapping={mapping}
-      column={column}
-      onChange={source => onChange(reassign(mapping, column, source))}
-    />
+    <SourceChoice key={column.heading} mapping={mapping} column={column} onChange={onChange} />
   );
   return (
-    <Section title={mapping.table.sheet ? `Columns of ${mapping.table.sheet}` : 'Columns'} gap="m">
-      {unclear.map(choice)}
-      <Hint>Used: {used.join(', ') || 'none'}</Hint>
-      {unused.length > 0 && <Hint>Not used: {unused.join(', ')}</Hint>}
-      <Disclosure label="Change columns">
+    <Section title={table.sheet ? `Columns of ${table.sheet}` : 'Columns'} gap="m">
+      <TablePreview<Meaning>
+        table={table}
+        headerRow={headerRow}
+        onHeaderRow={onHeaderRow}
+        meaning={place => ({
+          options: meanings,
+          value: meaningOf(mapping, place),
+          onChange: meaning => onChange(withMeaning(mapping, place, meaning)),
+        })}
+      />
+      {inView.map(choice)}
+      {unused.length > 0 && <Hint>Not used: {unusedHeadings(mapping).join(', ')}</Hint>}
+      {holds === 'ledger' && unused.length + details.length > 0 && (
+        <Checkbox
+          label="Keep the other columns as details"
+          detail="They are shown with each object, searched and exported."
+          checked={!unused.length}
+          onChange={all => onChange({ ...mapping, details: all ? [...details, ...unused].sort((a, b) => a - b) : [] })}
+        />
+      )}
+      <Disclosure label="Fill in other columns">
+        <Segmented
+          label="This table holds"
+          options={[
+            { value: 'ledger' as const, label: 'Objects' },
+            { value: 'policies' as const, label: 'Policies' },
+          ]}
+          value={holds}
+          onChange={chosen => onChange(mappingAt(table, headerRow, chosen))}
+        />
         {columnsFor(mapping)
-          .filter(column => !unclear.includes(column))
+          .filter(column => !inView.includes(column))
           .map(choice)}
       </Disclosure>
     </Section>

@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import { reaction } from 'mobx';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Refusal } from '../../domain/records/changes';
 import { LEDGER_TEMPLATE, POLICY_HEADER } from '../../formats/export/ledgerRows';
-import { type ImportChoices, openImport } from '../../formats/import/importTables';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/choices';
 import { Figure, Section } from '../../ui/layout';
 import { Empty, Notice } from '../../ui/notices';
+import { Hint } from '../../ui/Text';
 import { useLeaveGuard } from '../shared/Form';
 import { Losses, LossLine } from '../shared/Losses';
 import { Page } from '../shared/Page';
@@ -13,22 +14,30 @@ import { useCollection } from '../shared/session';
 import { useAction } from '../shared/useAction';
 import { useSharing } from '../sharing/useSharing';
 import { ColumnChoices } from './ColumnChoices';
-import { type Preview, previewImport } from './preview';
-import { Problems, Stopped } from './readingParts';
-import { useReading } from './useReading';
+import { PolicyChoices } from './PolicyChoices';
+import type { Preview } from './preview';
+import { Problems, RowAccount, Stopped } from './readingParts';
+import { useImport } from './useImport';
 
 function Summary({
-  preview: { changes, problems, tallies, dates, flags, losses },
+  preview: { changes, problems, counts, tallies, dates, flags, losses },
 }: {
   preview: Preview;
 }): ReactElement {
   const { show } = useCollection();
+  const stops = problems.flatMap(({ row, message }) => (row ? [] : message));
   const ready = problems.length ? 'Some rows have problems, and will be left out.' : 'Ready to import.';
   const idle = problems.length ? 'Nothing can be imported yet.' : 'Nothing new: all of this is already recorded.';
   return (
     <>
-      <Notice verdict tone={problems.length ? 'plum' : 'accent'} text={changes.length ? ready : idle} details={flags} />
+      <Notice
+        verdict
+        tone={problems.length ? 'plum' : 'accent'}
+        text={changes.length ? ready : idle}
+        details={[...stops, ...flags]}
+      />
       <Losses losses={losses} />
+      {counts.passedOver > 0 && <RowAccount counts={counts} />}
       {Object.keys(tallies).length > 0 && (
         <Section title="What will change">
           {Object.entries(tallies).map(([label, tally]) => (
@@ -57,16 +66,19 @@ export function ImportTable(): ReactElement {
   const collection = useCollection();
   const sharing = useSharing();
   const run = useAction();
-  const { reading, pick, reread } = useReading<ImportChoices, Preview>({
-    open: async bytes => ({
-      mappings: await openImport(bytes),
-      answers: {},
-      replace: false,
-    }),
-    read: (choices, task) => previewImport(choices, collection, task),
-  });
+  const { reading, pick, reread, mappings, behind, change, moveHeader, rememberChoices } = useImport();
+  const [imported, setImported] = useState<Preview | null>(null);
+  // An undo leads back to the preview.
+  useEffect(
+    () =>
+      reaction(
+        () => collection.latest,
+        done => done ?? setImported(null),
+      ),
+    [collection],
+  );
   const preview = reading && !(reading.outcome instanceof Refusal) ? reading.outcome : null;
-  const leave = useLeaveGuard(Boolean(preview?.changes.length));
+  const leave = useLeaveGuard(!imported && Boolean(preview?.changes.length));
 
   if (!reading) {
     return (
@@ -85,14 +97,45 @@ export function ImportTable(): ReactElement {
   }
 
   const { name, input, outcome } = reading;
-  const commit = async ({ changes, revision, losses, problems }: Preview): Promise<void> => {
+  const mend = ({ counts, toMend }: Preview): ReactElement | null =>
+    counts.problems ? (
+      <Button
+        icon="share"
+        label={`Save ${collection.show.count(counts.problems, 'row')} to mend`}
+        onPress={() => sharing.sheets('rows-to-mend', toMend())}
+      />
+    ) : null;
+  if (imported) {
+    return (
+      <Page
+        title="Import a file"
+        overline={name}
+        footer={<Button grow kind="primary" label="Done" onPress={() => leave()} />}
+      >
+        <Notice
+          verdict
+          tone="plum"
+          text={`${collection.show.count(imported.counts.problems, 'row was', 'rows were')} left out.`}
+          details={['Save them as a workbook, mend them there, and import that.']}
+        />
+        {mend(imported)}
+        <Problems problems={imported.problems} />
+      </Page>
+    );
+  }
+
+  const commit = async (shown: Preview): Promise<void> => {
+    const { changes, revision, losses, problems } = shown;
     const saved = await run(() => {
       if (revision === collection.revision)
         return { summary: problems.length ? 'The good rows were imported' : 'File imported', changes, stated: losses };
       setTimeout(() => reread({}));
       throw new Refusal('The records have changed, so the preview is made again.');
     });
-    if (saved) leave();
+    if (!saved) return;
+    void rememberChoices();
+    if (problems.length) setImported(shown);
+    else leave();
   };
   const footer = (
     <>
@@ -101,6 +144,7 @@ export function ImportTable(): ReactElement {
         <Button
           grow
           kind="primary"
+          disabled={behind}
           label={preview.problems.length ? 'Import the good rows' : 'Import'}
           onPress={() => void commit(preview)}
         />
@@ -123,26 +167,38 @@ export function ImportTable(): ReactElement {
         <Checkbox
           label="Replace what is already recorded"
           detail="Where the file gives other values. A blank never erases."
-          checked={input.replace}
+          checked={Boolean(input.replace)}
           onChange={replace => reread({ replace })}
         />
       )}
-      {preview?.rejected.map((rows, index) => (
-        <Button
-          key={index}
-          icon="share"
-          label={`Save ${collection.show.count(rows.length - 1, 'row')} to mend`}
-          onPress={() => sharing.rows('rows-to-mend', rows, input?.mappings[0]?.table.separator ?? ',')}
-        />
-      ))}
-      {input?.mappings.map((mapping, index) => (
-        <ColumnChoices
-          key={`${name}${index}`}
-          mapping={mapping}
-          onChange={changed => reread({ mappings: input.mappings.map(each => (each === mapping ? changed : each)) })}
-        />
-      ))}
-      <Problems problems={preview?.problems ?? []} />
+      {input && preview && <PolicyChoices preview={preview} choices={input} onChange={reread} />}
+      {mappings.length > 1 && (
+        <Section title="Sheets">
+          {mappings.map((mapping, index) => (
+            <Checkbox
+              key={index}
+              label={mapping.table.sheet!}
+              detail={mapping.table.hidden ? 'Hidden in the workbook' : undefined}
+              checked={mapping.used}
+              onChange={used => change(index, { ...mapping, used })}
+            />
+          ))}
+        </Section>
+      )}
+      {input?.recalled && <Hint>The columns are read as you chose for an earlier file with these headings.</Hint>}
+      {mappings.map(
+        (mapping, index) =>
+          mapping.used && (
+            <ColumnChoices
+              key={`${name}${index}`}
+              mapping={mapping}
+              onChange={(changed, whileTyping) => change(index, changed, whileTyping)}
+              onHeaderRow={row => moveHeader(index, row)}
+            />
+          ),
+      )}
+      {preview && mend(preview)}
+      <Problems problems={preview?.problems.filter(({ row }) => row) ?? []} />
     </Page>
   );
 }

@@ -60,8 +60,12 @@ export function TablePreview<T>({ table, headerRow, onHeaderRow, meaning }: Prop
   };
   return (
     <Stack>
-      <ScrollView horizontal style={[styles.frame, { backgroundColor: colours.surface, borderColor: colours.border }]}>
-        <View>
+      <ScrollView
+        horizontal
+        contentContainerStyle={styles.grows}
+        style={[styles.frame, { backgroundColor: colours.surface, borderColor: colours.border }]}
+      >
+        <View style={styles.grows}>
           <View style={styles.row}>
             <View style={styles.number} />
             {places.map(columnHead)}
@@ -73,15 +77,15 @@ export function TablePreview<T>({ table, headerRow, onHeaderRow, meaning }: Prop
             >
               <Hint style={styles.number}>{row}</Hint>
               {places.map(place => (
-                <Text
-                  key={place}
-                  kind={row === headerRow ? 'label' : 'small'}
-                  colour={row < headerRow ? 'muted' : 'ink'}
-                  numberOfLines={2}
-                  style={[styles.cell, rule]}
-                >
-                  {textOf(cells[place]).slice(0, LONGEST_TEXT)}
-                </Text>
+                <View key={place} style={[styles.cell, rule]}>
+                  <Text
+                    kind={row === headerRow ? 'label' : 'small'}
+                    colour={row < headerRow ? 'muted' : 'ink'}
+                    numberOfLines={2}
+                  >
+                    {textOf(cells[place]).slice(0, LONGEST_TEXT)}
+                  </Text>
+                </View>
               ))}
             </View>
           ))}
@@ -112,7 +116,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   ruled: { borderTopWidth: 1 },
   number: { width: 40, paddingVertical: SPACE.s, textAlign: 'center' },
-  cell: { width: 148, padding: SPACE.s, borderLeftWidth: 1 },
+  grows: { flexGrow: 1 },
+  cell: { width: 148, flexGrow: 1, padding: SPACE.s, borderLeftWidth: 1 },
   head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   shrinks: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { unbudgetedDays } from '../../domain/limits/outlook';
 import type { Change } from '../../domain/records/changes';
 import type { Ledger } from '../../domain/records/ledger';
 import { mapped } from '../../domain/work';
-import { type ImportChoices, importTables } from '../../formats/import/importTables';
+import { type ImportChoices, importTables, omissions } from '../../formats/import/importTables';
 import { changesOf, type Merge } from '../../formats/import/mergeTables';
 import type { Collection } from '../../state/collection';
 import type { Task } from '../../state/task';
@@ -12,10 +12,10 @@ import type { Task } from '../../state/task';
 export interface Tally {
   readonly added: number;
   readonly updated: number;
-  readonly left: number;
+  readonly unchanged: number;
 }
 
-export interface Preview extends Pick<Merge, 'problems' | 'replaceable' | 'rejected'> {
+export interface Preview extends Omit<Merge, 'edits'> {
   /** The very changes that will be committed, and the state of the records that they were made for. */
   readonly changes: readonly Change[];
   readonly revision: number;
@@ -57,6 +57,7 @@ export async function previewImport(choices: ImportChoices, collection: Collecti
       : [];
   };
   const flags = [
+    ...omissions(choices.mappings),
     ...(await flagged(({ entries }) => hasOverlap(entries), 'Entries overlap, and shared days count once')),
     ...(await flagged(ledger => unbudgetedDays(ledger, today) !== null, 'Some days have no budget period')),
   ];
@@ -71,8 +72,8 @@ export async function previewImport(choices: ImportChoices, collection: Collecti
   const tallies = Object.entries(LABELS).flatMap(([table, label]) => {
     const own = changes.filter(change => change.table === table);
     const updated = own.filter(change => change.before).length;
-    const left = before[table as keyof typeof LABELS] - updated;
-    return own.length || left ? [[label, { added: own.length - updated, updated, left }] as const] : [];
+    const unchanged = before[table as keyof typeof LABELS] - updated;
+    return own.length || unchanged ? [[label, { added: own.length - updated, updated, unchanged }] as const] : [];
   });
   // Dates whose day could be a month are the ones worth a look.
   const dates = tables
@@ -80,9 +81,7 @@ export async function previewImport(choices: ImportChoices, collection: Collecti
     .filter(([text]) => !/^(\d+)\D\1\D/.test(text))
     .slice(0, DATES_SHOWN);
   return {
-    problems: merge.problems,
-    replaceable: merge.replaceable,
-    rejected: merge.rejected,
+    ...merge,
     changes,
     revision,
     losses,

@@ -27,7 +27,7 @@ export function useReading<Input, Result>({
 }: Steps<Input, Result>): {
   reading: Reading<Input, Result> | null;
   pick: () => Promise<void>;
-  reread: (changed: Partial<Input>) => void;
+  reread: (changed: Partial<Input> | ((task: Task) => Promise<Partial<Input>>)) => void;
 } {
   const start = useTask();
   const { toast } = useDialogs();
@@ -49,7 +49,11 @@ export function useReading<Input, Result>({
     );
   return {
     reading,
-    reread: changed => void run(reading!.name, async () => ({ ...reading!.input!, ...changed })),
+    reread: changed =>
+      void run(reading!.name, async task => ({
+        ...reading!.input!,
+        ...(typeof changed === 'function' ? await changed(task) : changed),
+      })),
     pick: async () => {
       const file = await pickFile().catch(() => toast({ text: 'Could not open the file – try again' }));
       if (!file) return;

@@ -22,6 +22,7 @@ import { Page, WithLedger } from '../shared/Page';
 import { useCollection } from '../shared/session';
 import { exportChoices } from '../sharing/exportChoices';
 import { useSharing } from '../sharing/useSharing';
+import { AboutObject } from './AboutObject';
 
 const PAGES = { periods: PeriodsPage, entries: EntriesPage, forecast: ForecastPage };
 const TABS = [
@@ -104,6 +105,7 @@ const Detail = observer(function Detail({
             <Button label="Add entry" onPress={() => navigator.navigate('EntryEditor', { objectId })} />
           )}
         </Empty>
+        <AboutObject object={ledger.object} />
       </Page>
     );
   }

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
 import { z } from 'zod';
 import { ledgerChanges } from '../../domain/actions/ledgerEdit';
 import { checkAccessionFree, editObject, newLedger } from '../../domain/actions/objects';
 import { objectFields } from '../../domain/records/checks';
 import type { Ledger } from '../../domain/records/ledger';
+import type { Detail } from '../../domain/records/values';
 import { Button } from '../../ui/Button';
+import { Columns } from '../../ui/layout';
 import { type RouteProps, useNavigator } from '../routes';
 import { FormPage, useAppForm } from '../shared/Form';
 import { FormChoice, FormText } from '../shared/formFields';
@@ -12,6 +15,25 @@ import { alsoCheck } from '../shared/formValues';
 import { WithLedger } from '../shared/Page';
 import { useCollection } from '../shared/session';
 import { deleteQuestion, useAskedEdit } from '../shared/useAsking';
+
+function DetailFields(): ReactElement {
+  const { fields, append } = useFieldArray<{ details: Detail[] }>({ name: 'details' });
+  return (
+    <>
+      {fields.map(({ id, name }, index) =>
+        name ? (
+          <FormText key={id} name={`details.${index}.value`} label={name} />
+        ) : (
+          <Columns key={id}>
+            <FormText name={`details.${index}.name`} label="Name of the detail" placeholder="Artist" />
+            <FormText name={`details.${index}.value`} label="Detail" />
+          </Columns>
+        ),
+      )}
+      <Button kind="quiet" icon="add" label="Add a detail" onPress={() => append({ name: '', value: '' })} />
+    </>
+  );
+}
 
 function ObjectForm({ ledger }: { ledger: Ledger | null }): ReactElement {
   const { library, show } = useCollection();
@@ -27,6 +49,16 @@ function ObjectForm({ ledger }: { ledger: Ledger | null }): ReactElement {
           location: read.note,
           notes: read.note,
           policyId: z.string().nullable(),
+          // Emptying a detail removes it.
+          details: z.array(z.object({ name: read.text, value: read.text })).transform((all, context) => {
+            all.forEach(
+              ({ name, value }, index) =>
+                value &&
+                !name &&
+                context.addIssue({ code: 'custom', message: 'Give it a name', path: [index, 'name'] }),
+            );
+            return all.filter(({ value }) => value);
+          }),
         }),
         objectFields,
       ),
@@ -36,6 +68,7 @@ function ObjectForm({ ledger }: { ledger: Ledger | null }): ReactElement {
       location: object?.location ?? '',
       notes: object?.notes ?? '',
       policyId: object?.policyId ?? null,
+      details: [...(object?.details ?? [])],
     }),
   );
   const policies = [
@@ -70,6 +103,7 @@ function ObjectForm({ ledger }: { ledger: Ledger | null }): ReactElement {
           <FormText name="location" label="Location" hint="Optional" />
           <FormText multiline name="notes" label="Notes" hint="Optional. They appear in the report." />
           {library.policies.length > 0 && <FormChoice name="policyId" label="Policy" options={policies} />}
+          <DetailFields />
           {ledger && (
             <Button
               kind="destructive"

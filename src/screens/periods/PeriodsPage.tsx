@@ -10,6 +10,7 @@ import { Figure, Inline, Ruled, Section } from '../../ui/layout';
 import { Badge } from '../../ui/notices';
 import { Body } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
+import { AboutObject } from '../objects/AboutObject';
 import { useNavigator } from '../routes';
 import { useCollection } from '../shared/session';
 import { BudgetLine } from './BudgetLine';
@@ -72,12 +73,7 @@ export const PeriodsPage = observer(function PeriodsPage({
           show={show}
         />
       </Section>
-      {object.location || object.notes ? (
-        <Section title="About this object" gap="xs">
-          {object.location ? <Text>{object.location}</Text> : null}
-          {object.notes ? <Hint>{object.notes}</Hint> : null}
-        </Section>
-      ) : null}
+      <AboutObject object={object} />
     </Body>
   );
 });

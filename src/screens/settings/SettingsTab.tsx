@@ -125,6 +125,7 @@ export const SettingsTab = observer(function SettingsTab(): ReactElement {
       <Section title="Formats" gap="l">
         <Select
           label="Date format"
+          hint="Dates in a CSV are always year-month-day."
           options={formats}
           value={settings.dateFormat}
           onChange={dateFormat => set({ dateFormat })}

@@ -12,7 +12,7 @@ export function exportChoices(sharing: Sharing, what: LedgerExport): RowProps[] 
   return [
     {
       label: 'Share CSV',
-      detail: 'One row for each entry, for spreadsheets',
+      detail: 'One row for each entry. Only a backup holds exhibitions, history and logger files.',
       icon: 'table',
       onPress: () => sharing.csv(what, 'share'),
     },

@@ -3,8 +3,8 @@ import type { Id } from '../../domain/records/values';
 import { chunks } from '../../domain/work';
 import { BYTE_ORDER_MARK, CSV_TYPE, csvLines } from '../../formats/export/csv';
 import { fileName } from '../../formats/export/fileName';
-import { type ExportRow, LEDGER_HEADER, ledgerRows, POLICY_HEADER, policyRows } from '../../formats/export/ledgerRows';
-import { WORKBOOK_TYPE, WorkbookWriter } from '../../formats/export/workbook';
+import { type ExportRow, ledgerTable, POLICY_HEADER, policyRows } from '../../formats/export/ledgerRows';
+import { type Sheet, WORKBOOK_TYPE, WorkbookWriter } from '../../formats/export/workbook';
 import type { ReportContext } from '../../formats/report/page';
 import { HAS_SHARE_SHEET, prepareFile, prepareReport } from '../../platform/files';
 import type { Put, ReadyFile } from '../../platform/fileTypes';
@@ -26,12 +26,17 @@ type Way = 'share' | 'save';
 export interface Sharing {
   readonly csv: (what: LedgerExport, way: Way) => void;
   readonly workbook: (what: LedgerExport, way: Way) => void;
-  readonly rows: (name: string, rows: readonly ExportRow[], separator?: string) => void;
+  readonly rows: (name: string, rows: readonly ExportRow[]) => void;
+  readonly sheets: (name: string, sheets: readonly Sheet[]) => void;
   readonly calendar: (name: string, text: (task: Task) => Promise<string>) => void;
   readonly report: (name: string, html: (context: ReportContext, task: Task) => Promise<string>) => void;
 }
 
 const PAGE = 150;
+
+async function putAll(put: Put, pieces: readonly Uint8Array[]): Promise<void> {
+  for (const piece of pieces) await put(piece);
+}
 
 /** Builds a file and shares or saves it, with progress and a message if it fails. */
 export function useSharing(): Sharing {
@@ -69,14 +74,14 @@ export function useSharing(): Sharing {
   const eachPage = async (
     { ids, exhibitionId }: LedgerExport,
     task: Task,
+    onHeader: (header: string[]) => unknown,
     onRows: (rows: ExportRow[]) => unknown,
   ): Promise<void> => {
-    const context = collection.context();
+    const { header, rowsOf } = ledgerTable(await collection.queries.detailNames(), collection.context(), exhibitionId);
+    await onHeader(header);
     const pages = chunks(await ids(), PAGE);
     for (const [index, page] of pages.entries()) {
-      await onRows(
-        (await collection.queries.ledgers(page)).flatMap(ledger => ledgerRows(ledger, context, exhibitionId)),
-      );
+      await onRows((await collection.queries.ledgers(page)).flatMap(rowsOf));
       await task.step(index / pages.length);
     }
   };
@@ -88,8 +93,12 @@ export function useSharing(): Sharing {
         'csv',
         CSV_TYPE,
         async (put, task) => {
-          await put(BYTE_ORDER_MARK + csvLines([LEDGER_HEADER]));
-          await eachPage(what, task, rows => put(csvLines(rows)));
+          await eachPage(
+            what,
+            task,
+            header => put(BYTE_ORDER_MARK + csvLines([header])),
+            rows => put(csvLines(rows)),
+          );
         },
         way,
       ),
@@ -100,12 +109,13 @@ export function useSharing(): Sharing {
         WORKBOOK_TYPE,
         async (put, task) => {
           const book = new WorkbookWriter();
-          const putAll = async (pieces: readonly Uint8Array[]): Promise<void> => {
-            for (const piece of pieces) await put(piece);
-          };
-          await putAll(book.startSheet('Ledger', LEDGER_HEADER));
-          await eachPage(what, task, rows => putAll(book.addRows(rows)));
-          await putAll([
+          await eachPage(
+            what,
+            task,
+            header => putAll(put, book.startSheet('Ledger', header)),
+            rows => putAll(put, book.addRows(rows)),
+          );
+          await putAll(put, [
             ...book.startSheet('Policies', POLICY_HEADER),
             ...book.addRows(policyRows(collection.library.policies)),
             ...book.end(),
@@ -113,8 +123,19 @@ export function useSharing(): Sharing {
         },
         way,
       ),
-    rows: (name, rows, separator) =>
-      share(name, 'csv', CSV_TYPE, put => put(BYTE_ORDER_MARK + csvLines(rows, separator))),
+    rows: (name, rows) => share(name, 'csv', CSV_TYPE, put => put(BYTE_ORDER_MARK + csvLines(rows))),
+    sheets: (name, sheets) =>
+      share(name, 'xlsx', WORKBOOK_TYPE, async (put, task) => {
+        const book = new WorkbookWriter();
+        for (const sheet of sheets) {
+          await putAll(put, book.startSheet(sheet.name, sheet.header));
+          for (const [index, page] of chunks(sheet.rows, PAGE).entries()) {
+            await putAll(put, book.addRows(page));
+            await task.step((index * PAGE) / sheet.rows.length);
+          }
+        }
+        await putAll(put, book.end());
+      }),
     calendar: (name, text) => share(name, 'ics', 'text/calendar', async (put, task) => put(await text(task))),
     report: (name, html) =>
       run(async task => {

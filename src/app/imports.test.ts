@@ -1,0 +1,4 @@
+import { imports } from '../../test/journeys/imports';
+import { runJourneys } from '../../test/phone/user';
+
+runJourneys(imports);
