@@ -14,7 +14,7 @@ const extensions = ['.ts', '.tsx'];
 /** The packages that a layer may import. The others may use any but SQLite's and Node's own. */
 const PACKAGES = {
   domain: ['zod'],
-  formats: ['zod', '@e965/xlsx', '@exodus/bytes', 'chardet', 'crc-32', 'fflate', 'ics', 'papaparse'],
+  formats: ['zod', '@e965/xlsx', '@exodus/bytes', 'crc-32', 'fflate', 'ics', 'jschardet', 'numfmt', 'papaparse'],
   storage: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm', 'comlink'],
   state: ['mobx'],
 };

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { Refusal } from '../../domain/records/changes';
-import type { Work } from '../../domain/work';
-import { MAX_ROWS, type OnRow, type Table, TOO_MANY_ROWS, TOP_ROWS } from './table';
+import { finish, type Work } from '../../domain/work';
+import { isBlank, MAX_ROWS, type OnRow, type Table, TOO_MANY_ROWS, TOP_ROWS } from './table';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 const WINDOW = 32_768;
@@ -36,9 +36,36 @@ function* rowsOf(text: string, delimiter: string, newline: Newline, onRow: OnRow
   }
 }
 
+/**
+ * Most programs write tab-separated text without any quoting, so there a cell that merely opens with a quotation mark
+ * is text, and is quoted here for the parser. So is one whose mark would close only in another row and column.
+ */
+function* requoted(text: string, separator: string): Work<string> {
+  if (separator !== '\t') return text;
+  const wellQuoted = /"[^"]*(?:""[^"]*)*"(?= *(?:[\t\r\n]|$))/y;
+  const bare = /[^\t\r\n]*/y;
+  const pieces: string[] = [];
+  let [copied, count] = [0, 0];
+  for (let at = text.indexOf('"'); at >= 0; at = text.indexOf('"', at)) {
+    wellQuoted.lastIndex = bare.lastIndex = at;
+    const opens = at === 0 || '\t\r\n'.includes(text[at - 1]!);
+    const whole = opens ? wellQuoted.exec(text)?.[0] : undefined;
+    const isQuoted = whole !== undefined && !(whole.includes('\t') && /[\r\n]/.test(whole));
+    const cell = isQuoted ? whole : bare.exec(text)![0];
+    if (opens && !isQuoted) {
+      pieces.push(text.slice(copied, at), `"${cell.replaceAll('"', '""')}"`);
+      copied = at + cell.length;
+    }
+    at += cell.length;
+    if (++count % 2000 === 0) yield at / text.length;
+  }
+  return pieces.join('') + text.slice(copied);
+}
+
 function topOf(text: string, separator: string, newline: Newline): string[][] {
   const top: string[][] = [];
-  const work = rowsOf(text.slice(0, WINDOW * 8), separator, newline, cells => top.push(cells as string[]));
+  const start = finish(requoted(text.slice(0, WINDOW * 8), separator));
+  const work = rowsOf(start, separator, newline, cells => top.push(cells as string[]));
   while (top.length < TOP_ROWS && !work.next().done);
   return top.slice(0, TOP_ROWS);
 }
@@ -49,25 +76,38 @@ function countOf(text: string, mark: string): number {
   return count;
 }
 
-export function delimitedTable(whole: string, isKnown: (text: string) => boolean): Table {
+/**
+ * How well a separator makes a table: a row with known cells, and under it rows that are divided too. Notes above or
+ * below a table fail the second test. A row counts for little if its cells still hold a separator that is rarer in text.
+ */
+function scoreOf(top: readonly string[][], separator: string, isKnown: (text: string) => boolean): number {
+  const rarer = SEPARATORS.slice(0, Math.max(0, SEPARATORS.indexOf(separator))).filter(mark => mark !== ',');
+  let [best, divided, rows] = [0, 0, 0];
+  for (const cells of top.filter(each => !isBlank(each)).reverse()) {
+    rows += 1;
+    if (cells.length < 2) continue;
+    const first = cells.slice(0, 300);
+    divided += first.some(cell => rarer.some(mark => cell.includes(mark))) ? 0.25 : 1;
+    const known = Math.min(2, first.filter(cell => isKnown(cell.trim())).length);
+    best = Math.max(best, ((known + 0.1) * divided) / (rows + 1));
+  }
+  return best;
+}
+
+export function* delimitedTable(whole: string, isKnown: (text: string) => boolean): Work<Table> {
   const start = whole.slice(0, WINDOW);
   const newline = countOf(start, '\r') - countOf(start, '\r\n') > countOf(start, '\n') ? '\r' : '\n';
   if (countOf(whole, newline) > MAX_ROWS + TOP_ROWS) throw new Refusal(TOO_MANY_ROWS);
   const [declaration = '', declared] = /^"?sep=(.)"?(?=[\r\n])/i.exec(start) ?? [];
   const text = whole.slice(declaration.length);
 
-  // The separator that shows the most known cells in one row wins, and then the one that divides the most rows.
   const [best] = (declared ? [declared] : SEPARATORS)
     .map(separator => {
       const top = topOf(text, separator, newline);
-      const divided = top.filter(cells => cells.length > 1);
-      const known = Math.max(
-        0,
-        ...divided.map(cells => cells.slice(0, 300).filter(cell => isKnown(cell.trim())).length),
-      );
-      return { separator, top, score: known * (TOP_ROWS + 1) + divided.length };
+      return { separator, top, score: scoreOf(top, separator, isKnown) };
     })
     .sort((a, b) => b.score - a.score);
   const { separator, top } = best!;
-  return { sheet: null, separator, top, rows: onRow => rowsOf(text, separator, newline, onRow) };
+  const ready = yield* requoted(text, separator);
+  return { sheet: null, separator, top, rows: onRow => rowsOf(ready, separator, newline, onRow) };
 }
