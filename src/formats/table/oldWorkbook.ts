@@ -1,5 +1,5 @@
 import { type CellObject, read, type WorkBook } from '@e965/xlsx';
-import { Zip, ZipPassThrough } from 'fflate';
+import { zipSync } from 'fflate';
 import { stage, type Work } from '../../domain/work';
 import { damaged, type Part, unpack } from './archive';
 import { type NumberFormat, numberFormat } from './numberFormats';
@@ -10,19 +10,17 @@ import type { Cell, Table } from './table';
 
 /** SheetJS's own unpacking never ends on some damaged archives, and does not stop at the sizes that they declare. */
 function* repacked(parts: readonly Part[]): Work<Uint8Array> {
-  const pieces: Uint8Array[] = [];
-  const zip = new Zip((_, piece) => pieces.push(piece));
+  const files: Record<string, Uint8Array> = {};
   for (const [index, part] of parts.entries()) {
-    const file = new ZipPassThrough(part.name);
-    zip.add(file);
-    const copy = unpack(part, piece => file.push(piece));
+    const whole = (files[part.name] = new Uint8Array(part.size));
+    let at = 0;
+    const copy = unpack(part, piece => {
+      whole.set(piece, at);
+      at += piece.length;
+    });
     yield* stage(copy, index / parts.length, (index + 1) / parts.length);
-    file.push(new Uint8Array(), true);
   }
-  zip.end();
-  const whole = new Uint8Array(pieces.reduce((total, { length }) => total + length, 0));
-  pieces.reduce((at, piece) => (whole.set(piece, at), at + piece.length), 0);
-  return whole;
+  return zipSync(files, { level: 0 });
 }
 
 function parsed(bytes: Uint8Array): WorkBook {

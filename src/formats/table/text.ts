@@ -15,19 +15,25 @@ const ENCODINGS: Readonly<Record<string, string>> = {
   gb18030: 'gb18030',
 };
 
-/** The bytes around the first that is not plain ASCII, from an even place. Plain ASCII has none. */
+/** The bytes around the first that is not plain ASCII, from an even place and without padding. Plain ASCII has none. */
 export function* tellingBytes(bytes: Uint8Array): Work<Uint8Array> {
   let first = 0;
   while (first < bytes.length && bytes[first]! < 0x80) if (++first % STEP === 0) yield first / bytes.length;
   if (first === bytes.length) first = bytes.subarray(0, SAMPLE_BYTES).indexOf(0);
   if (first < 0) return new Uint8Array();
-  const sample = bytes.subarray(Math.max(0, first - (first % 2) - 64), first + SAMPLE_BYTES);
+  const start = Math.max(0, first - (first % 2) - 64);
+  let end = Math.min(bytes.length, start + SAMPLE_BYTES);
+  while (end - start > 2 && !bytes[end - 1] && !bytes[end - 2]) end -= 2;
+  const sample = bytes.subarray(start, end);
   // A NUL that is not one of UTF-16's, which alternate, would have the detector call the text binary.
   const alternates = (at: number, step: number): boolean => sample[at + step] !== 0 && sample[at + 2 * step] === 0;
   return Uint8Array.from(sample, (byte, at) => (byte || alternates(at, 1) || alternates(at, -1) ? byte : 0x20));
 }
 
-/** The detector is large and slow to start, so it is loaded only when there is something to tell. */
+/**
+ * The detector is large and slow to start, so it is loaded only when there is something to tell. Its main build needs
+ * Node, so the `react-native` field of package.json gives phones its browser build.
+ */
 export async function encodingOf(sample: Uint8Array): Promise<string> {
   if (!sample.length) return 'utf-8';
   const { detect } = await import('jschardet');
