@@ -57,7 +57,7 @@ test.each([
 ])('reads %s', async (xml, cell) => {
   const strings =
     '<si/><si><r><t>東京</t></r> <r><t> &lt;1>_x000D__x005F_x0041_</t></r><rPh><t>トウキョウ</t></rPh></si>';
-  expect(await cellsOf(book(`<row>${xml}</row>`, { strings }))).toEqual([[cell]]);
+  expect(await cellsOf(book(`<row xmlns:r="${STRICT}">${xml}</row>`, { strings }))).toEqual([[cell]]);
 });
 
 test('counts dates from 1904 where the workbook does', async () => {

@@ -12,7 +12,7 @@ const ROOM_BYTES = 160 * 1024 * 1024;
 const MAX_LISTED = 200_000;
 
 const [idOf, typeOf, targetOf] = [attribute('Id'), attribute('Type'), attribute('Target')];
-const [nameOf, linkOf, stateOf] = [attribute('name'), attribute('id'), attribute('state')];
+const [nameOf, linkOf, stateOf] = [attribute('name'), attribute('[\\w.-]+:id'), attribute('state')];
 const [formatIdOf, patternOf, date1904Of] = [attribute('numFmtId'), attribute('formatCode'), attribute('date1904')];
 
 /** By name in lower case, as a package's names ignore case. */

@@ -23,9 +23,9 @@ export function unescaped(text: string): string {
   });
 }
 
-/** Gives a function that finds this attribute among a tag's, whatever its prefix. */
+/** Gives a function that finds an attribute among a tag's. The name is a pattern. */
 export function attribute(name: string): (attributes: string) => string | undefined {
-  const pattern = new RegExp(`[\\s:]${name}\\s*=\\s*(?:"([^"]*)"|'([^']*)')`);
+  const pattern = new RegExp(`\\s${name}\\s*=\\s*(?:"([^"]*)"|'([^']*)')`);
   return attributes => {
     const found = pattern.exec(attributes);
     return found ? unescaped(found[1] ?? found[2]!) : undefined;
