@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-browser.js';
+import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding-browser.js';
 import type { Work } from '../../domain/work';
 
 const SAMPLE_BYTES = 4096;
@@ -17,6 +17,8 @@ const ENCODINGS: Readonly<Record<string, string>> = {
 
 /** The bytes around the first that is not plain ASCII, from an even place and without padding. Plain ASCII has none. */
 export function* tellingBytes(bytes: Uint8Array): Work<Uint8Array> {
+  // The decoder follows a byte-order mark whatever it is told.
+  if (getBOMEncoding(bytes)) return new Uint8Array();
   let first = 0;
   while (first < bytes.length && bytes[first]! < 0x80) if (++first % STEP === 0) yield first / bytes.length;
   if (first === bytes.length) first = bytes.subarray(0, SAMPLE_BYTES).indexOf(0);
