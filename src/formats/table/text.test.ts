@@ -77,3 +77,19 @@ test('tab-separated text that is properly quoted reads back', async () => {
     { seed: 1 },
   );
 });
+
+test.each([
+  ['windows-1250', 'Widok Łodzi, żółta książka i pejzaż z kościołem'],
+  ['windows-1251', 'Портрет неизвестной'],
+  ['windows-1253', 'Προσωπογραφία γυναίκας'],
+  ['windows-1252', 'Große Straße in Köln, Bäume, Müller, Frühling, Mädchen, Brücke, Häuser'],
+  ['windows-1252', 'Tête-à-tête, étagère, théière, éventail à décor doré'],
+  ['windows-1252', 'Niño con pájaro, señora, montaña, jardín, canción, España, corazón'],
+  ['windows-1252', 'Blåbær og smør på Öland, gård, sjø, fjäll, träd'],
+  ['windows-1252', 'São João, coração, irmã, avó, você, praça'],
+])('%s is told from “%s”', async (page, title) => {
+  const letters = [...new TextDecoder(page).decode(Uint8Array.from({ length: 256 }, (_, byte) => byte))];
+  const bytes = Uint8Array.from(`Accession;Title\n1;${title}`, letter => letters.indexOf(letter));
+  const [table] = await openTables(bytes, () => false);
+  expect(table.top[1].join(',')).toContain(title);
+});

@@ -4,7 +4,7 @@ import type { Work } from '../../domain/work';
 const SAMPLE_BYTES = 4096;
 const STEP = 262_144;
 
-/** The detector's names, and the decoder's. With more to choose from, it takes short Western text for something else. */
+/** The detector's names, and the decoder's. */
 const ENCODINGS: Readonly<Record<string, string>> = {
   'utf-8': 'utf-8',
   'utf-16-le': 'utf-16le',
@@ -14,6 +14,9 @@ const ENCODINGS: Readonly<Record<string, string>> = {
   cp949: 'euc-kr',
   gb18030: 'gb18030',
 };
+/** Offered only where there are enough letters to tell by: "Tasse à thé" alone passes for Cyrillic. */
+const RARER = ['windows-1250', 'windows-1251', 'windows-1253', 'windows-1255'];
+const ENOUGH_LETTERS = 8;
 
 /** The bytes around the first that is not plain ASCII, from an even place and without padding. Plain ASCII has none. */
 export function* tellingBytes(bytes: Uint8Array): Work<Uint8Array> {
@@ -39,8 +42,9 @@ export function* tellingBytes(bytes: Uint8Array): Work<Uint8Array> {
 export async function encodingOf(sample: Uint8Array): Promise<string> {
   if (!sample.length) return 'utf-8';
   const { detect } = await import('jschardet');
-  const { encoding } = detect(sample, { detectEncodings: Object.keys(ENCODINGS) });
-  return ENCODINGS[encoding?.toLowerCase() ?? ''] ?? 'utf-8';
+  const rarer = sample.filter(byte => byte >= 0x80).length >= ENOUGH_LETTERS ? RARER : [];
+  const name = detect(sample, { detectEncodings: [...Object.keys(ENCODINGS), ...rarer] }).encoding?.toLowerCase() ?? '';
+  return ENCODINGS[name] ?? (RARER.includes(name) ? name : 'utf-8');
 }
 
 /** Without the NULs that pad a text or a file. One within a word or a number stays, so that its halves are not joined. */
