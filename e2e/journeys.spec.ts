@@ -3,6 +3,7 @@ import { lightIsCounted, saysWhatHappened, screensAgree } from '../test/journeys
 import { exhibitions } from '../test/journeys/exhibitions';
 import { files } from '../test/journeys/files';
 import { galleries } from '../test/journeys/galleries';
+import { loggers } from '../test/journeys/loggers';
 import { test } from './user';
 
 for (const [name, journey] of Object.entries({
@@ -11,6 +12,7 @@ for (const [name, journey] of Object.entries({
   ...galleries,
   ...exhibitions,
   ...files,
+  ...loggers,
   ...lightIsCounted,
   ...saysWhatHappened,
   ...screensAgree,

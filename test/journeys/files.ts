@@ -13,13 +13,13 @@ export function loggerFile(levels, firstHour = 0) {
 
 const hours = (count, lux) => Array(count).fill(lux);
 
-async function openEntry(user) {
+export async function openEntry(user) {
   await importTable(user, ONE_ENTRY);
   await user.tap(/Map/);
   await user.tap('Entries', 'tab');
 }
 
-async function attach(user, text) {
+export async function attach(user, text) {
   await user.tap(/^Actions for/);
   await user.tap('Import a logger file');
   await user.pick('Choose a file', 'case-4.csv', text);

@@ -52,12 +52,14 @@ function takeMeasuredShares(days, doseOn) {
 
 /** A logger's day that was dropped from a display may come back with it. Either figure is then right. */
 function takeLoggerDays(object, days, doseOn) {
-  for (const at of object.logger ? days : []) {
-    const logger = object.logger.get(at.day);
-    if (logger === undefined || at.each.logger !== undefined || at.each.measured || doseOn(at.day) === at.dose)
-      continue;
-    at.each = at.display.days[at.day - firstDay(at.display)] = { ...at.each, logger };
-    at.dose = daysOfObject(object, object.rooms, () => at.day).at(-1).dose;
+  for (const kind of ['logger', 'brought']) {
+    for (const at of object[kind] ? days : []) {
+      const figure = object[kind].get(at.day);
+      if (figure === undefined || at.each[kind] !== undefined || at.each.measured || doseOn(at.day) === at.dose)
+        continue;
+      at.each = at.display.days[at.day - firstDay(at.display)] = { ...at.each, [kind]: figure };
+      at.dose = daysOfObject(object, object.rooms, () => at.day).at(-1).dose;
+    }
   }
 }
 

@@ -64,8 +64,8 @@ export function daysOfObject(object, rooms, until) {
     .sort((a, b) => a.each.day - b.each.day)
     .map(({ display, each }) => {
       const { open, extra, dose } = estimateOf(display, each, rooms.get(display.room));
-      const logger =
-        each.logger === undefined || (open && each.logger * 4 < dose) ? dose : Math.max(each.logger, extra);
+      const figure = each.logger ?? each.brought;
+      const logger = figure === undefined || (open && each.logger * 4 < dose) ? dose : Math.max(figure, extra);
       return { day: each.day, each, display, open, estimate: dose, dose: each.share ?? logger };
     });
 }

@@ -4,7 +4,8 @@ import { offeredSteps, planDisplayStep, stepDefaults } from '../../src/domain/ac
 import { AS_TYPED, saveEntry } from '../../src/domain/actions/entries';
 import { ledgerChanges } from '../../src/domain/actions/ledgerEdit';
 import { assignPolicy, deletePolicy, savePolicy } from '../../src/domain/actions/library';
-import { importLogger, unlinkLogger } from '../../src/domain/actions/loggers';
+import { replaceEntries } from '../../src/domain/actions/ledgerEdit';
+import { importLogger, removeImportedLoggerDays, unlinkLogger } from '../../src/domain/actions/loggers';
 import { newLedger } from '../../src/domain/actions/objects';
 import { renewPeriods, savePeriod, withPeriodsFor } from '../../src/domain/actions/periods';
 import { answersFor, proposalOf } from '../../src/domain/actions/proposal';
@@ -326,6 +327,49 @@ export const objectSteps = {
       },
     );
   },
+  /** As a table's “Logger days” leave them. */
+  async bringLoggerDays(world) {
+    const ledger = world.one(world.ledgers);
+    const entry = world.one(ledger.entries.filter(({ start }) => start < world.today));
+    const object = world.objectOf(ledger);
+    if (object.brought) throw new NotNow();
+    const twin = world.twinOf(
+      ledger,
+      displaysOf(ledger).find(({ id }) => id === entry.displayId),
+    );
+    const days = daysOf({ start: entry.start, end: Math.min(entry.end, world.today - 1, entry.start + 5) });
+    const dose = toDose(world.one([20, 2000]));
+    const importedLoggerDays = days.map(day => ({ day, dose }));
+    await world.edit(
+      ledger,
+      held => replaceEntries(held, [entry], each => ({ ...each, importedLoggerDays }), world.context()),
+      () => {
+        object.brought = new Map(days.map(day => [day, dose]));
+        changeDays(
+          twin,
+          ({ day }) => object.brought.has(day),
+          () => ({ brought: dose }),
+        );
+      },
+    );
+  },
+  async removeLoggerDays(world) {
+    const ledger = world.one(world.ledgers.filter(each => world.objectOf(each).brought));
+    const object = world.objectOf(ledger);
+    await world.edit(
+      ledger,
+      held => held.entries.reduce((each, { id }) => removeImportedLoggerDays(each, id, world.context()), held),
+      () => {
+        object.brought = undefined;
+        for (const each of object.displays)
+          changeDays(
+            each,
+            ({ brought }) => brought !== undefined,
+            () => ({ brought: undefined }),
+          );
+      },
+    );
+  },
   async removeLogger(world) {
     const ledger = world.one(world.ledgers);
     const { id } = world.one(ledger.loggerImports);
@@ -366,7 +410,11 @@ function replaceRun(world, object, twin, old, request) {
     holidays,
     fields.extraLight.filter(({ lux }) => !room || lux !== ROOM_EVENT_LUX),
   );
-  typed.days = typedDays(object, typed, fields).map(each => ({ ...each, logger: oldDays[each.day - first]?.logger }));
+  typed.days = typedDays(object, typed, fields).map(each => ({
+    ...each,
+    logger: oldDays[each.day - first]?.logger,
+    brought: oldDays[each.day - first]?.brought,
+  }));
   relightFromToday(world, typed, request);
   changeDays(
     typed,

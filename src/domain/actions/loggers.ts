@@ -1,5 +1,6 @@
 import { contains, type DateRange, type Day, overlaps } from '../day';
-import type { LoggerDay } from '../dose/loggerDays';
+import { type LoggerDay, loggerDays } from '../dose/loggerDays';
+import type { Dose } from '../quantities';
 import { type ActionContext, change } from '../records/changes';
 import { sortedDays } from '../records/datedLight';
 import type { Ledger } from '../records/ledger';
@@ -29,15 +30,24 @@ export function linkLogger(
   );
 }
 
-/** Low days were confirmed for the readings as they were, so they must be confirmed again. */
+/** A low day was confirmed for its readings as they were, so it must be confirmed again if this import had a part in them. */
 export function unlinkLogger(ledger: Ledger, importId: Id, context: ActionContext): Ledger {
   const linked = ledger.entries.filter(entry => entry.loggerImportIds.includes(importId));
-  const unlink = (entry: Entry): Entry => ({
-    ...entry,
-    loggerImportIds: entry.loggerImportIds.filter(id => id !== importId),
-    confirmedLowDays: [],
-  });
+  const dosesBy = (ids: readonly Id[]): Map<Day, Dose> =>
+    new Map(loggerDays(ledger.loggerImports.filter(({ id }) => ids.includes(id))).map(({ day, dose }) => [day, dose]));
+  const unlink = (entry: Entry): Entry => {
+    const loggerImportIds = entry.loggerImportIds.filter(id => id !== importId);
+    if (!entry.confirmedLowDays.length) return { ...entry, loggerImportIds };
+    const [removed, before, after] = [dosesBy([importId]), dosesBy(entry.loggerImportIds), dosesBy(loggerImportIds)];
+    const stands = (day: Day): boolean => after.has(day) && (!removed.has(day) || after.get(day) === before.get(day));
+    return { ...entry, loggerImportIds, confirmedLowDays: entry.confirmedLowDays.filter(stands) };
+  };
   return replaceEntries(ledger, linked, unlink, context);
+}
+
+/** The daily figures that came in a table, without their readings. */
+export function removeImportedLoggerDays(ledger: Ledger, id: Id, context: ActionContext): Ledger {
+  return replaceEntries(ledger, [{ id }], entry => ({ ...entry, importedLoggerDays: [] }), context);
 }
 
 export function setConfirmedLowDays(ledger: Ledger, id: Id, days: readonly Day[], context: ActionContext): Ledger {

@@ -45,9 +45,16 @@ export function isSuspectlyLow(estimate: DayEstimate, measured: LoggerDay): bool
 
 /**
  * What a logger makes a day count, or null where the estimate stands. A day with under 23 hours of readings counts the
- * larger of the two, so a dead battery never makes an object look safer.
+ * larger of the two, so a dead battery never makes an object look safer. `imported` is the day's figure from a table,
+ * which gives way to a full day of readings, and otherwise stands in for the estimate.
  */
-export function measuredDay(estimate: DayEstimate, measured: LoggerDay, confirmedLow: boolean): Dose | null {
+export function measuredDay(
+  estimate: DayEstimate,
+  measured: LoggerDay,
+  confirmedLow: boolean,
+  imported?: Dose,
+): Dose | null {
+  if (measured.coveredHours < FULL_COVER && imported !== undefined) return Math.max(measured.dose, imported);
   if (measured.coveredHours < FULL_COVER) return measured.dose > estimate.total ? measured.dose : null;
   if (isSuspectlyLow(estimate, measured) && !confirmedLow) return null;
   return Math.max(measured.dose, estimate.extra);

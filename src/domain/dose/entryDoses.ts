@@ -122,8 +122,14 @@ export class EntryDoses<T extends EntryFields = EntryFields> {
       if (this.owns(day)) counted.set(day, Math.max(dose, this.estimateOn(day).extra));
     }
     for (const measured of this.loggerDays) {
-      const dose = measuredDay(this.estimateOn(measured.day), measured, confirmed.has(measured.day));
-      if (dose !== null) counted.set(measured.day, Math.max(dose, counted.get(measured.day) ?? 0));
+      const dose = measuredDay(
+        this.estimateOn(measured.day),
+        measured,
+        confirmed.has(measured.day),
+        counted.get(measured.day),
+      );
+      if (dose === null) counted.delete(measured.day);
+      else counted.set(measured.day, dose);
     }
     return [...counted].map(([day, dose]) => ({ day, dose })).sort((a, b) => a.day - b.day);
   }

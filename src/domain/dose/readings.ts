@@ -1,5 +1,7 @@
 export const SECONDS_IN_HOUR = 3600;
 export const SECONDS_IN_DAY = 86_400;
+/** A week, give or take the time of day. Readings further apart say nothing of the time between them. */
+export const LONGEST_INTERVAL = 7.5 * SECONDS_IN_DAY;
 
 /** Readings in time order, each time once. */
 export interface Readings {
@@ -41,7 +43,8 @@ export function intervalOf(times: ArrayLike<number>): number {
  * Returns the seconds in gaps.
  */
 export function walkHolds({ times, lux, secondPass }: Readings, onHold: OnHold): number {
-  const interval = intervalOf(times);
+  const median = intervalOf(times);
+  const interval = median > LONGEST_INTERVAL ? SECONDS_IN_HOUR : median;
   const stepAt = (index: number): number => times[index + 1]! - times[index]!;
   let gaps = 0;
   for (let index = 0; index < times.length; index++) {
@@ -49,7 +52,8 @@ export function walkHolds({ times, lux, secondPass }: Readings, onHold: OnHold):
     const isGap =
       step > 3 * interval &&
       step > SECONDS_IN_HOUR &&
-      ![-2, -1, 0].some(from => [0, 1, 2].every(offset => stepAt(index + from + offset) === step));
+      (step > LONGEST_INTERVAL ||
+        ![-2, -1, 0].some(from => [0, 1, 2].every(offset => stepAt(index + from + offset) === step)));
     if (isGap) gaps += step - interval;
     onHold(times[index]!, isGap ? interval : step, lux[index]!);
   }

@@ -1,161 +1,193 @@
 import { searchKey } from '../../domain/accession';
-import { Refusal } from '../../domain/records/changes';
 import type { Day } from '../../domain/day';
-import { LUX_PER_FOOT_CANDLE } from '../../domain/quantities';
-import { looksLikeDate, splitMoment } from '../table/dates';
+import { Refusal } from '../../domain/records/changes';
+import type { Work } from '../../domain/work';
 import { looksLikeNumber } from '../table/numbers';
-import { type Answers, type Cell, Question, quoted, type Table, textOf } from '../table/table';
+import { columnLetters, columnNamed, reaching, sheetNamed } from '../table/pointing';
+import { type Answers, isBlank, Question, quoted, type Table } from '../table/table';
+import { type Header, headersOf, likeliestHeader } from './headers';
+import { isNeverLight, isScaled, type LoggerUnit, namesLight, namesUnit, plainHeading, unitOf } from './headings';
+import { holdsWords, type Label, labelsOf } from './sensors';
+import { placesOf, type TimeColumns, timeFor, timeKind, timeSources } from './timeColumns';
+
+export interface LoggerAnswers extends Answers {
+  /** The column that names each row's sensor. */
+  readonly sensorColumn?: string;
+}
+
+/** What has been made of a file so far. It is shown also when the file is refused or a question is asked. */
+export interface Guess extends Header {
+  readonly unusedSheets: readonly string[];
+  readonly time: TimeColumns | null;
+  readonly light: number | null;
+  readonly unit: LoggerUnit | null;
+  readonly sensorColumns: readonly number[];
+  /** All that the rows name, and the one that is read. */
+  readonly sensors: readonly string[];
+  readonly sensor: string | null;
+}
 
 /** Where a logger's table keeps its times and its light, found by shape and not by brand. */
-export interface Layout {
-  readonly table: Table;
-  /** The row number of the header's last row. */
-  readonly headerEnd: number;
-  readonly width: number;
-  readonly dateColumn: number;
-  /** Where the time of day has a column of its own. */
-  readonly timeColumn: number | null;
-  readonly lightColumn: number;
-  readonly sensorColumn: number | null;
-  readonly heading: string;
-  readonly unit: 'lux' | 'klx' | 'fc';
+export interface Layout extends Guess {
+  readonly time: TimeColumns;
+  readonly light: number;
+  readonly unitColumn: number | null;
+  /** The columns that might tell sensors apart. */
+  readonly labels: readonly Label[];
 }
 
-export const LUX_PER_UNIT = { lux: 1, klx: 1000, fc: LUX_PER_FOOT_CANDLE };
+export type OnGuess = (guess: Guess) => void;
 
-const UNITS: [Layout['unit'], RegExp][] = [
-  ['fc', /\b(fc|ft ?cd?|foot ?candles?|(lum|lm|lumens?) (per )?(sq )?ft)/],
-  ['klx', /\b(klx|klux|kilolux)\b/],
-  ['lux', /\b(lux|lx|(lum|lm) m2)\b/],
-];
-const LIGHT = /\b(light|illumin|intensi|visible|licht|beleuchtung|lumiere|eclairement|luz)/;
-const NEVER_LIGHT =
-  /\b([km]?(lx|lux) ?(h|hrs?|hours?)\b|fc ?h\b|cumul|accumul|total|dose|exposure|integr|uv|ultraviolet|temp\b|temperat|humid|rh\b|alarm|limit|threshold)|°/;
-const SENSOR = /\b(transmitter|sensor|logger|channel|device|probe|location|serial|case|room)\b/;
-const MOST_HEADER_ROWS = 3;
+const NO_READINGS =
+  'No readings were found. A logger file needs a header, a column of dates and times, and a column of light levels.';
 
-/** HOBOware adds serial numbers and the user's own labels in brackets, which say nothing of what was measured. */
-function plainHeading(heading: string): string {
-  return heading.replace(/\s*\((LGR|SEN) S\/N.*\)/, '');
+/** The name by which `columnNamed` finds it again. */
+export function nameOfColumn(headings: readonly string[], place: number): string {
+  const key = searchKey(headings[place] ?? '');
+  return key && headings.filter(other => searchKey(other) === key).length === 1
+    ? headings[place]!
+    : columnLetters(place);
 }
 
-function wordsOf(heading: string): string {
-  return searchKey(
-    plainHeading(heading)
-      .slice(0, 300)
-      .replace(/([a-z])([A-Z][a-z])/g, '$1 $2'),
-  )
-    .replace(/[^a-z0-9°]+/g, ' ')
-    .replace(/\b(lux|lx)(?=\d)/, '$1 ');
-}
-
-function unitOf(heading: string): Layout['unit'] | undefined {
-  return UNITS.find(([, pattern]) => pattern.test(wordsOf(heading)))?.[0];
-}
-
-function namesLight(heading: string): boolean {
-  return !NEVER_LIGHT.test(wordsOf(heading)) && (unitOf(heading) !== undefined || LIGHT.test(wordsOf(heading)));
+export function titleOfColumn(headings: readonly string[], place: number): string {
+  const name = nameOfColumn(headings, place);
+  return name === headings[place] ? name : `${headings[place] ?? ''} (column ${columnLetters(place)})`.trim();
 }
 
 export function isLoggerCell(text: string, today: Day): boolean {
-  const { date, seconds } = splitMoment(text);
-  return looksLikeNumber(text) || looksLikeDate(date, today) || (seconds !== null && !date.trim());
+  return looksLikeNumber(text) || timeKind(text, '', today, false) !== null;
 }
 
-function timeColumns(cells: readonly Cell[], today: Day): Pick<Layout, 'dateColumn' | 'timeColumn'> | null {
-  const moments = cells.slice(0, 300).map(cell => splitMoment(textOf(cell)));
-  const dateColumn = moments.findIndex(({ date }) => !looksLikeNumber(date) && looksLikeDate(date, today));
-  if (dateColumn < 0) return null;
-  const timeColumn = moments.findIndex(({ date, seconds }) => seconds !== null && !date.trim());
-  return { dateColumn, timeColumn: timeColumn >= 0 && !moments[dateColumn]!.seconds ? timeColumn : null };
+/** A heading may be given in part, or with all that HOBOware adds to it. */
+function placesCalled(headings: readonly string[], name: string): number[] {
+  const key = searchKey(plainHeading(name));
+  const where = (test: (heading: string, place: number) => boolean): number[] =>
+    headings.flatMap((heading, place) => (test(searchKey(heading), place) ? place : []));
+  const found = [
+    where(heading => heading === key),
+    where((_, place) => columnLetters(place) === name),
+    where(heading => heading.includes(key) && !isNeverLight(heading)),
+  ];
+  return found.find(places => places.length) ?? [];
 }
 
-interface Header extends Pick<Layout, 'table' | 'headerEnd' | 'dateColumn' | 'timeColumn'> {
-  readonly headings: readonly string[];
-}
-
-/** Each run of rows without figures that a dated row follows. Notes above the table can look like one too. */
-function headersOf(table: Table, today: Day): Header[] {
-  const headers: Header[] = [];
-  let rows: string[][] = [];
-  let headerEnd = 0;
-  table.top.forEach((cells, index) => {
-    const texts = cells.map(textOf);
-    const times = timeColumns(cells, today);
-    if (times && rows.length) {
-      const width = Math.max(...rows.map(row => row.length));
-      const headings = Array.from({ length: width }, (_, column) =>
-        [...new Set(rows.map(row => plainHeading(row[column] ?? '')))].filter(Boolean).join(' '),
-      );
-      headers.push({ table, headerEnd, headings, ...times });
-    }
-    if (times || texts.some(looksLikeNumber)) rows = [];
-    else if (texts.filter(Boolean).length > 1 || (rows.length && texts.some(unitOf))) {
-      const continues =
-        headerEnd === index &&
-        rows.length < MOST_HEADER_ROWS &&
-        !rows.some(row => row.some(text => text.endsWith(':')));
-      rows = [...(continues ? rows : []), texts];
-      headerEnd = index + 1;
-    }
-  });
-  return headers;
-}
-
-export function findLayout(tables: readonly Table[], answers: Answers, today: Day): Layout {
-  const headers = tables.flatMap(table => headersOf(table, today));
-  const usable = ({ headings, dateColumn, timeColumn }: Header): number[] =>
-    headings.flatMap((heading, column) =>
-      heading && column !== dateColumn && column !== timeColumn && !NEVER_LIGHT.test(wordsOf(heading)) ? column : [],
-    );
-  const lit = (header: Header): number[] => usable(header).filter(column => namesLight(header.headings[column]!));
-  const withLight = headers.filter(
-    (each, index) =>
-      lit(each).length && !headers.slice(0, index).some(other => other.table === each.table && lit(other).length),
-  );
-  const fallback = headers[headers.length - 1];
-  if (!fallback)
-    throw new Refusal(
-      'No readings were found. A logger file needs a header, a column of dates and times, and a column of light levels.',
-    );
-
-  const candidates = (withLight.length ? withLight : [fallback]).flatMap(header =>
-    usable(header).map(column => {
-      const heading = header.headings[column]!;
-      const twice = header.headings.filter(other => other === heading).length > 1;
-      const name = `${withLight.length > 1 ? `${header.table.sheet}: ` : ''}${heading}${twice ? ` (column ${column + 1})` : ''}`;
-      return { header, column, name, isLight: namesLight(heading) };
-    }),
-  );
-  const light = candidates.filter(({ isLight }) => isLight);
-  const asked = answers.column === undefined ? null : searchKey(answers.column);
-  const exact = candidates.filter(({ name }) => searchKey(name) === asked);
-  const chosen =
-    asked === null ? light : exact.length ? exact : candidates.filter(({ name }) => searchKey(name).includes(asked));
-  if (chosen.length !== 1) {
-    const options = (light.length ? light : candidates).map(({ name }) => ({ value: name, label: name }));
-    if (!options.length)
-      throw new Refusal('This file has no light column. Export the readings in lux or foot-candles.');
-    const cause = chosen.length
-      ? 'This file has several light columns.'
-      : asked === null
-        ? 'No column is headed as light or lux.'
-        : `No light column is called ${quoted(asked)}.`;
-    throw new Question('column', cause, options);
+function* chooseHeader(tables: readonly Table[], answers: Answers, today: Day): Work<[Header, Refusal?]> {
+  const { sheet, headerRow, column } = answers;
+  const shown = sheet === undefined ? tables.filter(({ hidden }) => !hidden) : [sheetNamed(tables, sheet)];
+  const found = shown.flatMap(table => likeliestHeader(table, today) ?? []);
+  const lit = found.filter(({ headings }) => headings.some(namesLight));
+  const named = column === undefined ? [] : found.filter(({ headings }) => placesCalled(headings, column).length);
+  const likely = [named, lit, found].find(headers => headers.length) ?? [];
+  const table = likely[0]?.table ?? shown.find(({ top }) => !top.every(isBlank)) ?? shown[0] ?? tables[0]!;
+  const firstFilled =
+    Math.max(
+      0,
+      table.top.findIndex(cells => !isBlank(cells)),
+    ) + 1;
+  const header =
+    headerRow === undefined
+      ? (likely[0] ?? headersOf(table, today, firstFilled)[0])
+      : headersOf(yield* reaching(table, headerRow), today, headerRow)[0];
+  if (!header) return [{ table, headerRow: 1, headerEnd: 1, headings: [], sample: [] }, new Refusal(NO_READINGS)];
+  const sheets = likely.length > 1 ? likely.map(each => each.table) : shown.length ? [] : tables;
+  if (sheets.length) {
+    const cause = shown.length ? 'Several sheets hold readings.' : 'Every sheet is hidden.';
+    return [
+      header,
+      new Question(
+        'sheet',
+        cause,
+        sheets.map(each => ({ value: each.sheet!, label: each.sheet! })),
+      ),
+    ];
   }
+  const isPointed = headerRow !== undefined || answers.timeColumn !== undefined;
+  return likely.length || isPointed ? [header] : [header, new Refusal(NO_READINGS)];
+}
 
-  const { header, column: lightColumn, name: heading } = chosen[0]!;
-  const unit = answers.unit ?? unitOf(heading);
-  if (!unit)
-    throw new Question('unit', `The column ${quoted(heading)} does not give its unit.`, [
-      { value: 'lux', label: 'Lux' },
-      { value: 'fc', label: 'Foot-candles' },
-    ]);
-  const sensorColumn = usable(header).find(column => {
-    const words = wordsOf(header.headings[column]!);
-    return (
-      column !== lightColumn && !namesLight(words) && SENSOR.test(words) && !/batt|volt|signal|status|event/.test(words)
+function chooseLight(
+  { headings }: Header,
+  lights: readonly number[],
+  times: readonly number[],
+  asked?: string,
+): number {
+  const chosen = asked === undefined ? lights : placesCalled(headings, asked);
+  if (chosen.length === 1) {
+    const heading = headings[chosen[0]!]!;
+    if (isNeverLight(heading)) throw new Refusal(`The column ${quoted(heading)} does not hold light levels.`);
+    if (isScaled(heading))
+      throw new Refusal(
+        `The column ${quoted(heading)} is scaled. Export the readings in lux, kilolux or foot-candles.`,
+      );
+    return chosen[0]!;
+  }
+  const others = headings.flatMap((heading, place) =>
+    heading && !times.includes(place) && !isNeverLight(heading) ? place : [],
+  );
+  const offered = [chosen, lights, others].find(places => places.length);
+  if (!offered) throw new Refusal('This file has no light column. Export the readings in lux or foot-candles.');
+  const cause = chosen.length
+    ? 'This file has several light columns.'
+    : asked === undefined
+      ? 'No column is headed as light or lux.'
+      : `No light column is called ${quoted(asked)}.`;
+  throw new Question(
+    'column',
+    cause,
+    offered
+      .slice(0, 100)
+      .map(place => ({ value: nameOfColumn(headings, place), label: titleOfColumn(headings, place) })),
+  );
+}
+
+export function* findLayout(
+  tables: readonly Table[],
+  answers: LoggerAnswers,
+  today: Day,
+  onGuess: OnGuess,
+): Work<Layout> {
+  const [header, refusal] = yield* chooseHeader(tables, answers, today);
+  const { headings, table } = header;
+  const unusedSheets = tables.flatMap(({ sheet }) => (sheet === null || sheet === table.sheet ? [] : sheet));
+  const blank = {
+    ...header,
+    unusedSheets,
+    time: null,
+    light: null,
+    unit: null,
+    sensorColumns: [],
+    sensors: [],
+    sensor: null,
+  };
+  onGuess(blank);
+  if (refusal) throw refusal;
+
+  const pointed =
+    answers.timeColumn === undefined ? undefined : columnNamed(headings, answers.timeColumn, 'timeColumn');
+  const named = headings.flatMap((heading, place) => (namesLight(heading) ? place : []));
+  const sources = timeSources(header, named, today, pointed);
+  const times = sources.flatMap(placesOf);
+  // “Light sensor” may head the sensors' names, beside the levels.
+  const figured = named.filter(place => !times.includes(place) && !holdsWords(header, place));
+  const lights = figured.length ? figured : named.filter(place => !times.includes(place));
+  const timeOf = (light: number): TimeColumns | null =>
+    pointed === undefined
+      ? timeFor(light, sources, lights)
+      : (sources.find(source => placesOf(source).includes(pointed)) ?? null);
+  onGuess({ ...blank, time: timeOf(lights[0] ?? headings.length) });
+
+  const light = chooseLight(header, lights, times, answers.column);
+  const time = timeOf(light);
+  const headed = unitOf(headings[light]!) ?? null;
+  const unit = headed === 'klx' && answers.unit === 'lux' ? headed : (answers.unit ?? headed);
+  const guess = { ...blank, time, light, unit };
+  onGuess(guess);
+  if (!time || placesOf(time).includes(light))
+    throw new Refusal(
+      'No column of dates and times was found for these readings. Choose the header row or the time column.',
     );
-  });
-  return { ...header, width: header.headings.length, lightColumn, sensorColumn: sensorColumn ?? null, heading, unit };
+
+  const unitColumn = [light + 1, light - 1].find(place => namesUnit(headings[place] ?? '')) ?? null;
+  const labels = labelsOf(header, [light, ...times], answers.sensorColumn);
+  return { ...guess, time, unitColumn, labels };
 }

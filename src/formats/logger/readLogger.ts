@@ -1,176 +1,146 @@
+import { type Day, toIso } from '../../domain/day';
+import { intervalOf, LONGEST_INTERVAL, type Readings, SECONDS_IN_DAY } from '../../domain/dose/readings';
 import { Refusal } from '../../domain/records/changes';
-import type { Day } from '../../domain/day';
-import { type Readings, SECONDS_IN_DAY } from '../../domain/dose/readings';
 import { stage, type Work } from '../../domain/work';
-import { type DateReading, settleDates, splitMoment } from '../table/dates';
-import { readNumber, settleDecimal } from '../table/numbers';
+import { type DateReading, looksLikeDate, settleDates } from '../table/dates';
+import { looksLikeNumber } from '../table/numbers';
 import { openTables } from '../table/openTables';
-import { type Answers, overrun, type Problem, Question, quoted, type Table, textOf } from '../table/table';
-import { findLayout, isLoggerCell, type Layout, LUX_PER_UNIT } from './layout';
+import { type Problem, Question, quoted, type RowCounts, type Run, type Table } from '../table/table';
+import type { DateOrder } from '../typed/dateSpelling';
+import { BAD_TIME, collectRows, type LoggerRows } from './collectRows';
+import { findLayout, type Guess, isLoggerCell, type LoggerAnswers, type OnGuess, titleOfColumn } from './layout';
+import { faultOfLevel, levelsOf, meansNoValue } from './levels';
+import { chooseSensor } from './sensors';
 import { hasJumps, toReadings } from './series';
 
-export interface LoggerFile extends Pick<Layout, 'heading' | 'unit'> {
+export interface LoggerFile {
+  readonly guess: Guess;
+  readonly heading: string;
   readonly readings: Readings;
-  /** Rows whose light value is blank or NaN. */
+  /** Rows whose light value is blank or a word for “no value”. They are among those passed over. */
   readonly skipped: number;
+  readonly counts: RowCounts;
   readonly problems: readonly Problem[];
 }
 
-const LOWEST_LUX = -5;
-/** Ten times direct sunlight. Doses stay exact far beyond it. */
-const HIGHEST_LUX = 2_000_000;
-const NO_VALUE = /^(nan)?$/i;
-
-/** Each spelling is read once, however many rows repeat it. */
-class Spellings<T> {
-  readonly all: T[] = [];
-  private readonly places = new Map<T, number>();
-  private last = -1;
-
-  placeOf(spelling: T): number {
-    if (this.all[this.last] === spelling) return this.last;
-    let place = this.places.get(spelling);
-    if (place === undefined) this.places.set(spelling, (place = this.all.push(spelling) - 1));
-    return (this.last = place);
-  }
+export function openLoggerTables(bytes: Uint8Array, today: Day, run?: Run): Promise<Table[]> {
+  return openTables(bytes, text => isLoggerCell(text, today), run);
 }
 
-/** Four whole numbers for each row, so that a year of readings takes little memory. */
-class Rows {
-  count = 0;
-  cells = new Int32Array(4096);
-
-  add(row: number, date: number, seconds: number, value: number): void {
-    const at = this.count++ * 4;
-    if (at === this.cells.length) {
-      const larger = new Int32Array(at * 2);
-      larger.set(this.cells);
-      this.cells = larger;
-    }
-    this.cells[at] = row;
-    this.cells[at + 1] = date;
-    this.cells[at + 2] = seconds;
-    this.cells[at + 3] = value;
-  }
-}
-
-export function openLoggerTables(bytes: Uint8Array, today: Day): Promise<Table[]> {
-  return openTables(bytes, text => isLoggerCell(text, today));
-}
-
-export function* readLogger(tables: readonly Table[], answers: Answers, today: Day): Work<LoggerFile> {
-  const { table, headerEnd, width, dateColumn, timeColumn, lightColumn, sensorColumn, heading, unit } = findLayout(
-    tables,
-    answers,
-    today,
-  );
-  const problems: Problem[] = [];
-  const dates = new Spellings<string>();
-  const values = new Spellings<string | number>();
-  const sensors = new Spellings<string>();
-  const rows = new Rows();
-  let skipped = 0;
-  let timed = false;
-
-  const collect = table.rows((cells, row, fault) => {
-    if (row <= headerEnd) return;
-    const when =
-      timeColumn === null
-        ? textOf(cells[dateColumn])
-        : `${splitMoment(textOf(cells[dateColumn])).date} ${textOf(cells[timeColumn])}`;
-    const cell = cells[lightColumn];
-    const value = (typeof cell === 'object' ? cell.number : null) ?? textOf(cell);
-    const { date, seconds } = splitMoment(when);
-    const broken = fault ?? (table.separator && overrun(cells, width));
-    if (broken) return void problems.push({ row, message: broken });
-    // A repeated header or a summary under the table has no date.
-    if (seconds === null && !/\d/.test(when) && (/\S/.test(when) || !/\d/.test(String(value)))) return;
-    if (typeof value === 'string' && value.length < 4 && NO_VALUE.test(value)) return void (skipped += 1);
-    if (Number.isNaN(seconds) || (seconds === null && timeColumn !== null))
-      return void problems.push({ row, message: `${quoted(when)} has no time that can be read.` });
-    if (sensorColumn !== null) {
-      const sensor = sensors.all[sensors.placeOf(textOf(cells[sensorColumn]))];
-      if (answers.sensor !== undefined && sensor !== answers.sensor) return;
-    }
-    timed ||= seconds !== null;
-    rows.add(row, dates.placeOf(date), seconds ?? 0, values.placeOf(value));
-  });
-  yield* stage(collect, 0, 0.9);
-
-  if (sensors.all.length > 1 && !sensors.all.includes(answers.sensor!)) {
-    throw new Question(
-      'sensor',
-      'This file holds the readings of several sensors.',
-      sensors.all.slice(0, 100).map(name => ({ value: name, label: name })),
-    );
-  }
-  if (rows.count && !timed)
-    throw new Refusal(
-      'These readings have dates but no times of day that can be read. Times need a colon, as in 14:30.',
-    );
-  const { cells, count } = rows;
+/** Each row's time, or NaN. */
+function timesOf(rows: LoggerRows, today: Day, order?: DateOrder): Float64Array {
   const timesBy = (reading: DateReading): Float64Array => {
-    const days = dates.all.map(date => reading.get(date) ?? NaN);
-    const times = new Float64Array(count);
-    for (let index = 0; index < count; index++)
-      times[index] = days[cells[index * 4 + 1]!]! * SECONDS_IN_DAY + cells[index * 4 + 2]!;
+    const days = rows.dates.all.map(date => reading.get(date) ?? NaN);
+    const times = new Float64Array(rows.count);
+    for (let index = 0; index < rows.count; index++) {
+      const seconds = rows.secondsAt(index);
+      times[index] = seconds === BAD_TIME ? NaN : days[rows.dateAt(index)]! * SECONDS_IN_DAY + seconds;
+    }
     return times;
   };
-  const times = timesBy(settleDates(dates.all, today, answers.dateOrder, reading => !hasJumps(timesBy(reading))));
-  yield 0.93;
-  const mark = settleDecimal(
-    values.all.filter(value => typeof value === 'string'),
-    table.separator,
-    answers.decimal,
-  );
-  yield 0.95;
-  const levels = values.all.map(
-    value => ((typeof value === 'number' ? value : readNumber(value, mark)) ?? NaN) * LUX_PER_UNIT[unit],
-  );
+  return timesBy(settleDates(rows.dates.all, today, order, reading => !hasJumps(timesBy(reading))));
+}
 
+/** For telling sensors apart, which comes before any question about dates. */
+function roughTimesOf(rows: LoggerRows, today: Day, order?: DateOrder): Float64Array {
+  try {
+    return timesOf(rows, today, order);
+  } catch (error) {
+    if (!(error instanceof Question)) throw error;
+    return timesOf(rows, today, error.options[0]!.value as DateOrder);
+  }
+}
+
+function faultOfTime(date: string, seconds: number, today: Day): string {
+  if (seconds === BAD_TIME) return `${quoted(date)} has no time that can be read.`;
+  if (!date) return 'This reading has no date.';
+  const [, start = '', words] = /^(\d+[./-]\w+[./-]\d+)[\s,]+(.+)$/.exec(date) ?? [];
+  return words && looksLikeDate(start, today)
+    ? `${quoted(words)} beside the date is not a time, AM or PM, or a zone that can be read.`
+    : `${quoted(date)} is not a date that can be read.`;
+}
+
+/** `onGuess` hears what has been made of the file so far, which is all there is to show if it is refused. */
+export function* readLogger(
+  tables: readonly Table[],
+  answers: LoggerAnswers,
+  today: Day,
+  onGuess: OnGuess = () => {},
+): Work<LoggerFile> {
+  const layout = yield* stage(findLayout(tables, answers, today, onGuess), 0, 0.02);
+  const rows = yield* stage(collectRows(layout), 0.02, 0.9);
+  let rough: Float64Array | undefined;
+  const { has, refusal, ...sensors } = chooseSensor(
+    rows.labelValues(),
+    rows.count,
+    () => (rough ??= roughTimesOf(rows, today, answers.dateOrder)),
+    answers.sensor,
+  );
+  const guess = { ...layout, ...sensors };
+  onGuess(guess);
+  if (refusal) throw refusal;
+  if (sensors.sensorColumns.length) rows.keep(has);
+  yield 0.92;
+
+  const { count, problems } = rows;
+  const used = new Uint8Array(rows.values.all.length);
+  for (let index = 0; index < count; index++) used[rows.valueAt(index)] = 1;
+  // Another sensor's values have no say in the unit or the decimal mark.
+  const values = rows.values.all.map((value, place) => (used[place] ? value : ''));
+  const blank = values.map(value => typeof value === 'string' && meansNoValue(value));
+  const levels = levelsOf(values, layout, answers.decimal);
+  if (count && !rows.timed) throw new Refusal('These readings have no times of day that can be read, such as 14:30.');
+  yield 0.94;
+  const times = timesOf(rows, today, answers.dateOrder);
+  yield 0.96;
+
+  const heading = titleOfColumn(layout.headings, layout.light);
+  const tomorrow = (today + 1) * SECONDS_IN_DAY;
   const lux = new Float64Array(count);
   const rowNumbers = new Int32Array(count);
-  let kept = 0;
+  let [kept, skipped, repeats] = [0, 0, 0];
   for (let index = 0; index < count; index++) {
-    const row = cells[index * 4]!;
-    const level = levels[cells[index * 4 + 3]!]!;
-    if (Number.isNaN(times[index])) {
-      problems.push({
-        row,
-        message: `${quoted(dates.all[cells[index * 4 + 1]!]!.trim())} is not a date that can be read.`,
-      });
-    } else if (!(level >= LOWEST_LUX && level <= HIGHEST_LUX)) {
-      const cause = Number.isNaN(level)
-        ? 'is not a light level'
-        : `is ${level < 0 ? 'below −5' : 'above 2,000,000'} lux, which marks a logger fault`;
-      problems.push({
-        row,
-        column: heading,
-        message: `${quoted(String(values.all[cells[index * 4 + 3]!]))} ${cause}.`,
-      });
-    } else {
-      times[kept] = times[index]!;
-      lux[kept] = Math.max(0, level);
+    const row = rows.rowAt(index);
+    const value = rows.valueAt(index);
+    const time = times[index]!;
+    const date = rows.dates.all[rows.dateAt(index)]!;
+    const fault = faultOfLevel(levels[value]!);
+    // A figure where the time should be is a reading in the wrong column, not a blank one.
+    if (blank[value] && !(Number.isNaN(time) && looksLikeNumber(date))) skipped += 1;
+    else if (Number.isNaN(time)) problems.push({ row, message: faultOfTime(date, rows.secondsAt(index), today) });
+    else if (time >= tomorrow) {
+      const day = toIso(Math.floor(time / SECONDS_IN_DAY));
+      problems.push({ row, message: `This reading is dated ${day}, which is after today. Check the logger’s clock.` });
+    } else if (fault) problems.push({ row, column: heading, message: `${quoted(String(values[value]))} ${fault}.` });
+    else {
+      times[kept] = time;
+      lux[kept] = Math.max(0, levels[value]!);
       rowNumbers[kept++] = row;
     }
   }
   yield 0.98;
-  const readings = toReadings(times.subarray(0, kept), lux.subarray(0, kept), index =>
+  const readings = toReadings(times.subarray(0, kept), lux.subarray(0, kept), (index, differs) => {
+    if (!differs) return void (repeats += 1);
     problems.push({
       row: rowNumbers[index],
       column: heading,
       message: 'This row repeats an earlier time with another value. Does the file hold two sensors?',
-    }),
-  );
+    });
+  });
+  if (intervalOf(readings.times) > LONGEST_INTERVAL)
+    throw new Refusal(
+      'These readings are more than a week apart, which is too far to add up. Check their dates and the logger’s clock.',
+    );
+  const counts = {
+    imported: readings.times.length + readings.secondPass.length,
+    unchanged: 0,
+    problems: problems.length,
+    passedOver: rows.passedOver + skipped + repeats,
+  };
+  problems.sort((a, b) => a.row! - b.row!);
   if (readings.times.length < 2)
     problems.push({
       message: `At least two readings are needed, and ${readings.times.length ? 'one was' : 'none were'} found.`,
     });
-  return {
-    heading,
-    unit,
-    readings,
-    skipped,
-    problems: problems.sort((a, b) => (a.row ?? Infinity) - (b.row ?? Infinity)),
-  };
+  return { guess, heading, readings, skipped, counts, problems };
 }

@@ -9,8 +9,12 @@ export function hasJumps(times: Float64Array): boolean {
   return times.some((time, index) => Math.abs(time - (times[index - 1] ?? time)) > longest);
 }
 
-/** Rows in file order, as readings in time order. `onConflict` gets the index of a row that repeats a time with another value. */
-export function toReadings(times: Float64Array, lux: Float64Array, onConflict: (index: number) => void): Readings {
+/** Rows in file order, as readings in time order. `onRepeat` gets the index of each row that repeats a time, and whether its value differs. */
+export function toReadings(
+  times: Float64Array,
+  lux: Float64Array,
+  onRepeat: (index: number, differs: boolean) => void,
+): Readings {
   const steps = times.reduce((sum, time, index) => sum + Math.sign(time - (times[index - 1] ?? time)), 0);
   if (steps === times.length - 1) return { times, lux, secondPass: [] };
 
@@ -27,7 +31,11 @@ export function toReadings(times: Float64Array, lux: Float64Array, onConflict: (
     if (wentBack) repeatedUntil = previous;
     else if (time <= previous || time > repeatedUntil) repeatedUntil = -Infinity;
     previous = time;
-    if (time <= repeatedUntil) secondPass.set(time, lux[index]!);
+    if (time <= repeatedUntil) {
+      const held = secondPass.get(time);
+      if (held !== undefined) onRepeat(index, held !== lux[index]);
+      secondPass.set(time, Math.max(held ?? 0, lux[index]!));
+    }
     return time > repeatedUntil;
   });
 
@@ -35,8 +43,8 @@ export function toReadings(times: Float64Array, lux: Float64Array, onConflict: (
   for (const index of firstPass.sort((a, b) => times[a]! - times[b]!)) {
     const last = kept[kept.length - 1];
     if (last === undefined || times[last] !== times[index]) kept.push(index);
-    else if (lux[last] !== lux[index]) {
-      onConflict(index);
+    else {
+      onRepeat(index, lux[last] !== lux[index]);
       if (lux[index]! > lux[last]!) kept[kept.length - 1] = index;
     }
   }

@@ -1,30 +1,20 @@
 import { type Day, toIso } from '../../domain/day';
 import { type DateOrder, readDate } from '../typed/dateSpelling';
+import { SERIAL_OF_1970, splitMoment } from './moments';
 import { Question, quoted } from './table';
 
-const ORDER_NAMES: Record<DateOrder, string> = {
+export const ORDER_NAMES: Record<DateOrder, string> = {
   dmy: 'Day, month, year',
   mdy: 'Month, day, year',
   ymd: 'Year, month, day',
 };
 const ORDERS = Object.keys(ORDER_NAMES) as DateOrder[];
-const TIME =
-  /(\d{1,2})[:h](\d\d)(?::(\d\d)(?:[.,]\d+)?)?(?: ?([ap])\.? ?m\b\.?)?(?:Z| ?(?:UTC|GMT|[A-Z]{1,3}[SDE]T)\b)?(?: ?[+-]\d\d:?\d\d$)?/i;
+const FURTHEST_SERIAL_DAYS = 50 * 365;
 
-export interface Moment {
-  readonly date: string;
-  /** From midnight, as printed: a zone is passed over. Null without a time, NaN for one that no clock shows. */
-  readonly seconds: number | null;
-}
-
-export function splitMoment(text: string): Moment {
-  const time = TIME.exec(text);
-  if (!time) return { date: text, seconds: null };
-  const [hour, minute, second] = [+time[1]!, +time[2]!, +(time[3] ?? 0)];
-  const half = time[4];
-  const seconds = (half ? (hour % 12) + (half === 'p' || half === 'P' ? 12 : 0) : hour) * 3600 + minute * 60 + second;
-  const exists = minute < 60 && second < 60 && seconds <= 86_400 && !(half && hour > 12);
-  return { date: text.slice(0, time.index) + text.slice(time.index + time[0].length), seconds: exists ? seconds : NaN };
+/** A date that a spreadsheet shows as its number, such as 46097. Outside 1970 to fifty years from now it is no date. */
+export function serialDate(text: string, today: Day): Day | null {
+  const day = /^\d{5}([.,]\d+)?$/.test(text) ? Number(text.slice(0, 5)) - SERIAL_OF_1970 : NaN;
+  return day >= 0 && day <= today + FURTHEST_SERIAL_DAYS ? day : null;
 }
 
 export function looksLikeDate(text: string, today: Day): boolean {
@@ -45,7 +35,8 @@ export function settleDates(
   const readings = (answer ? [answer] : ORDERS).map(order => {
     const days = new Map<string, Day>();
     for (const text of texts) {
-      const day = readDate(splitMoment(text).date, order, today);
+      const { date, seconds } = splitMoment(text);
+      const day = Number.isNaN(seconds) ? null : (serialDate(date, today) ?? readDate(date, order, today));
       if (day !== null) days.set(text, day);
     }
     return { order, days };

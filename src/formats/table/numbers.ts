@@ -1,16 +1,28 @@
 import { type DecimalMark, Question, quoted } from './table';
 
-const UNIT = /\s*(lux[ -]?h(ou)?rs?|lux[ ·-]?h|lx[ ·]?h|lux|lx|hours?|hrs?|h|days?|years?|months?)\.?$/i;
+const UNITS = {
+  luxHours: '(?:lux|lx)[ ·*._-]?h(?:(?:ou)?rs?)?',
+  lux: 'lux|lx',
+  hours: 'hours?|hrs?|h',
+  days: 'days?',
+  months: 'months?',
+  years: 'years?',
+};
+export type NumberUnit = keyof typeof UNITS;
+
+const ending = (units: string): RegExp => new RegExp(`\\s*(?:${units})\\.?$`, 'i');
+const ANY_UNIT = ending(Object.values(UNITS).join('|'));
+const ONE_UNIT = new Map(Object.entries(UNITS).map(([unit, spellings]) => [unit, ending(spellings)]));
 const FORMS: Record<DecimalMark, RegExp> = {
   point: /^[-+]?(?:(?:\d+|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.\d*)?|\.\d+)(?:e[-+]?\d+)?$/i,
   comma: /^[-+]?(?:(?:\d+|[1-9]\d{0,2}(?:\.\d{3})+)(?:,\d*)?|,\d+)(?:e[-+]?\d+)?$/i,
 };
 
-/** Null for anything but a number with this decimal mark. It may have thousands marks and a unit. */
-export function readNumber(text: string, mark: DecimalMark): number | null {
+/** Null for anything but a number with this decimal mark. It may have thousands marks and a unit, which must be `unit` where that is given. */
+export function readNumber(text: string, mark: DecimalMark, unit?: NumberUnit): number | null {
   if (text.length > 40) return null;
   const digits = text
-    .replace(UNIT, '')
+    .replace(unit ? ONE_UNIT.get(unit)! : ANY_UNIT, '')
     .replace(/^'/, '')
     .replace(/^−/, '-')
     .replace(/(\d)[\s'’](?=\d{3}(?!\d))/g, '$1');

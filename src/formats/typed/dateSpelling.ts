@@ -18,7 +18,9 @@ const MONTHS = [
   /^nov/,
   /^(de[cz]|dic)/,
 ];
-const FILLER = /^(st|nd|rd|th|er|of|de|at|t|(mon|tue|wed|thu|fri|sat|sun)[a-z]*)$/;
+const FILLER = /^(st|nd|rd|th|er|of|de|at|t|г|(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?)$/;
+/** Anything but a separator is a word, in any script, so that nothing beside a date is passed over. */
+const WORDS = /\d+|[^\d\s.,:;/\\|_'"()[\]@·\u200b-\u2015−-]+/g;
 
 /** Two-digit years fall in the hundred years that end twenty years from now. */
 function fullYear(digits: string, today: Day): number {
@@ -30,9 +32,9 @@ function fullYear(digits: string, today: Day): number {
 export function readDate(text: string, order: DateOrder, today: Day): Day | null {
   if (text.length > 40) return null;
   const words = (
-    searchKey(text)
+    searchKey(text.replace(/(\d) ?[年月日년월일]/g, '$1 '))
       .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
-      .match(/\d+|[a-z]+/g) ?? []
+      .match(WORDS) ?? []
   ).filter(word => !FILLER.test(word));
   if (words.length !== 3) return null;
   const named = words.findIndex(word => /\D/.test(word));

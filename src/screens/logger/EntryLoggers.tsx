@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { setConfirmedLowDays, unlinkLogger } from '../../domain/actions/loggers';
+import { removeImportedLoggerDays, setConfirmedLowDays, unlinkLogger } from '../../domain/actions/loggers';
 import type { Day } from '../../domain/day';
 import { isSuspectlyLow } from '../../domain/dose/dayDose';
 import { countedDoses } from '../../domain/dose/split';
@@ -44,6 +44,21 @@ function Loggers({ ledger, entry }: { ledger: Ledger; entry: Entry }): ReactElem
     });
     if (action) await run(action);
   };
+  const brought = entry.importedLoggerDays;
+  const removeBrought = async (): Promise<void> => {
+    const action = await askedEdit({
+      summary: 'Logger days removed',
+      question: {
+        title: 'Remove these logger days?',
+        text: 'Days that no logger file covers go back to the estimate.',
+        confirm: 'Remove',
+        destructive: true,
+      },
+      ledgers: [ledger],
+      edit: (held, context) => removeImportedLoggerDays(held, entry.id, context),
+    });
+    if (action) await run(action);
+  };
   return (
     <Page title="Logger readings" overline={`${ledger.object.accessionNo} · ${show.range(entry)}`}>
       <Section title="Lux-hours">
@@ -82,6 +97,13 @@ function Loggers({ ledger, entry }: { ledger: Ledger; entry: Entry }): ReactElem
             <Button kind="quiet" icon="trash" label="Remove this import" onPress={() => void remove(id)} />
           </Ruled>
         ))}
+        {brought.length > 0 && (
+          <Ruled>
+            <Text>{show.count(brought.length, 'logger day')} from an imported table</Text>
+            <Hint>Daily figures without their readings. A logger file that covers a day replaces its figure.</Hint>
+            <Button kind="quiet" icon="trash" label="Remove these days" onPress={() => void removeBrought()} />
+          </Ruled>
+        )}
       </Section>
     </Page>
   );

@@ -1,25 +1,22 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import type { BulkPlan } from '../../domain/actions/bulk';
 import { importLogger } from '../../domain/actions/loggers';
-import { contains, type DateRange, type Day } from '../../domain/day';
+import { contains, type Day } from '../../domain/day';
 import type { EntryDoses } from '../../domain/dose/entryDoses';
-import { measure, type Measurement } from '../../domain/dose/loggerDays';
-import { packReadings } from '../../domain/dose/readings';
 import { countedDoses } from '../../domain/dose/split';
 import type { Member } from '../../domain/planning/checklist';
 import { toHundredths } from '../../domain/quantities';
 import { Refusal } from '../../domain/records/changes';
 import type { Ledger } from '../../domain/records/ledger';
 import type { Entry } from '../../domain/records/records';
-import { type LoggerFile, openLoggerTables, readLogger } from '../../formats/logger/readLogger';
-import type { Answers, Table } from '../../formats/table/table';
+import { describeGuess } from '../../formats/logger/describeGuess';
+import { ALL_ROWS } from '../../formats/logger/sensors';
 import { Button } from '../../ui/Button';
 import { Figure, Section } from '../../ui/layout';
 import { Empty, Notice } from '../../ui/notices';
 import { MemberChooser } from '../exhibitions/ChooseMembers';
 import { WithMembers } from '../exhibitions/WithMembers';
-import { Problems, Stopped } from '../import/readingParts';
-import { useReading } from '../import/useReading';
+import { Problems, RowAccount, Stopped } from '../import/readingParts';
 import type { RouteProps } from '../routes';
 import { useLeaveGuard } from '../shared/Form';
 import { Losses, LossLine } from '../shared/Losses';
@@ -27,38 +24,51 @@ import { Page, WithDisplay } from '../shared/Page';
 import { useCollection } from '../shared/session';
 import { useAction } from '../shared/useAction';
 import { DailyChart } from './DailyChart';
+import { LoggerChoices } from './LoggerChoices';
+import { type ReadLogger, rememberChoices, useLoggerReading } from './useLoggerReading';
 
 type Target = Pick<Member, 'ledger' | 'entries'>;
-
-interface Read extends LoggerFile, Measurement {
-  readonly dates: DateRange | null;
-  readonly packed: string;
-}
-
-const UNITS = { lux: 'lux', klx: 'kilolux', fc: 'foot-candles' };
 
 function dosesIn(ledger: Ledger, entries: readonly Entry[], today: Day): EntryDoses[] {
   return entries.map(entry => countedDoses(ledger, entry, today));
 }
 
-function Findings({ read, plan, targets }: { read: Read; plan: BulkPlan; targets: readonly Target[] }): ReactElement {
+interface FindingsProps {
+  readonly read: ReadLogger;
+  readonly plan: BulkPlan;
+  readonly targets: readonly Target[];
+  readonly usesEarlier: boolean;
+  /** How the file is read. */
+  readonly children: ReactNode;
+}
+
+function Findings({ read, plan, targets, usesEarlier, children }: FindingsProps): ReactElement {
   const { show, today } = useCollection();
   const after = plan.rows.flatMap((row, index) => dosesIn(row.after, targets[index]!.entries, today));
   const total = (ledger: Ledger, { entries }: Target): string =>
     show.dose(dosesIn(ledger, entries, today).reduce((sum, doses) => sum + doses.total, 0));
   const outside = read.days.filter(({ day }) => !after.some(({ entry }) => contains(entry, day))).length;
   const low = new Set(after.flatMap(doses => doses.unconfirmedLowDays().map(({ day }) => day))).size;
+  const { guess, counts } = read;
+  const source = [read.heading, guess.sensor !== ALL_ROWS && guess.sensor].filter(Boolean).join(', ');
   const details = [
+    usesEarlier && `Read as you chose for the last file with these headings: ${source}.`,
+    counts.problems > 0 &&
+      `${show.count(counts.problems, 'row has a problem', 'rows have problems')} and will be left out.`,
+    guess.unusedSheets.length > 0 && `Only the sheet ${guess.table.sheet} is read.`,
     outside > 0 && `${show.count(outside, 'day lies', 'days lie')} outside the display and will not count.`,
     low > 0 &&
       `${show.count(low, 'open day reads', 'open days read')} under a quarter of the estimate, as with a covered sensor. The estimate stands until you confirm this under “Logger readings”.`,
     after.some(({ entry }) => entry.measuredTotal !== null) &&
       'A measured total that was typed in still replaces logger days.',
   ].filter(text => typeof text === 'string');
-  const idle =
-    outside === read.days.length
+  const misses = outside === read.days.length;
+  const idle = !read.days.length
+    ? 'There are too few readings to import.'
+    : misses
       ? 'No reading falls on a day of this display.'
       : 'These readings have already been imported.';
+  const unused = misses ? { passedOver: counts.passedOver + counts.imported } : { unchanged: counts.imported };
   return (
     <>
       <Notice
@@ -78,21 +88,24 @@ function Findings({ read, plan, targets }: { read: Read; plan: BulkPlan; targets
         ))}
       </Section>
       <DailyChart days={read.days} entries={dosesIn(targets[0]!.ledger, targets[0]!.entries, today)} />
+      <Problems problems={read.problems} />
+      {children}
       <Section title="In the file">
-        <Figure label="Column" value={read.heading} />
-        <Figure label="Unit" value={UNITS[read.unit]} />
+        {describeGuess(guess).map(([label, value]) =>
+          ['Time', 'Light'].includes(label) ? <Figure key={label} label={label} value={value} /> : null,
+        )}
         <Figure
           label="Dates"
           value={read.dates ? `${show.spelledDate(read.dates.start)} – ${show.spelledDate(read.dates.end)}` : 'None'}
         />
         <Figure
           label="Readings"
-          value={`${show.number(read.readings.times.length)}${read.skipped ? `, and ${show.number(read.skipped)} blank` : ''}`}
+          value={`${show.number(counts.imported)}${read.skipped ? `, and ${show.number(read.skipped)} with no value` : ''}`}
         />
         <Figure label="Gaps" value={read.gapHours ? show.count(read.gapHours, 'hour') : 'None'} />
         <Figure label="Peak" value={show.level(toHundredths(read.peakLux))} />
       </Section>
-      <Problems problems={read.problems} />
+      <RowAccount counts={plan.changes.length ? counts : { ...counts, imported: 0, ...unused }} />
     </>
   );
 }
@@ -100,23 +113,11 @@ function Findings({ read, plan, targets }: { read: Read; plan: BulkPlan; targets
 function Importing({ targets }: { targets: readonly Target[] }): ReactElement {
   const collection = useCollection();
   const run = useAction();
-  const { reading, pick, reread } = useReading<{ tables: Table[]; answers: Answers }, Read>({
-    open: async bytes => ({ tables: await openLoggerTables(bytes, collection.today), answers: {} }),
-    read: async ({ tables, answers }, task) => {
-      const file = await task.run(readLogger(tables, answers, collection.today));
-      const measured = measure(file.readings);
-      await task.step(1);
-      const { days } = measured;
-      return {
-        ...file,
-        ...measured,
-        packed: packReadings(file.readings),
-        dates: days.length ? { start: days[0]!.day, end: days[days.length - 1]!.day } : null,
-      };
-    },
-  });
-  const [planned, setPlanned] = useState<{ read: Read; plan: BulkPlan } | null>(null);
-  const read = reading && !(reading.outcome instanceof Refusal) ? reading.outcome : null;
+  const { reading, pick, reread } = useLoggerReading();
+  const [planned, setPlanned] = useState<{ read: ReadLogger; plan: BulkPlan } | null>(null);
+  const outcome = reading?.outcome instanceof Refusal ? null : reading?.outcome;
+  const result = outcome?.result ?? reading?.outcome;
+  const read = outcome && !(outcome.result instanceof Refusal) ? outcome.result : null;
   if (read && planned?.read !== read) {
     const file = { fileName: reading!.name, column: read.heading, readings: read.packed };
     setPlanned({ read, plan: importLogger(targets, file, read.days, collection.context()) });
@@ -124,16 +125,26 @@ function Importing({ targets }: { targets: readonly Target[] }): ReactElement {
   const plan = planned?.read === read ? planned?.plan : null;
   const leave = useLeaveGuard(Boolean(plan?.changes.length));
 
+  const save = async (): Promise<void> => {
+    if (!(await run(() => ({ ...plan!, stated: plan!.losses })))) return;
+    await rememberChoices(collection, read!.guess, outcome!.answers);
+    leave();
+  };
+
+  const choices = outcome?.guess && (
+    <LoggerChoices
+      tables={reading!.input!.tables}
+      guess={outcome.guess}
+      answers={outcome.answers}
+      onChange={answers => reread({ answers })}
+      onReset={() => reread({ answers: {}, earlier: {} })}
+    />
+  );
   const footer = reading && (
     <>
       <Button grow label="Choose another file" onPress={pick} />
       {plan?.changes.length ? (
-        <Button
-          grow
-          kind="primary"
-          label={read?.problems.length ? 'Import the good rows' : 'Import'}
-          onPress={async () => (await run(() => ({ ...plan, stated: plan.losses }))) && leave()}
-        />
+        <Button grow kind="primary" label={read?.problems.length ? 'Import the good rows' : 'Import'} onPress={save} />
       ) : null}
     </>
   );
@@ -153,13 +164,17 @@ function Importing({ targets }: { targets: readonly Target[] }): ReactElement {
           <Button kind="primary" label="Choose a file" onPress={pick} />
         </Empty>
       )}
-      {reading?.outcome instanceof Refusal && (
-        <Stopped
-          refusal={reading.outcome}
-          onAnswer={answer => reread({ answers: { ...reading.input?.answers, ...answer } })}
-        />
+      {result instanceof Refusal && (
+        <>
+          <Stopped refusal={result} onAnswer={answer => reread({ answers: { ...outcome?.answers, ...answer } })} />
+          {choices}
+        </>
       )}
-      {read && plan && <Findings read={read} plan={plan} targets={targets} />}
+      {read && plan && (
+        <Findings read={read} plan={plan} targets={targets} usesEarlier={outcome!.usesEarlier}>
+          {choices}
+        </Findings>
+      )}
     </Page>
   );
 }
