@@ -22,7 +22,7 @@ export const loggers = {
     await user.pick('Choose a file', 'monday.csv', twoCases(1));
     await user.see(/No column is headed as light or lux/);
     await user.tap('state means: Not used');
-    await user.tap('Light', 'radio');
+    await user.tap('Light');
     await user.tap('Drawer');
     await user.tap('Lux');
     await user.figure('A.1', '1,600 → 2,200');
@@ -35,7 +35,7 @@ export const loggers = {
     await user.pick('Choose a file', 'tuesday.csv', twoCases(2));
     await user.see(/Read as you chose for the last file with these headings: state, Drawer/);
     await user.tap('Sensor: Drawer');
-    await user.tap('Window', 'radio');
+    await user.tap('Window');
     await user.figure('Peak', '900 lux');
     await user.tap('Clear my choices');
     await user.see(/No column is headed as light or lux/);

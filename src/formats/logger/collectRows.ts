@@ -107,7 +107,8 @@ export function* collectRows(layout: Layout): Work<LoggerRows> {
       inOtherTable = false;
       return 'passed';
     }
-    if (!rows.count || inOtherTable || SUMMARY.test(date)) return 'passed';
+    const isUnderHeader = !rows.count && !date.startsWith('#');
+    if (isUnderHeader || inOtherTable || SUMMARY.test(date)) return 'passed';
     if (splitLevel(level).isNumber) return 'kept';
     const texts = headingTexts(cells);
     if (!texts.some(namesTime) || !texts.some(namesLight) || !namesTime(date)) return 'passed';
@@ -120,9 +121,9 @@ export function* collectRows(layout: Layout): Work<LoggerRows> {
   };
 
   yield* table.rows((cells, row, fault) => {
-    if (isBlank(cells)) return;
-    if (row <= headerEnd) return void (rows.passedOver += 1);
     const { date, seconds } = momentIn(cells, time);
+    if (!date && isBlank(cells)) return;
+    if (row <= headerEnd) return void (rows.passedOver += 1);
     const cell = cells[light];
     const broken = fault ?? (table.separator && !inOtherTable && overrun(cells, width));
     if (broken) return void rows.problems.push({ row, message: broken });

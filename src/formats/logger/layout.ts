@@ -51,7 +51,8 @@ export function nameOfColumn(headings: readonly string[], place: number): string
 
 export function titleOfColumn(headings: readonly string[], place: number): string {
   const name = nameOfColumn(headings, place);
-  return name === headings[place] ? name : `${headings[place] ?? ''} (column ${columnLetters(place)})`.trim();
+  if (!headings[place]) return `Column ${name}`;
+  return name === headings[place] ? name : `${headings[place]} (column ${name})`;
 }
 
 export function isLoggerCell(text: string, today: Day): boolean {

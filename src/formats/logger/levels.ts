@@ -1,7 +1,6 @@
 import { looksLikeNumber, readNumber, settleDecimal } from '../table/numbers';
 import { type DecimalMark, Question, quoted } from '../table/table';
 import { type LoggerUnit, LUX_PER_UNIT, unitNamed } from './headings';
-import { type Layout, titleOfColumn } from './layout';
 
 // A cell in the light column.
 
@@ -25,18 +24,18 @@ export function splitLevel(text: string): { figures: string; unit?: LoggerUnit; 
 /** Each value in lux, or NaN. A cell's own unit comes before the column's, which is asked for only if it is needed. */
 export function levelsOf(
   values: readonly (string | number)[],
-  { table, headings, light, unit }: Layout,
+  { heading, unit, separator }: { heading: string; unit: LoggerUnit | null; separator: string | null },
   decimal?: DecimalMark,
 ): number[] {
   const cells = values.map(value => (typeof value === 'number' ? null : splitLevel(value)));
   if (!unit && cells.some(cell => !cell || (cell.isNumber && !cell.unit)))
-    throw new Question('unit', `The column ${quoted(titleOfColumn(headings, light))} does not give its unit.`, [
+    throw new Question('unit', `The column ${quoted(heading)} does not give its unit.`, [
       { value: 'lux', label: 'Lux' },
       { value: 'fc', label: 'Foot-candles' },
     ]);
   const mark = settleDecimal(
     cells.flatMap(cell => (cell?.isNumber ? cell.figures : [])),
-    table.separator,
+    separator,
     decimal,
   );
   return cells.map((cell, place) => {

@@ -88,13 +88,14 @@ export function* readLogger(
   // Another sensor's values have no say in the unit or the decimal mark.
   const values = rows.values.all.map((value, place) => (used[place] ? value : ''));
   const blank = values.map(value => typeof value === 'string' && meansNoValue(value));
-  const levels = levelsOf(values, layout, answers.decimal);
+  const heading = titleOfColumn(layout.headings, layout.light);
+  const levels = levelsOf(values, { heading, unit: layout.unit, separator: layout.table.separator }, answers.decimal);
   if (count && !rows.timed) throw new Refusal('These readings have no times of day that can be read, such as 14:30.');
   yield 0.94;
   const times = timesOf(rows, today, answers.dateOrder);
   yield 0.96;
 
-  const heading = titleOfColumn(layout.headings, layout.light);
+  const faults = levels.map(faultOfLevel);
   const tomorrow = (today + 1) * SECONDS_IN_DAY;
   const lux = new Float64Array(count);
   const rowNumbers = new Int32Array(count);
@@ -104,7 +105,7 @@ export function* readLogger(
     const value = rows.valueAt(index);
     const time = times[index]!;
     const date = rows.dates.all[rows.dateAt(index)]!;
-    const fault = faultOfLevel(levels[value]!);
+    const fault = faults[value];
     // A figure where the time should be is a reading in the wrong column, not a blank one.
     if (blank[value] && !(Number.isNaN(time) && looksLikeNumber(date))) skipped += 1;
     else if (Number.isNaN(time)) problems.push({ row, message: faultOfTime(date, rows.secondsAt(index), today) });

@@ -46,7 +46,7 @@ export function timeKind(text: string, heading: string, today: Day, anyNumber: b
 export function momentIn(cells: readonly Cell[], { date, clock, half }: TimeColumns): Moment {
   const suffix = half === null ? '' : ` ${textOf(cells[half])}`;
   const text = exactText(cells[date]);
-  const numbered = numberedMoment(text);
+  const numbered = text.includes(':') ? null : numberedMoment(text);
   if (clock === null) return numbered ?? splitMoment(text + suffix);
   const time = textOf(cells[clock]);
   const fraction = numbered && DAY_FRACTION.test(time) ? Number(exactText(cells[clock]).replace(',', '.')) : null;

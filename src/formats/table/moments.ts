@@ -17,7 +17,8 @@ const HALF_BEFORE = new RegExp(String.raw`([\s\d,.日일]|^)(?:(${MORNING})|(${A
 const HALF_AFTER = new RegExp(String.raw`^\s*(?:(${MORNING}|a)|(${AFTERNOON}|p))(?=[\s,+-]|$)`, 'i');
 const WORD_BEFORE = /\s(kl\.?|klo|um|om|à|a las|alle|ore)\s*$/i;
 const ZONE = /^(?:\s*(?:Uhr|uur|hrs|h)\b)?(?:\s*(?:[Zz]|UTC|utc|GMT|[A-Z]{1,3}[SDE]T)\b)?(?:\s*[+-]\d\d?(?::?\d\d)?$)?/;
-const PLAIN = /^([\d./-]{6,10})[ T](\d\d?):(\d\d)(?::(\d\d))?$/;
+/** What most loggers write, a million times over, so it is read without taking the text apart. */
+const PLAIN = /^[\d./-]{6,10}[ T]\d\d:\d\d(?::\d\d)?(?: [AP]M)?$/;
 /** Each gives what stands before the time, and then its hour, minute and second. */
 const CLOCKS = [
   /^(|.*?\D)(\d\d?)(?:[:hH時时]|시 ?)(\d\d?)(?:(?::|min|m|分|분 ?)(\d\d?)(?:[.,:]\d+)?)?(?:[分분秒초]|s\b)?(?!\d)/,
@@ -28,10 +29,11 @@ const CLOCKS = [
   /^((?:19|20)\d{6})[T _]?(\d\d)(\d\d)(\d\d)?(?!\d)/,
 ];
 
-function secondsOf(clock: RegExpExecArray, afternoon?: boolean): number {
-  const hour = +clock[2]!;
-  const minute = +(clock[3] ?? 0);
-  const second = +(clock[4] ?? 0);
+function twoDigits(text: string, at: number): number {
+  return (text.charCodeAt(at) - 48) * 10 + text.charCodeAt(at + 1) - 48;
+}
+
+function secondsOf(hour: number, minute: number, second: number, afternoon?: boolean): number {
   const seconds = (afternoon === undefined ? hour : (hour % 12) + (afternoon ? 12 : 0)) * 3600 + minute * 60 + second;
   return minute < 60 && second < 60 && seconds <= SECONDS_IN_DAY && (afternoon === undefined || hour <= 12)
     ? seconds
@@ -44,8 +46,13 @@ export function namesHalfOfDay(text: string): boolean {
 }
 
 export function splitMoment(cell: string): Moment {
-  const plain = PLAIN.exec(cell);
-  if (plain) return { date: plain[1]!, seconds: secondsOf(plain) };
+  if (PLAIN.test(cell)) {
+    const colon = cell.indexOf(':');
+    const second = cell[colon + 3] === ':' ? twoDigits(cell, colon + 4) : 0;
+    const afternoon = cell[cell.length - 1] === 'M' ? cell[cell.length - 2] === 'P' : undefined;
+    const seconds = secondsOf(twoDigits(cell, colon - 2), twoDigits(cell, colon + 1), second, afternoon);
+    return { date: cell.slice(0, colon - 3), seconds };
+  }
   const text = cell.length > LONGEST ? '' : cell.replace(/[\u200e\u200f]/g, '');
   for (const pattern of CLOCKS) {
     const clock = pattern.exec(text);
@@ -62,7 +69,7 @@ export function splitMoment(cell: string): Moment {
       before = before.slice(0, half.index) + half[1];
     }
     const date = `${before.replace(WORD_BEFORE, '')} ${after && after.replace(ZONE, '')}`.trim();
-    return { date, seconds: secondsOf(clock, afternoon) };
+    return { date, seconds: secondsOf(+clock[2]!, +(clock[3] ?? 0), +(clock[4] ?? 0), afternoon) };
   }
   return { date: cell, seconds: null };
 }

@@ -6,7 +6,8 @@ import { namesOf } from '../../domain/records/field';
 import type { Guess, LoggerAnswers } from '../../formats/logger/layout';
 import { type LoggerFile, openLoggerTables, readLogger } from '../../formats/logger/readLogger';
 import { headingsAt } from '../../formats/table/pointing';
-import type { Table } from '../../formats/table/table';
+import { ALL_ROWS } from '../../formats/logger/sensors';
+import { Question, type Table } from '../../formats/table/table';
 import type { Collection } from '../../state/collection';
 import { recall, remember } from '../../state/remembered';
 import type { Task } from '../../state/task';
@@ -96,5 +97,7 @@ export function rememberChoices(
   { table, headerRow }: Guess,
   answers: LoggerAnswers,
 ): Promise<void> {
-  return remember(collection, 'logger', headingsAt(table, headerRow), answers);
+  // That one file's rows were all from one sensor says nothing of the next.
+  const sensor = answers.sensor === ALL_ROWS ? undefined : answers.sensor;
+  return remember(collection, 'logger', headingsAt(table, headerRow), { ...answers, sensor });
 }
