@@ -4,6 +4,7 @@ import { exhibitions } from '../test/journeys/exhibitions';
 import { files } from '../test/journeys/files';
 import { galleries } from '../test/journeys/galleries';
 import { imports } from '../test/journeys/imports';
+import { loggers } from '../test/journeys/loggers';
 import { test } from './user';
 
 for (const [name, journey] of Object.entries({
@@ -13,6 +14,7 @@ for (const [name, journey] of Object.entries({
   ...exhibitions,
   ...files,
   ...imports,
+  ...loggers,
   ...lightIsCounted,
   ...saysWhatHappened,
   ...screensAgree,
