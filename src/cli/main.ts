@@ -52,6 +52,7 @@ fileCommand('dose')
   .argument('<file>', 'a CSV, TSV or workbook of times and light levels')
   .option('--time-column <name>', 'the column of times, by heading or letter')
   .option('--column <name>', 'the light column, where there are several')
+  .option('--sensor-column <name>', 'the column that names each row’s sensor')
   .option('--sensor <name>', 'the sensor, where the rows of several are mixed')
   .addOption(new Option('--unit <unit>', 'the unit, where the header does not give it').choices(['lux', 'fc']))
   .action(async (file, options) => (await import('./dose')).doseCommand(file, { today, ...options }));

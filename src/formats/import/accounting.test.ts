@@ -138,3 +138,15 @@ test('a row whose cells had slipped is still a problem if it comes back unmended
   const refused = await importFile('Accession,Title,Location\nA1,Fan, painted,Store');
   expect(await importFile(mended(refused))).toMatchObject({ ledgers: [], counts: { problems: 1 } });
 });
+
+test('a header can be named under more notes than are searched', async () => {
+  const file = `${'A remark\n'.repeat(120)}Accession;Title\nA1;Fan`;
+  expect(await numbersOf(file, { answers: { headerRow: 121 } })).toEqual(['A1']);
+});
+
+test('logger days after today are a problem', async () => {
+  const row = 'A1,Map,2027-01-01,2027-12-31,15000,planned,2027-06-14,2027-06-20,50,8,Mon-Sun,0,2027-06-14=1';
+  expect((await importFile(`${LEDGER_HEADER},Logger days\n${row}`)).problems).toMatchObject([
+    { column: 'Logger days' },
+  ]);
+});

@@ -140,6 +140,7 @@ test.each([
   [6, '14/06/2027'],
   [6, '6/14/2027'],
   [6, '14-Jun-27'],
+  [6, '46552'],
   [6, 'Monday, June 14th, 2027'],
   [6, '14 juin 2027'],
   [6, '2027-06-14 00:00:00'],
@@ -165,6 +166,8 @@ test.each([
 test.each([
   [8, '', /Display lux: this cell is empty/],
   [11, 'n/a', /not a number/],
+  [9, '8 days', /not in the unit of this column/],
+  [8, '50 lux-hours', /not in the unit of this column/],
   [8, '200000', /0 to 100,000/],
   [7, '2028-01-02', /within their budget period/],
   [5, 'logged', /cannot end after today/],

@@ -156,6 +156,8 @@ export class ObjectDraft {
             : null;
       if (lacking) throw new RowRefusal('This light needs both its lux and its hours.', 'entry', lacking);
     }
+    if (row.importedLoggerDays?.some(({ day }) => day > context.today))
+      throw new RowRefusal('A day after today cannot have been measured.', 'entry', 'importedLoggerDays');
     const whole = inGroup('entry', () => {
       // The checked copy is not kept: rows share their lists, which saves a third of the memory.
       const fields = makeEntryFields(row, {} as EntryFields);

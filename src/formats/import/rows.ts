@@ -57,6 +57,7 @@ export function cellReader(mapping: Mapping, column: LedgerColumn, scalars: Scal
   const options = {
     footCandles: typeof source === 'number' && inFootCandles(mapping.headings[source]!),
     escaped: mapping.table.separator !== null,
+    unit: (['days', 'months', 'years'] as const).find(unit => column.heading.endsWith(unit)),
   };
   const known = new Map<Cell, unknown>();
   return cell => {
@@ -146,6 +147,6 @@ export function* survey(mapping: Mapping, answers: Answers, today: Day): Work<Su
   return {
     dates,
     accessionNos: [...accessionNos],
-    scalars: { date: text => dates.get(text) ?? null, number: text => readNumber(text, mark) },
+    scalars: { date: text => dates.get(text) ?? null, number: (text, unit) => readNumber(text, mark, unit) },
   };
 }

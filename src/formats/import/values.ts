@@ -4,13 +4,14 @@ import { levelToLux, toDose, toHundredths } from '../../domain/quantities';
 import { Refusal } from '../../domain/records/changes';
 import type { FieldKind } from '../../domain/records/field';
 import { EVERY_WEEKDAY, WEEKDAYS } from '../../domain/records/light';
+import type { NumberUnit } from '../table/numbers';
 import { type Cell, quoted, textOf } from '../table/table';
 import { clockHours, meansNoEnd } from '../typed/typed';
 
 /** Reads the plain dates and numbers inside a cell. A first pass uses one that only collects their spellings. */
 export interface Scalars {
   readonly date: (text: string) => Day | null;
-  readonly number: (text: string) => number | null;
+  readonly number: (text: string, unit?: NumberUnit) => number | null;
 }
 
 const WEEKDAY_NAMES = [
@@ -72,12 +73,14 @@ export function readValue(
   kind: FieldKind,
   cell: Cell,
   scalars: Scalars,
-  options: { footCandles: boolean; escaped: boolean },
+  options: { footCandles: boolean; escaped: boolean; unit?: NumberUnit },
 ): unknown {
   const text = textOf(cell);
-  const number = (part: string): number =>
-    (typeof cell === 'object' ? cell.number : null) ?? scalars.number(part) ?? unreadable(part, 'a number');
-  const hours = (part: string): number => toHundredths(clockHours(part) ?? number(part));
+  const number = (part: string, unit?: NumberUnit): number =>
+    (typeof cell === 'object' ? cell.number : null) ??
+    scalars.number(part, unit) ??
+    unreadable(part, scalars.number(part) === null ? 'a number' : 'in the unit of this column');
+  const hours = (part: string): number => toHundredths(clockHours(part) ?? number(part, 'hours'));
   const date = (part: string): Day => scalars.date(part) ?? unreadable(part, 'a date');
   const byWeekday = (otherwise: number | null): (number | null)[] => {
     const given = pairs(text, 'Fri=11 Sat=9').map(([days, value]) => [weekdays(days), hours(value)] as const);
@@ -98,15 +101,15 @@ export function readValue(
     case 'days':
       return /^(none|-)$/i.test(text) ? [] : [...new Set((text.match(DATES) ?? []).map(date))].sort((a, b) => a - b);
     case 'lux':
-      return levelToLux(number(text), options.footCandles ? 'fc' : 'lux');
+      return levelToLux(number(text, 'lux'), options.footCandles ? 'fc' : 'lux');
     case 'hours':
       return hours(text);
     case 'dose':
-      return toHundredths(number(text)) * 100;
+      return toHundredths(number(text, 'luxHours')) * 100;
     case 'exactDose':
-      return toDose(number(text));
+      return toDose(number(text, 'luxHours'));
     case 'count':
-      return number(text);
+      return number(text, options.unit);
     case 'flag':
       return (
         /^(yes|y|true|1|x|ja|oui|wahr|vrai)$/i.test(text) ||

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { Refusal } from '../../domain/records/changes';
 import { finish, type Work } from '../../domain/work';
+import { MAX_HEADER_ROW } from './pointing';
 import { isBlank, MAX_ROWS, type OnRow, type Table, TOO_MANY_ROWS, TOP_ROWS } from './table';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
@@ -62,12 +63,12 @@ function* requoted(text: string, separator: string): Work<string> {
   return pieces.join('') + text.slice(copied);
 }
 
-function topOf(text: string, separator: string, newline: Newline): string[][] {
+function topOf(text: string, separator: string, newline: Newline, rows: number): string[][] {
   const top: string[][] = [];
   const start = finish(requoted(text.slice(0, WINDOW * 8), separator));
   const work = rowsOf(start, separator, newline, cells => top.push(cells as string[]));
-  while (top.length < TOP_ROWS && !work.next().done);
-  return top.slice(0, TOP_ROWS);
+  while (top.length < rows && !work.next().done);
+  return top.slice(0, rows);
 }
 
 function countOf(text: string, mark: string): number {
@@ -101,13 +102,16 @@ export function* delimitedTable(whole: string, isKnown: (text: string) => boolea
   const [declaration = '', declared] = /^"?sep=(.)"?(?=[\r\n])/i.exec(start) ?? [];
   const text = whole.slice(declaration.length);
 
-  const [best] = (declared ? [declared] : SEPARATORS)
-    .map(separator => {
-      const top = topOf(text, separator, newline);
-      return { separator, top, score: scoreOf(top, separator, isKnown) };
-    })
-    .sort((a, b) => b.score - a.score);
-  const { separator, top } = best!;
+  const bestWithin = (rows: number): { separator: string; top: string[][]; score: number } =>
+    (declared ? [declared] : SEPARATORS)
+      .map(separator => {
+        const top = topOf(text, separator, newline, rows);
+        return { separator, top: top.slice(0, TOP_ROWS), score: scoreOf(top, separator, isKnown) };
+      })
+      .sort((a, b) => b.score - a.score)[0]!;
+  const near = bestWithin(TOP_ROWS);
+  // Notes may fill all the first rows.
+  const { separator, top } = near.score ? near : bestWithin(MAX_HEADER_ROW);
   const ready = yield* requoted(text, separator);
   return { sheet: null, separator, top, rows: onRow => rowsOf(ready, separator, newline, onRow) };
 }

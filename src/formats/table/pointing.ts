@@ -6,7 +6,7 @@ import { type Cell, Question, quoted, type Table, textOf, TOP_ROWS } from './tab
 // Finds the sheet, row and column that a user has named.
 
 export const MAX_COLUMNS = 2000;
-const MAX_HEADER_ROW = 10_000;
+export const MAX_HEADER_ROW = 10_000;
 
 export function columnLetters(place: number): string {
   return (place < 26 ? '' : columnLetters(Math.floor(place / 26) - 1)) + String.fromCharCode(65 + (place % 26));

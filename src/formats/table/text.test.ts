@@ -1,3 +1,4 @@
+import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { finish } from '../../domain/work';

@@ -48,7 +48,7 @@ export function useDisplayMenu(ledger: Ledger, entry: Entry): () => void {
         icon: 'upload',
         onPress: () => navigate('ImportLogger', target),
       },
-      entry.loggerImportIds.length > 0 && {
+      entry.loggerImportIds.length + entry.importedLoggerDays.length > 0 && {
         label: 'Logger readings',
         icon: 'logger',
         onPress: () => navigate('EntryLoggers', { objectId, entryId: entry.id }),
