@@ -86,6 +86,9 @@ export function readValue(
     const given = pairs(text, 'Fri=11 Sat=9').map(([days, value]) => [weekdays(days), hours(value)] as const);
     return WEEKDAYS.map(weekday => given.find(([mask]) => mask & (1 << weekday))?.[1] ?? otherwise);
   };
+  // No date or figure is this long, and patterns would take seconds over it.
+  if (kind !== 'text' && text.length > 100 && /[^\s,;|/]{100}|\s{100}/.test(text))
+    unreadable(text, 'of a sensible length');
   switch (kind) {
     case 'details':
     case 'text': {
