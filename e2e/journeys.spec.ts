@@ -5,6 +5,12 @@ import { files } from '../test/journeys/files';
 import { galleries } from '../test/journeys/galleries';
 import { imports } from '../test/journeys/imports';
 import { loggers } from '../test/journeys/loggers';
+import { parts } from '../test/journeys/parts';
+import { readings } from '../test/journeys/readings';
+import { rooms } from '../test/journeys/rooms';
+import { rounds } from '../test/journeys/rounds';
+import { seasons } from '../test/journeys/seasons';
+import { starters } from '../test/journeys/starters';
 import { test } from './user';
 
 for (const [name, journey] of Object.entries({
@@ -15,6 +21,12 @@ for (const [name, journey] of Object.entries({
   ...files,
   ...imports,
   ...loggers,
+  ...seasons,
+  ...readings,
+  ...rounds,
+  ...rooms,
+  ...starters,
+  ...parts,
   ...lightIsCounted,
   ...saysWhatHappened,
   ...screensAgree,

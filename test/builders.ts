@@ -123,6 +123,7 @@ export const anExhibition = (fields = {}) => ({
   id: newId(),
   name: 'Prints',
   place: null,
+  caseOrder: [],
   ...range('2027-06-01', '2027-08-31'),
   ...blanksOf(ROOM_FIELDS),
   displayHours: 800,

@@ -1,34 +1,11 @@
-import { addMonths, weekdayOf } from '../src/domain/day';
+import { addMonths } from '../src/domain/day';
+import { estimate, isShown } from './oracleDay';
 
 // The rules, one day at a time and as plainly as they can be written. The product's calculation must agree with this.
 
 export const daysOf = ({ start, end }) =>
   Array.from({ length: Math.max(0, end - start + 1) }, (_, offset) => start + offset);
 const sum = (items, valueOf = item => item.dose) => items.reduce((total, item) => total + valueOf(item), 0);
-
-function estimate(entry, day) {
-  const weekday = weekdayOf(day);
-  const holiday = entry.holidays.includes(day);
-  const open = !holiday && (entry.openWeekdays >> weekday) % 2 === 1;
-  const lit = open ? (entry.hoursByWeekday[weekday] ?? entry.displayHours) : 0;
-  const serviced = holiday ? 0 : entry.serviceHours[weekday];
-  const extra = sum(
-    entry.extraLight.filter(light => light.day === day),
-    light => light.lux * light.hours,
-  );
-  const daylight = open ? 0 : entry.daylightLux * entry.daylightHours;
-  return {
-    day,
-    entry,
-    open,
-    dose:
-      entry.displayLux * lit +
-      entry.serviceLux * serviced +
-      entry.backgroundLux * (2400 - lit - serviced) +
-      daylight +
-      extra,
-  };
-}
 
 /** Every day of every entry, once, in date order. */
 export function expand(entries) {
@@ -74,7 +51,7 @@ export function slowForecast(ledger, period, today) {
 function failures({ policy, periods, entries }) {
   if (!policy) return [];
   const days = expand(entries);
-  const shown = days.filter(({ entry }) => entry.openWeekdays);
+  const shown = days.filter(({ entry }) => isShown(entry));
   const priors = periods
     .filter(period => period.prior && !period.priorCarriedOver)
     .map(period => {
@@ -110,8 +87,8 @@ function failures({ policy, periods, entries }) {
   for (const { day, entry } of days) {
     const at = { day, status: entry.status, entry };
     checkDoses(at, day);
-    check('maxLux', at, Math.max(entry.backgroundLux, entry.openWeekdays ? entry.displayLux : 0), policy.maxLux);
-    if (!entry.openWeekdays) continue;
+    check('maxLux', at, Math.max(entry.backgroundLux, isShown(entry) ? entry.displayLux : 0), policy.maxLux);
+    if (!isShown(entry)) continue;
     check('rollingDays', at, between(shown, addMonths(day, -12 * policy.rollingYears), day, 1), policy.rollingDays);
     const rest = day - shown.findLast(other => other.day < day)?.day - 1;
     if (rest > 0 && policy.restDays !== null) check('rest', at, -rest, -policy.restDays);

@@ -22,6 +22,7 @@ import { ObjectDetail } from '../screens/objects/ObjectDetail';
 import { ObjectEditor } from '../screens/objects/ObjectEditor';
 import { ObjectsTab } from '../screens/objects/ObjectsTab';
 import { Review } from '../screens/objects/Review';
+import { PagePlan } from '../screens/parts/PagePlan';
 import { WeekPatternEditor } from '../screens/patterns/WeekPatternEditor';
 import { WeekPatterns } from '../screens/patterns/WeekPatterns';
 import { NextPeriods } from '../screens/periods/NextPeriods';
@@ -29,6 +30,9 @@ import { PeriodEditor } from '../screens/periods/PeriodEditor';
 import { AssignPolicy } from '../screens/policies/AssignPolicy';
 import { Policies } from '../screens/policies/Policies';
 import { PolicyEditor } from '../screens/policies/PolicyEditor';
+import { Readings } from '../screens/readings/Readings';
+import { Dosimeter } from '../screens/rooms/Dosimeter';
+import { Remedy } from '../screens/rooms/Remedy';
 import type { RouteProps, Routes } from '../screens/routes';
 import { ROUTES } from '../screens/routeTable';
 import { SettingsTab } from '../screens/settings/SettingsTab';
@@ -65,6 +69,10 @@ const SCREENS: { [Name in keyof Routes]: ComponentType<RouteProps<Name>> } = {
   ExhibitionStep,
   ReadingRound,
   Rotation,
+  PagePlan,
+  Remedy,
+  Dosimeter,
+  Readings,
   ChooseMembers,
   Policies,
   PolicyEditor,

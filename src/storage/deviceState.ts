@@ -8,6 +8,8 @@ export interface DeviceState {
   readonly changedAt?: Timestamp | null;
   /** How the last files were read, as JSON. */
   readonly importChoices?: string;
+  /** Reading rounds that are under way, as JSON. */
+  readonly rounds?: string;
   /** The first change that no backup holds. */
   readonly unsavedSince?: Timestamp | null;
   /** Set by a change, and cleared by the daily safety copy. */

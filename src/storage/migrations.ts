@@ -4,6 +4,7 @@ import type { Database, Sql } from './database';
 const WEEK = `open_weekdays INTEGER NOT NULL, display_hours INTEGER NOT NULL, hours_by_weekday JSON_TEXT NOT NULL, holidays JSON_TEXT NOT NULL`;
 const ROOM = `${WEEK}, background_lux INTEGER NOT NULL, service_lux INTEGER NOT NULL, service_hours JSON_TEXT NOT NULL,
   daylight_lux INTEGER NOT NULL, daylight_hours INTEGER NOT NULL, extra_light JSON_TEXT NOT NULL`;
+const EMPTY_LIST = `JSON_TEXT NOT NULL DEFAULT '[]'`;
 
 /** Migration n takes the schema from version n − 1 to n. A released one never changes. Units are in docs/backup.md. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
@@ -52,11 +53,18 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   // Each entry starts as a display of its own, which `upgradeRecords` then joins up.
   [
     `ALTER TABLE objects ADD COLUMN sample_edited INTEGER NOT NULL DEFAULT 0`,
-    `ALTER TABLE objects ADD COLUMN details JSON_TEXT NOT NULL DEFAULT '[]'`,
+    `ALTER TABLE objects ADD COLUMN details ${EMPTY_LIST}`,
+    `ALTER TABLE objects ADD COLUMN needs_no_allowance INTEGER NOT NULL DEFAULT 0`,
+    `ALTER TABLE objects ADD COLUMN blue_wool INTEGER`,
+    `ALTER TABLE policies ADD COLUMN blue_wool INTEGER`,
+    `ALTER TABLE policies ADD COLUMN source TEXT`,
+    `ALTER TABLE week_patterns ADD COLUMN seasons ${EMPTY_LIST}`,
+    `ALTER TABLE exhibitions ADD COLUMN seasons ${EMPTY_LIST}`,
+    `ALTER TABLE exhibitions ADD COLUMN case_order ${EMPTY_LIST}`,
     `CREATE TABLE displays (id TEXT PRIMARY KEY, object_id TEXT NOT NULL REFERENCES objects ON DELETE CASCADE,
       exhibition_id TEXT REFERENCES exhibitions, spot TEXT, ending TEXT NOT NULL, starts_with_exhibition INTEGER NOT NULL,
-      taken_down INTEGER NOT NULL, review TEXT)`,
-    `INSERT INTO displays SELECT id, object_id, exhibition_id, spot, 'onDate', 0, 0, NULL FROM exposure_entries`,
+      taken_down INTEGER NOT NULL, review TEXT, case_name TEXT, readings JSON_TEXT NOT NULL)`,
+    `INSERT INTO displays SELECT id, object_id, exhibition_id, spot, 'onDate', 0, 0, NULL, NULL, '[]' FROM exposure_entries`,
     `CREATE INDEX displays_by_object ON displays (object_id)`,
     `CREATE INDEX displays_by_exhibition ON displays (exhibition_id, object_id) WHERE exhibition_id IS NOT NULL`,
     `CREATE INDEX displays_to_review ON displays (object_id) WHERE review IS NOT NULL`,
@@ -66,11 +74,11 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       sequence INTEGER NOT NULL, status TEXT NOT NULL, start_date TEXT NOT NULL, end_date TEXT, display_lux INTEGER NOT NULL, ${ROOM},
       measured_total INTEGER, logger_import_ids JSON_TEXT NOT NULL, confirmed_low_days JSON_TEXT NOT NULL,
       imported_logger_days JSON_TEXT NOT NULL, read_on TEXT, read_by TEXT, meter TEXT, note TEXT, edited_by_hand JSON_TEXT NOT NULL,
-      logged_at TEXT, updated_at TEXT NOT NULL)`,
+      logged_at TEXT, updated_at TEXT NOT NULL, seasons JSON_TEXT NOT NULL, part TEXT)`,
     `INSERT INTO exposure_entries SELECT id, object_id, id, period_id, sequence, status, start_date, end_date, display_lux, open_weekdays,
       display_hours, hours_by_weekday, holidays, background_lux, service_lux, service_hours, daylight_lux, daylight_hours, extra_light,
       measured_total, logger_import_ids, confirmed_low_days, imported_logger_days, read_on, read_by, meter, note, '[]', logged_at,
-      updated_at FROM old_entries`,
+      updated_at, '[]', NULL FROM old_entries`,
     `DROP TABLE old_entries`,
     `CREATE INDEX entries_by_object ON exposure_entries (object_id)`,
     `CREATE INDEX entries_by_display ON exposure_entries (display_id)`,

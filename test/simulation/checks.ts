@@ -15,6 +15,7 @@ import { FILTERS } from '../../src/state/listing';
 import { daysOf } from '../oracle';
 import { modelDays, modelFigures } from './figures';
 import { dayOf, daysOfObject, displaysInRoom, firstDay, lastDay, modelEnd } from './model';
+import { isShownIn } from './modelDay';
 
 // After each step: the product's records and every way of reading them, against the model.
 
@@ -123,7 +124,7 @@ function checkVerdicts(object, ledger, figures, { today, show, library }, flags)
     !figures.over.size && !figures.hasOutside && !clashes && figures.periods.every(each => each.figures.planFits);
 
   const stands = standing(ledger, today);
-  const isUp = display => !display.takenDown && dayOf(display, today)?.week.openWeekdays > 0;
+  const isUp = display => !display.takenDown && isShownIn(dayOf(display, today)?.week);
   assert.equal(flags.onDisplayNow, object.displays.some(isUp), 'on display now');
   assert.equal(
     flags.endedNotLogged,

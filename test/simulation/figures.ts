@@ -1,5 +1,6 @@
 import { addMonths, isOngoing } from '../../src/domain/day';
 import { daysOfObject, FAR, firstDay, runsOn } from './model';
+import { isShownIn } from './modelDay';
 
 // The model's figures for one object, by counting its days. Periods and policies are budgets, so it takes those as given.
 
@@ -28,7 +29,7 @@ function brokenDays(days, { policy, periods }) {
       each: { logged: true },
     }));
   const all = [...priors, ...days].sort((a, b) => a.day - b.day);
-  const isShown = ({ each }) => Number(each.week?.openWeekdays > 0);
+  const isShown = ({ each }) => Number(isShownIn(each.week));
   const broken = [];
   let [lifetime, dose, shown, oldest, lastShown] = [0, 0, 0, 0, null];
   for (const at of all) {
@@ -74,9 +75,10 @@ export function modelFigures(days, ledger, today) {
   const first = (limit, logged) => broken.find(at => at.limit === limit && at.each.logged === logged)?.day ?? null;
   const outside = days.filter(({ day }) => !periodOf(day));
   const needsPeriods =
-    !policy ||
-    policy.periodAllowance !== null ||
-    (policy.rollingDose ?? policy.rollingDays ?? policy.lifetimeDose) === null;
+    !ledger.object.needsNoAllowance &&
+    (!policy ||
+      policy.periodAllowance !== null ||
+      (policy.rollingDose ?? policy.rollingDays ?? policy.lifetimeDose) === null);
   return {
     periods,
     lifetime: ownPriorOf(ledger) + sum(days.filter(({ each }) => each.logged)),

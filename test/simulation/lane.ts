@@ -4,10 +4,24 @@ import { toIso } from '../../src/domain/day';
 import { Refusal } from '../../src/domain/records/changes';
 import { exhibitionSteps } from './exhibitionSteps';
 import { objectSteps } from './objectSteps';
+import { partSteps } from './partSteps';
+import { policySteps } from './policySteps';
+import { readingSteps } from './readingSteps';
+import { roomSteps } from './roomSteps';
+import { roundSteps } from './roundSteps';
 import { recordSteps } from './recordSteps';
 import { NotNow, World } from './world';
 
-const STEPS = { ...objectSteps, ...exhibitionSteps, ...recordSteps };
+const STEPS = {
+  ...objectSteps,
+  ...exhibitionSteps,
+  ...recordSteps,
+  ...readingSteps,
+  ...roundSteps,
+  ...roomSteps,
+  ...policySteps,
+  ...partSteps,
+};
 const WEIGHTS = {
   addObject: 3,
   addEntry: 6,

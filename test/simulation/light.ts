@@ -12,6 +12,7 @@ export function anyWeek(world) {
     displayHours: world.one([800, 800, 750, 1000, 333]),
     openWeekdays: world.one([127, 127, 126, 31, 96]),
     backgroundLux: world.one([0, 0, 0, 50, 500]),
+    seasons: [],
     hoursByWeekday: WEEKDAYS.map(weekday => (weekday === 4 ? sometimes(1100, null) : null)),
     ...sometimes(
       { serviceLux: 15_000, serviceHours: WEEKDAYS.map(() => 200) },

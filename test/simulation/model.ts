@@ -1,4 +1,5 @@
-import { fromIso, weekdayOf } from '../../src/domain/day';
+import { fromIso } from '../../src/domain/day';
+import { estimateOf, WEEKLY } from './modelDay';
 
 // What hangs where, at what light, one day at a time. It knows nothing of entries, splits or periods' edges, and shares
 // no code with the product but the calendar.
@@ -6,16 +7,6 @@ import { fromIso, weekdayOf } from '../../src/domain/day';
 export const FIRST_TODAY = fromIso('2027-01-06');
 /** An ongoing display has its days up to here, which no run's clock or plan reaches. */
 export const FAR = FIRST_TODAY + 11 * 366;
-export const WEEKLY = [
-  'displayHours',
-  'openWeekdays',
-  'backgroundLux',
-  'hoursByWeekday',
-  'serviceLux',
-  'serviceHours',
-  'daylightLux',
-  'daylightHours',
-];
 
 export const weeklyOf = (light, names = WEEKLY) => Object.fromEntries(names.map(name => [name, light[name]]));
 export const firstDay = display => display.days[0].day;
@@ -31,23 +22,6 @@ export function copyOf({ objects, rooms }) {
   return {
     rooms: new Map(rooms),
     objects: new Map([...objects].map(([id, object]) => [id, { ...object, displays: object.displays.map(copy) }])),
-  };
-}
-
-export function estimateOf(display, { day, lux, week }, room) {
-  const weekday = weekdayOf(day);
-  const holiday = display.holidays.includes(day) || Boolean(room?.holidays.includes(day));
-  const open = !holiday && (week.openWeekdays >> weekday) % 2 === 1;
-  const lit = open ? (week.hoursByWeekday[weekday] ?? week.displayHours) : 0;
-  const serviced = holiday ? 0 : week.serviceHours[weekday];
-  let extra = 0;
-  for (const event of display.events) if (event.day === day) extra += event.lux * event.hours;
-  for (const event of room?.extraLight ?? []) if (event.day === day) extra += event.lux * event.hours;
-  const daylight = open ? 0 : week.daylightLux * week.daylightHours;
-  return {
-    open,
-    extra,
-    dose: lux * lit + week.serviceLux * serviced + week.backgroundLux * (2400 - lit - serviced) + daylight + extra,
   };
 }
 
@@ -89,6 +63,7 @@ export function typedDays(object, display, fields, byHand = []) {
   return claimed(object, display, fields.start, modelEnd(fields.end), {
     lux: fields.displayLux,
     readOn: fields.readOn,
+    part: fields.part,
     week: weeklyOf(fields),
     logged: fields.status === 'logged',
     byHand,
@@ -122,8 +97,9 @@ export function addDisplay(object, fields, facts = {}) {
 export function setDates(object, display, start, end, rooms) {
   display.days = display.days.filter(({ day }) => day >= start && day <= end);
   const room = rooms.get(display.room);
-  const like = ({ lux, readOn, week, byHand }) => ({
+  const like = ({ lux, readOn, part, week, byHand }) => ({
     lux,
+    part,
     readOn,
     byHand,
     logged: false,

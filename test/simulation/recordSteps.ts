@@ -26,9 +26,9 @@ import {
   firstDay,
   lastDay,
   modelEnd,
-  WEEKLY,
   weeklyOf,
 } from './model';
+import { WEEKLY } from './modelDay';
 import { mustSucceed } from './objectSteps';
 import { NotNow } from './world';
 

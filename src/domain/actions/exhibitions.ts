@@ -38,7 +38,7 @@ function checkLength(fields: ExhibitionFields, old: Exhibition | null, today: Da
 export function createExhibition(id: Id, input: ExhibitionFields, context: ActionContext): BulkPlan {
   const fields = checked(exhibitionFields, input);
   checkLength(fields, null, context.today);
-  const created = { ...fields, id, createdAt: context.now, updatedAt: context.now };
+  const created = { ...fields, id, caseOrder: [], createdAt: context.now, updatedAt: context.now };
   return bulkPlan('Exhibition saved', [], context, [change('exhibitions', null, created)]);
 }
 

@@ -1,18 +1,22 @@
 import { tidyAccessionNo, uniqueKey } from '../accession';
 import { type ActionContext, Refusal, sameValue } from '../records/changes';
 import { checked, objectFields } from '../records/checks';
+import { pick } from '../records/field';
 import type { Ledger } from '../records/ledger';
-import { makeObject, type MuseumObject, type ObjectFields, type Policy } from '../records/records';
+import { BLANK_OBJECT, makeObject, type MuseumObject, type ObjectFields, type Policy } from '../records/records';
 import type { Detail } from '../records/values';
 
+const RARE = ['details', 'needsNoAllowance', 'blueWool'] as const;
+type Rare = (typeof RARE)[number];
+
 /** The policy is given as a record. */
-export type Description = Omit<ObjectFields, 'policyId' | 'details'> & Partial<Pick<ObjectFields, 'details'>>;
+export type Description = Omit<ObjectFields, 'policyId' | Rare> & Partial<Pick<ObjectFields, Rare>>;
 
 function tidied(fields: Description, policy: Policy | null): ObjectFields {
   const names = (fields.details ?? []).map(({ name }) => uniqueKey(name));
   if (new Set(names).size < names.length) throw new Refusal('Two details have the same name');
   return checked(objectFields, {
-    details: [],
+    ...BLANK_OBJECT,
     ...fields,
     accessionNo: tidyAccessionNo(fields.accessionNo),
     policyId: policy?.id ?? null,
@@ -30,7 +34,7 @@ export function newLedger(fields: Description, policy: Policy | null, { newId, n
 }
 
 export function editObject(ledger: Ledger, fields: Description, policy: Policy | null, { now }: ActionContext): Ledger {
-  const object = { ...ledger.object, ...tidied({ details: ledger.object.details, ...fields }, policy) };
+  const object = { ...ledger.object, ...tidied({ ...pick(ledger.object, RARE), ...fields }, policy) };
   return sameValue(object, ledger.object) ? ledger : { ...ledger, policy, object: { ...object, updatedAt: now } };
 }
 

@@ -50,6 +50,7 @@ const SAME_THROUGHOUT = [
   'readBy',
   'meter',
   'note',
+  'part',
   'editedByHand',
   'loggerImportIds',
 ] as const;

@@ -43,8 +43,9 @@ export interface Fit {
   readonly until: { readonly day: Day; readonly periodsEnd: boolean } | null;
 }
 
-/** Something other than an allowance limits this object's days, so they need no period. */
-export function goesWithoutPeriods({ policy }: Ledger): boolean {
+/** Light does this object no harm, or something other than an allowance limits its days, so they need no period. */
+export function goesWithoutPeriods({ object, policy }: Ledger): boolean {
+  if (object.needsNoAllowance) return true;
   return (
     policy !== null &&
     policy.periodAllowance === null &&

@@ -21,6 +21,8 @@ export type FieldKind =
   | 'serviceHours'
   | 'extras'
   | 'dayDoses'
+  | 'seasons'
+  | 'readings'
   | 'details'
   /** Ids or names that only the app reads. */
   | 'names';

@@ -19,11 +19,27 @@ export interface ExtraLight {
 
 const extraLight: z.ZodType<ExtraLight> = z.object({ day: VALID.day, lux: VALID.lux, hours: VALID.hours });
 
+/** Days that come back each year, from one month and day to another: 1 November is 1101. A dark one is shuttered. */
+export interface Season {
+  readonly from: number;
+  readonly to: number;
+  /** Null where it is dark. */
+  readonly week: { readonly openWeekdays: number; readonly displayHours: Hundredths } | null;
+}
+
+const openWeekdays = bounded(0, EVERY_WEEKDAY, 'Choose the weekly open days');
+const monthDay = bounded(101, 1231, 'Enter a day and a month');
+const season: z.ZodType<Season> = z.object({
+  from: monthDay,
+  to: monthDay,
+  week: z.object({ openWeekdays, displayHours: VALID.hours }).nullable(),
+});
+
 /** All the light that the objects of one room share. Lists by weekday have seven values, Monday first. */
 export const ROOM_FIELDS = {
   displayHours: field('hours', VALID.hours, { history: 'Display hours', heading: 'Display hours', needed: true }),
   /** Bitmask, Monday is bit 0. With no open weekday the object is off display. */
-  openWeekdays: field('weekdays', bounded(0, EVERY_WEEKDAY, 'Choose the weekly open days'), {
+  openWeekdays: field('weekdays', openWeekdays, {
     history: 'Open days',
     heading: 'Weekly open days',
     needed: true,
@@ -45,10 +61,11 @@ export const ROOM_FIELDS = {
   extraLight: field('extras', listOf(extraLight), { blank: [], history: 'Extra light', heading: 'Extra light' }),
   daylightLux: field('lux', VALID.lux, { blank: 0, history: 'Daylight', heading: 'Daylight lux' }),
   daylightHours: field('hours', VALID.hours, { blank: 0, history: 'Daylight hours', heading: 'Daylight hours' }),
+  seasons: field('seasons', listOf(season), { blank: [], history: 'Seasons', heading: 'Seasons' }),
 };
 
 /** When the display lights are on. */
-export const WEEK_FIELDS = pick(ROOM_FIELDS, ['displayHours', 'openWeekdays', 'holidays', 'hoursByWeekday']);
+export const WEEK_FIELDS = pick(ROOM_FIELDS, ['displayHours', 'openWeekdays', 'holidays', 'hoursByWeekday', 'seasons']);
 
 /** All of a room's light that has no date. */
 export const WEEKLY_FIELDS = namesOf(ROOM_FIELDS).filter(

@@ -3,6 +3,7 @@ import { NO_END } from '../day';
 import { isPacked } from '../dose/readings';
 import { blanksOf, field, makerOf, type RecordOf, UNSEEN } from './field';
 import { ROOM_FIELDS, WEEK_FIELDS, WEEKLY_FIELDS } from './light';
+import { lightReading } from './reading';
 import { bounded, type DayDose, type Detail, listOf, optionalText, requiredText, VALID } from './values';
 
 /**
@@ -20,6 +21,13 @@ const approvedBy = field('text', optionalText('Approved by'), {
   heading: 'Approved by',
 });
 
+/** The ISO Blue Wool standard that fades as fast as the object does. */
+const blueWool = field('count', bounded(1, 8, 'A Blue Wool rating is a whole number from 1 to 8').nullable(), {
+  blank: null,
+  history: 'Blue Wool',
+  heading: 'Blue Wool',
+});
+
 export const OBJECT_FIELDS = {
   accessionNo: field('text', requiredText('Accession number'), {
     history: null,
@@ -31,6 +39,13 @@ export const OBJECT_FIELDS = {
   policyId: field('text', VALID.id.nullable(), { blank: null, history: 'Policy', heading: 'Policy' }),
   location: field('text', optionalText('Location'), { blank: null, history: null, heading: 'Location' }),
   notes: field('text', optionalText('Notes', 30_000), { blank: null, history: null, heading: 'Notes' }),
+  /** Light does it no harm, as with a facsimile or porcelain. */
+  needsNoAllowance: field('flag', z.boolean(), {
+    blank: false,
+    history: 'Needs no allowance',
+    heading: 'Needs no allowance',
+  }),
+  blueWool,
   /** In a table, each has a column of its own. */
   details: field(
     'details',
@@ -86,6 +101,8 @@ export const ENTRY_FIELDS = {
   readBy: field('text', optionalText('Read by'), { blank: null, history: 'Read by', heading: 'Read by' }),
   meter: field('text', optionalText('Meter'), { blank: null, history: 'Meter', heading: 'Meter' }),
   note: field('text', optionalText('Note', 30_000), { blank: null, history: 'Note', heading: 'Entry note' }),
+  /** The opening, side or leaf that is lit. Light that names none falls on every part. */
+  part: field('text', optionalText('Part', 200), { blank: null, history: 'Part', heading: 'Part' }),
 };
 
 export const EXHIBITION_FIELDS = {
@@ -134,6 +151,9 @@ export const POLICY_FIELDS = {
     { blank: null, history: 'Months in new periods', heading: 'Period months' },
   ),
   approvedBy,
+  blueWool,
+  /** The publication that its limits come from. */
+  source: field('text', optionalText('Source'), { blank: null, history: 'Source', heading: 'Source' }),
 };
 
 export const WEEK_PATTERN_FIELDS = { name: field('text', requiredText('Name'), UNSEEN), ...WEEK_FIELDS };
@@ -157,7 +177,14 @@ export const RECORDS = {
   },
   policies: { id, ...POLICY_FIELDS },
   weekPatterns: { id, ...WEEK_PATTERN_FIELDS },
-  exhibitions: { id, ...EXHIBITION_FIELDS, createdAt: moment, updatedAt: moment },
+  exhibitions: {
+    id,
+    ...EXHIBITION_FIELDS,
+    /** Its cases and walls, in the order in which a round walks them. */
+    caseOrder: field('names', listOf(z.string()), { blank: [], ...UNSEEN }),
+    createdAt: moment,
+    updatedAt: moment,
+  },
   loggerImports: {
     id,
     fileName: field('text', z.string(), UNSEEN),
@@ -192,6 +219,10 @@ export const RECORDS = {
     exhibitionId: link,
     /** The place on the wall that the objects of a rotation share. */
     spot: field('text', optionalText('Spot'), { blank: null, ...UNSEEN }),
+    /** The case or wall that it shares with others, which one reading serves. */
+    caseName: field('text', optionalText('Case or wall', 200), { blank: null, ...UNSEEN }),
+    /** In date order. */
+    readings: field('readings', listOf(lightReading), { blank: [], history: 'Readings', heading: null }),
     /** One that ends with a permanent room is ongoing too. */
     ending: field('text', z.enum(['onDate', 'withExhibition', 'whenTakenDown']), { blank: 'onDate', ...UNSEEN }),
     startsWithExhibition: flag,
@@ -247,6 +278,7 @@ export type DateFormat = Settings['dateFormat'];
 export type PaperSize = Settings['paperSize'];
 
 export const BLANK_ENTRY = blanksOf(RECORDS.entries);
+export const BLANK_OBJECT = blanksOf(OBJECT_FIELDS);
 export const BLANK_POLICY = blanksOf(RECORDS.policies);
 
 export const makeObject = makerOf(RECORDS.objects);

@@ -1,6 +1,7 @@
 import { type Day, fromIso, NO_END, toIso } from '../day';
 import { type FieldKind, type Fields, makerOf } from './field';
-import type { ExtraLight } from './light';
+import type { ExtraLight, Season } from './light';
+import type { LightReading } from './reading';
 import { RECORDS, type RecordTypes, TABLE_NAMES, type TableName } from './records';
 import type { DayDose, Detail } from './values';
 
@@ -50,6 +51,30 @@ const CODECS: Record<FieldKind, Codec> = {
   extras: [
     (extras: ExtraLight[]) => extras.map(({ day, lux, hours }) => [toIso(day), lux, hours]),
     (cells: StoredRow[]) => cells.map(([day, lux, hours]) => ({ day: readDay(day), lux, hours })),
+    true,
+  ],
+  seasons: [
+    (seasons: Season[]) =>
+      seasons.map(({ from, to, week }) => (week ? [from, to, week.openWeekdays, week.displayHours] : [from, to])),
+    (cells: StoredRow[]) =>
+      cells.map(([from, to, openWeekdays, displayHours]) => ({
+        from,
+        to,
+        week: openWeekdays === undefined ? null : { openWeekdays, displayHours },
+      })),
+    true,
+  ],
+  readings: [
+    (readings: LightReading[]) =>
+      readings.map(({ day, lux, readBy, meter, spotCheck }) => [toIso(day), lux, readBy, meter, Number(spotCheck)]),
+    (cells: StoredRow[]) =>
+      cells.map(([day, lux, readBy, meter, spotCheck]) => ({
+        day: readDay(day),
+        lux,
+        readBy,
+        meter,
+        spotCheck: spotCheck === 1,
+      })),
     true,
   ],
   details: [

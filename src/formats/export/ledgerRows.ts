@@ -6,10 +6,11 @@ import { dosesOf } from '../../domain/dose/timeline';
 import { fromHundredths, toLuxHours } from '../../domain/quantities';
 import type { ActionContext } from '../../domain/records/changes';
 import type { Ledger } from '../../domain/records/ledger';
-import { type ExtraLight, opensOn, WEEKDAYS } from '../../domain/records/light';
+import { type ExtraLight, opensOn, type Season, WEEKDAYS } from '../../domain/records/light';
 import type { Entry, Period, Policy } from '../../domain/records/records';
 import type { DayDose, Id } from '../../domain/records/values';
 import { DETAIL_PREFIX, LEDGER_COLUMNS, type LedgerColumn, POLICY_COLUMNS } from '../import/columns';
+import { seasonsCell } from '../import/seasons';
 import { numberForField } from '../typed/typed';
 import { shortWeekday } from '../wording/show';
 import { PART_LABELS } from '../wording/verdict';
@@ -80,6 +81,9 @@ export function exportCell({ kind }: LedgerColumn, value: unknown): ExportCell {
         .trim();
     case 'names':
       return (value as string[]).join(' ');
+    case 'seasons':
+      return seasonsCell(value as Season[]);
+    case 'readings':
     case 'details':
     case 'text':
     case 'count':

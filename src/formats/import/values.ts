@@ -7,6 +7,7 @@ import { EVERY_WEEKDAY, WEEKDAYS } from '../../domain/records/light';
 import type { NumberUnit } from '../table/numbers';
 import { type Cell, quoted, textOf } from '../table/table';
 import { clockHours, meansNoEnd } from '../typed/typed';
+import { readSeasons } from './seasons';
 
 /** Reads the plain dates and numbers inside a cell. A first pass uses one that only collects their spellings. */
 export interface Scalars {
@@ -90,6 +91,7 @@ export function readValue(
   if (kind !== 'text' && text.length > 100 && /[^\s,;|/]{100}|\s{100}/.test(text))
     unreadable(text, 'of a sensible length');
   switch (kind) {
+    case 'readings':
     case 'details':
     case 'text': {
       const plain = options.escaped && text.startsWith("'") && FORMULA_START.test(text) ? text.slice(1) : text;
@@ -120,6 +122,8 @@ export function readValue(
       );
     case 'status':
       return /^(planned|logged)$/i.test(text) ? text.toLowerCase() : unreadable(text, 'planned or logged');
+    case 'seasons':
+      return readSeasons(text, { weekdays, hours });
     case 'weekdays':
       return weekdays(text);
     case 'ownHours':

@@ -46,6 +46,8 @@ function showCell(cell: StoredCell, kind: FieldKind, show: Show): string {
       return (list as StoredRow[])
         .map(([day, lux, hours]) => `${date(day)}: ${show.level(Number(lux))} for ${show.hours(Number(hours))}`)
         .join(', ');
+    case 'seasons':
+    case 'readings':
     case 'details':
     case 'names':
       return String(list.length);

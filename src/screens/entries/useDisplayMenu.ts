@@ -38,6 +38,9 @@ export function useDisplayMenu(ledger: Ledger, entry: Entry): () => void {
     };
     menu(show.range(display), [
       ...offeredSteps(ledger, display, today).map(step => steps[step]),
+      display.entries.some(({ readOn }) => readOn !== null) || display.readings.length > 0
+        ? { label: 'Readings', icon: 'reading', onPress: () => navigate('Readings', target) }
+        : null,
       {
         label: 'Repeat as a new plan',
         icon: 'rotate',

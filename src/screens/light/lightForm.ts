@@ -52,7 +52,7 @@ export function weekSchema(read: FormReaders): z.ZodType<Week, WeekText> {
   return z.object(fields).transform(({ newHoliday, ...week }, context) => {
     if (week.displayHours === null && week.openWeekdays)
       context.addIssue({ code: 'custom', path: ['displayHours'], message: 'Enter the hours' });
-    return { ...week, displayHours: week.displayHours ?? 0, holidays: withDay(week.holidays, newHoliday) };
+    return { ...week, seasons: [], displayHours: week.displayHours ?? 0, holidays: withDay(week.holidays, newHoliday) };
   });
 }
 

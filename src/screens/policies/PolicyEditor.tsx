@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { deletePolicy, savePolicy } from '../../domain/actions/library';
 import { policyFields } from '../../domain/records/checks';
+import { BLANK_POLICY } from '../../domain/records/records';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
 import { Section } from '../../ui/layout';
@@ -52,7 +53,11 @@ export function PolicyEditor({ route: { params } }: RouteProps<'PolicyEditor'>):
     <FormPage
       title={policy ? 'Edit policy' : 'New policy'}
       form={form}
-      onSave={(fields, { finish }) => finish((_, context) => savePolicy(policies, policy?.id ?? null, fields, context))}
+      onSave={(fields, { finish }) =>
+        finish((_, context) =>
+          savePolicy(policies, policy?.id ?? null, { ...BLANK_POLICY, ...policy, ...fields }, context),
+        )
+      }
     >
       {({ finish }) => (
         <>

@@ -1,0 +1,4 @@
+import { starters } from '../../test/journeys/starters';
+import { runJourneys } from '../../test/phone/user';
+
+runJourneys(starters);
