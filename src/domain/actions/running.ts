@@ -28,6 +28,7 @@ export interface Reading {
   readonly lux: Hundredths;
   readonly readBy: string | null;
   readonly meter: string | null;
+  readonly spotCheck?: boolean;
   /** Apply it from the first unlogged day instead of from `day`. */
   readonly applyBack: boolean;
 }

@@ -11,6 +11,7 @@ import { MAX_ENTRY_DAYS } from '../../domain/quantities';
 import { type ActionContext, Refusal } from '../../domain/records/changes';
 import { checked, ENTRY_TOO_LONG, entryFields } from '../../domain/records/checks';
 import { newEntry } from '../../domain/records/entry';
+import { namesOf, pick } from '../../domain/records/field';
 import type { Ledger } from '../../domain/records/ledger';
 import {
   type Entry,
@@ -96,6 +97,8 @@ export class ObjectDraft {
           }
         : undefined;
     checkAgrees('object', given.accessionNo, named, this.named, before);
+    if (held && !context.replace)
+      checkAgrees('object', given.accessionNo, pick(given, ['needsNoAllowance', 'blueWool']), undefined, held.object);
 
     const old = ledger?.object;
     const title = !named.title || named.title === titleKey(old?.title ?? '') ? (old?.title ?? NO_TITLE) : given.title!;
@@ -104,17 +107,11 @@ export class ObjectDraft {
       title,
       location: given.location ?? old?.location ?? null,
       notes: given.notes ?? old?.notes ?? null,
+      needsNoAllowance: given.needsNoAllowance ?? old?.needsNoAllowance ?? false,
+      blueWool: given.blueWool ?? old?.blueWool ?? null,
       details: withDetails(old?.details ?? NO_DETAILS, given.details ?? NO_DETAILS),
     };
-    if (
-      ledger &&
-      policy === ledger.policy &&
-      title === old!.title &&
-      fields.location === old!.location &&
-      fields.notes === old!.notes &&
-      fields.details === old!.details
-    )
-      return ledger;
+    if (ledger && policy === ledger.policy && namesOf(fields).every(name => fields[name] === old![name])) return ledger;
     return inGroup('object', () =>
       ledger ? editObject(ledger, fields, policy, context) : newLedger(fields, policy, context),
     );
