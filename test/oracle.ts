@@ -23,8 +23,23 @@ export function expand(entries) {
   return days.sort((a, b) => a.day - b.day);
 }
 
+const keyOf = ({ part }) => part?.toLowerCase().replaceAll(' ', '');
+const fallsOn = part => day => !day.entry.part || keyOf(day.entry) === part;
+const slowParts = days => {
+  const parts = [...new Set(days.flatMap(({ entry }) => keyOf(entry) ?? []))];
+  return parts.length ? parts : [undefined];
+};
+
+/** That of the part with the most light. */
 export function slowForecast(ledger, period, today) {
   const days = expand(ledger.entries).filter(({ day }) => day >= period.start && day <= period.end);
+  const [fullest] = slowParts(days)
+    .map(part => days.filter(fallsOn(part)))
+    .sort((a, b) => sum(b) - sum(a));
+  return forecastOf(fullest, period, today);
+}
+
+function forecastOf(days, period, today) {
   let total = period.prior;
   const running = status =>
     days.filter(({ entry }) => entry.status === status).map(day => ({ ...day, total: (total += day.dose) }));
@@ -48,7 +63,7 @@ export function slowForecast(ledger, period, today) {
 }
 
 /** Each check of each limit that fails, with how far over it is. */
-function failures({ policy, periods, entries }) {
+function failures({ policy, periods, entries }, parts = slowParts(expand(entries))) {
   if (!policy) return [];
   const days = expand(entries);
   const shown = days.filter(({ entry }) => isShown(entry));
@@ -69,17 +84,16 @@ function failures({ policy, periods, entries }) {
   const between = (items, after, last, valueOf) =>
     sum(items, item => (item.day > after && item.day <= last ? (valueOf ?? item.dose) : 0));
   const checkDoses = (at, lastCounted) => {
+    for (const part of parts.filter(each => !at.entry || fallsOn(each)(at)))
+      checkPart({ ...at, part }, days.filter(fallsOn(part)), lastCounted);
+  };
+  const checkPart = (at, lit, lastCounted) => {
     const after = addMonths(at.day, -12 * policy.rollingYears);
-    check(
-      'rollingLuxHours',
-      at,
-      between(days, after, lastCounted) + between(priors, after, at.day),
-      policy.rollingDose,
-    );
+    check('rollingLuxHours', at, between(lit, after, lastCounted) + between(priors, after, at.day), policy.rollingDose);
     check(
       'lifetime',
       at,
-      between(days, -Infinity, lastCounted) + between(priors, -Infinity, at.day),
+      between(lit, -Infinity, lastCounted) + between(priors, -Infinity, at.day),
       policy.lifetimeDose,
     );
   };
@@ -109,17 +123,32 @@ export function slowBreaches(ledger) {
 }
 
 export function slowFitCheck(ledger) {
-  const before = failures(ledger);
+  const known = new Map();
   return display => {
     const covers = (ranges, day) => ranges.some(({ start, end }) => day >= start && day <= end);
     if (daysOf(display).some(day => covers(ledger.entries, day) || !covers(ledger.periods, day))) return false;
     const after = { ...ledger, entries: [...ledger.entries, display] };
     const touched = ledger.periods.filter(period => period.start <= display.end && period.end >= display.start);
-    if (touched.some(period => !slowForecast(after, period, 0).planFits)) return false;
-    const excessBefore = ({ limit, day, entry }) =>
-      before.find(old => old.limit === limit && old.day === day && old.entry === entry)?.excess ?? 0;
+    const days = expand(after.entries);
+    const parts = slowParts(days);
+    const isOver = (period, part) =>
+      !forecastOf(
+        days.filter(fallsOn(part)).filter(({ day }) => covers([period], day)),
+        period,
+        0,
+      ).planFits;
+    const lit = display.part ? [keyOf(display)] : parts;
+    if (touched.some(period => lit.some(part => isOver(period, part)))) return false;
+    if (!known.has(keyOf(display))) known.set(keyOf(display), failures(ledger, parts));
+    const before = known.get(keyOf(display));
+    const excessBefore = ({ limit, day, entry, part }) =>
+      before.find(old => old.limit === limit && old.part === part && old.day === day && old.entry === entry)?.excess ??
+      0;
     return failures(after).every(
-      failure => failure.day < display.start || (failure.day > display.end && failure.excess <= excessBefore(failure)),
+      failure =>
+        failure.day < display.start ||
+        ((failure.day > display.end || (failure.part && !lit.includes(failure.part))) &&
+          failure.excess <= excessBefore(failure)),
     );
   };
 }

@@ -23,6 +23,7 @@ import { ObjectEditor } from '../screens/objects/ObjectEditor';
 import { ObjectsTab } from '../screens/objects/ObjectsTab';
 import { Review } from '../screens/objects/Review';
 import { PagePlan } from '../screens/parts/PagePlan';
+import { TurnPage } from '../screens/parts/TurnPage';
 import { WeekPatternEditor } from '../screens/patterns/WeekPatternEditor';
 import { WeekPatterns } from '../screens/patterns/WeekPatterns';
 import { NextPeriods } from '../screens/periods/NextPeriods';
@@ -70,6 +71,7 @@ const SCREENS: { [Name in keyof Routes]: ComponentType<RouteProps<Name>> } = {
   ReadingRound,
   Rotation,
   PagePlan,
+  TurnPage,
   Remedy,
   Dosimeter,
   Readings,

@@ -1,8 +1,9 @@
 import { type Day, toIso } from '../domain/day';
-import { forecast } from '../domain/limits/forecast';
+import { forecast, type Forecast, partForecast } from '../domain/limits/forecast';
 import { lifetimeOf } from '../domain/limits/lifetime';
 import { breachesOf, LIMIT_NAMES } from '../domain/limits/limits';
 import { hasDaysOutside, outlook } from '../domain/limits/outlook';
+import { partUses } from '../domain/limits/volume';
 import { toLuxHours } from '../domain/quantities';
 import type { Ledger } from '../domain/records/ledger';
 import { chunks } from '../domain/work';
@@ -16,9 +17,37 @@ function iso(day: Day | null): string | null {
   return day === null ? null : toIso(day);
 }
 
+function periodFigures(figures: Forecast): object {
+  const { period, part } = figures;
+  return {
+    label: period.label,
+    part: part ?? undefined,
+    start: iso(period.start),
+    end: iso(period.end),
+    allowance: toLuxHours(period.allowance),
+    prior: toLuxHours(period.prior),
+    logged: toLuxHours(figures.logged),
+    remaining: toLuxHours(figures.remaining),
+    planned: toLuxHours(figures.planned),
+    plannedOpenDays: figures.plannedOpenDays,
+    daysThatFit: figures.daysThatFit,
+    reachDate: iso(figures.reachDate),
+    alreadyReached: figures.alreadyReached,
+    planFits: figures.planFits,
+    lastSafeDate: iso(figures.lastSafeDate),
+    notYetLogged: toLuxHours(figures.notYetLogged),
+  };
+}
+
 export function commandFigures(ledger: Ledger, today: Day): object {
   const breaches = breachesOf(ledger, today);
   const lifetime = lifetimeOf(ledger, today);
+  const parts = partUses(ledger, null, today).map(({ part, lifetime: own }) => ({
+    part,
+    lifetime: toLuxHours(own.total),
+    received: toLuxHours(own.received),
+    periods: ledger.periods.map(period => periodFigures(partForecast(ledger, period, today, part))),
+  }));
   return {
     accessionNo: ledger.object.accessionNo,
     title: ledger.object.title,
@@ -29,26 +58,8 @@ export function commandFigures(ledger: Ledger, today: Day): object {
     breaches: Object.fromEntries(
       LIMIT_NAMES.map(name => [name, { logged: iso(breaches[name].logged), planned: iso(breaches[name].planned) }]),
     ),
-    periods: ledger.periods.map(period => {
-      const figures = forecast(ledger, period, today);
-      return {
-        label: period.label,
-        start: iso(period.start),
-        end: iso(period.end),
-        allowance: toLuxHours(period.allowance),
-        prior: toLuxHours(period.prior),
-        logged: toLuxHours(figures.logged),
-        remaining: toLuxHours(figures.remaining),
-        planned: toLuxHours(figures.planned),
-        plannedOpenDays: figures.plannedOpenDays,
-        daysThatFit: figures.daysThatFit,
-        reachDate: iso(figures.reachDate),
-        alreadyReached: figures.alreadyReached,
-        planFits: figures.planFits,
-        lastSafeDate: iso(figures.lastSafeDate),
-        notYetLogged: toLuxHours(figures.notYetLogged),
-      };
-    }),
+    periods: ledger.periods.map(period => periodFigures(forecast(ledger, period, today))),
+    parts: parts.length ? parts : undefined,
   };
 }
 

@@ -54,6 +54,7 @@ export const ROUTES = {
   ReadingRound: ofExhibition,
   Rotation: ofExhibition,
   PagePlan: ofDisplay,
+  TurnPage: ofDisplay,
   Remedy: ofExhibition.extend({ objectId: maybe }),
   Dosimeter: ofExhibition,
   Readings: ofDisplay,

@@ -16,10 +16,17 @@ export function modelDays(object, { periods, entries }, rooms, today) {
 
 export const ownPriorOf = ({ periods }) =>
   sum(periods, ({ prior, priorCarriedOver }) => (priorCarriedOver ? 0 : prior));
+const keyOf = ({ each }) => each.part?.toLowerCase().replaceAll(' ', '');
+export const partsOf = days => {
+  const parts = [...new Set(days.map(keyOf))].filter(Boolean);
+  return parts.length ? parts : [undefined];
+};
+export const litFor = (days, part) => (part ? days.filter(at => !at.each.part || keyOf(at) === part) : days);
 export const doseUpTo = (days, last) => sum(days.filter(({ day }) => day <= last));
+const mostUpTo = (days, last) => Math.max(...partsOf(days).map(part => doseUpTo(litFor(days, part), last)));
 
 /** Each day on which a limit is broken. Prior exposure has a day of its own, with no display. */
-function brokenDays(days, { policy, periods }) {
+function brokenDays(days, { policy, periods }, part) {
   if (!policy) return [];
   const priors = periods
     .filter(({ prior, priorCarriedOver }) => prior && !priorCarriedOver)
@@ -28,7 +35,10 @@ function brokenDays(days, { policy, periods }) {
       dose: prior,
       each: { logged: true },
     }));
-  const all = [...priors, ...days].sort((a, b) => a.day - b.day);
+  const lit = new Set(litFor(days, part));
+  const all = [...priors, ...days.map(at => (lit.has(at) ? at : { ...at, dose: 0, dark: true }))].sort(
+    (a, b) => a.day - b.day,
+  );
   const isShown = ({ each }) => Number(isShownIn(each.week));
   const broken = [];
   let [lifetime, dose, shown, oldest, lastShown] = [0, 0, 0, 0, null];
@@ -41,8 +51,8 @@ function brokenDays(days, { policy, periods }) {
       dose -= all[oldest].dose;
       shown -= isShown(all[oldest]);
     }
-    check('lifetime', lifetime, policy.lifetimeDose);
-    check('rollingLuxHours', dose, policy.rollingDose);
+    if (!at.dark) check('lifetime', lifetime, policy.lifetimeDose);
+    if (!at.dark) check('rollingLuxHours', dose, policy.rollingDose);
     if (at.display) check('maxLux', Math.max(at.each.week.backgroundLux, isShown(at) * at.each.lux), policy.maxLux);
     if (!isShown(at)) continue;
     check('rollingDays', shown, policy.rollingDays);
@@ -57,11 +67,16 @@ export function modelFigures(days, ledger, today) {
   const { policy } = ledger;
   const periodOf = day => ledger.periods.find(({ start, end }) => day >= start && day <= end);
   const periods = ledger.periods.map(period => {
-    const own = days.filter(({ day }) => day >= period.start && day <= period.end);
+    const all = days.filter(({ day }) => day >= period.start && day <= period.end);
+    const parts = partsOf(all)
+      .map(part => litFor(all, part))
+      .sort((a, b) => sum(b) - sum(a));
+    const [own] = parts;
     const planned = own.filter(({ each }) => !each.logged);
     return {
       period,
-      displays: new Set(own.map(({ display }) => display)),
+      displays: new Set(all.map(({ display }) => display)),
+      over: parts.flatMap(lit => (period.prior + sum(lit) > period.allowance ? lit.map(({ display }) => display) : [])),
       figures: {
         logged: sum(own) - sum(planned),
         planned: sum(planned),
@@ -71,7 +86,9 @@ export function modelFigures(days, ledger, today) {
       },
     };
   });
-  const broken = brokenDays(days, ledger);
+  const broken = partsOf(days)
+    .flatMap(part => brokenDays(days, ledger, part))
+    .sort((a, b) => a.day - b.day);
   const first = (limit, logged) => broken.find(at => at.limit === limit && at.each.logged === logged)?.day ?? null;
   const outside = days.filter(({ day }) => !periodOf(day));
   const needsPeriods =
@@ -81,9 +98,14 @@ export function modelFigures(days, ledger, today) {
       (policy.rollingDose ?? policy.rollingDays ?? policy.lifetimeDose) === null);
   return {
     periods,
-    lifetime: ownPriorOf(ledger) + sum(days.filter(({ each }) => each.logged)),
-    received: ownPriorOf(ledger) + doseUpTo(days, today),
-    outsidePeriods: doseUpTo(outside, today),
+    lifetime:
+      ownPriorOf(ledger) +
+      mostUpTo(
+        days.filter(({ each }) => each.logged),
+        FAR,
+      ),
+    received: ownPriorOf(ledger) + mostUpTo(days, today),
+    outsidePeriods: mostUpTo(outside, today),
     breaches: Object.fromEntries(
       ['maxLux', 'rollingLuxHours', 'rollingDays', 'rest', 'lifetime'].map(limit => [
         limit,
@@ -91,10 +113,7 @@ export function modelFigures(days, ledger, today) {
       ]),
     ),
     /** Displays that are over an allowance or break a limit. */
-    over: new Set([
-      ...periods.flatMap(({ figures, displays }) => (figures.planFits ? [] : [...displays])),
-      ...broken.map(({ display }) => display),
-    ]),
+    over: new Set([...periods.flatMap(({ over }) => over), ...broken.map(({ display }) => display)]),
     /** Displays with days that need an allowance and have none, leaving out the future of those that run on. */
     unbudgeted: new Set(
       needsPeriods

@@ -34,6 +34,7 @@ const WEIGHTS = {
   newExhibition: 2,
   readingRound: 2,
   rotation: 2,
+  turnPage: 2,
   undo: 2,
   importRows: 2,
   addOfferedPeriod: 2,

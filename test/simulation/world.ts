@@ -10,7 +10,7 @@ import { sameValue } from '../../src/domain/records/changes';
 import { FILTERS } from '../../src/state/listing';
 import { device, openSession } from '../collection';
 import { checkObject, checkSpotsSingle, keyOfDisplay, keyOfModel } from './checks';
-import { doseUpTo, ownPriorOf } from './figures';
+import { doseUpTo, litFor, ownPriorOf, partsOf } from './figures';
 import { copyOf, FIRST_TODAY } from './model';
 
 /** Thrown by a step that has nothing to act on. */
@@ -139,14 +139,15 @@ export class World {
         stated = error.losses;
         return collection.run(() => ({ ...changeSet, stated }));
       });
-    const receivedBy = ({ ledger, days }) => ownPriorOf(ledger) + doseUpTo(days, today - 1);
-    const before = new Map([...this.checked].map(([id, checked]) => [id, receivedBy(checked)]));
+    const before = this.checked;
     if (done) this.beforeLatest = copyOf(this.model);
     applyToModel();
     await this.check();
-    const losses = [...before]
-      .map(([id, dose]) => [id, dose - (this.checked.has(id) ? receivedBy(this.checked.get(id)) : 0)])
-      .filter(([, dose]) => dose > 0);
+    const received = (checked, part) =>
+      checked ? ownPriorOf(checked.ledger) + doseUpTo(litFor(checked.days, part), today - 1) : 0;
+    const lost = (was, is) =>
+      Math.max(...partsOf([...was.days, ...(is?.days ?? [])]).map(part => received(was, part) - received(is, part)));
+    const losses = [...before].map(([id, was]) => [id, lost(was, this.checked.get(id))]).filter(([, dose]) => dose > 0);
     const listed = some => some.map(({ objectId, dose }) => [objectId, dose]).sort();
     assert.deepEqual(listed(stated), losses.sort(), undefined);
     if (changeSet.losses) assert.deepEqual(listed(changeSet.losses), losses);

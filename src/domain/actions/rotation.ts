@@ -30,7 +30,7 @@ function nextChangeover(after: Day, weekday: number): Day {
 }
 
 /** The eve of each changeover within the range, and its last day. Latest first. */
-function possibleEnds({ start, end }: DateRange, weekday: number): Day[] {
+export function possibleEnds({ start, end }: DateRange, weekday: number): Day[] {
   const ends: Day[] = [];
   for (let day = nextChangeover(start, weekday); day <= end; day += 7) ends.push(day - 1);
   return [...ends, end].reverse();

@@ -3,6 +3,7 @@ import type { Dose } from '../quantities';
 import { type ChangeSet, Refusal } from '../records/changes';
 import type { Ledger } from '../records/ledger';
 import type { Id } from '../records/values';
+import { largest, ofPart, type Part, partsIn } from './parts';
 import type { RunningTotal } from './runningTotal';
 import { runningDose, timelineOf } from './timeline';
 
@@ -10,6 +11,8 @@ import { runningDose, timelineOf } from './timeline';
 export interface Loss {
   readonly objectId: Id;
   readonly accessionNo: string;
+  /** The part that loses most. */
+  readonly part: Part;
   readonly dose: Dose;
   /** From the first day that loses light to the last. Null if only prior exposure does. */
   readonly days: DateRange | null;
@@ -47,13 +50,17 @@ function spanWhere(
 
 export function lossOf({ before, after }: LedgerEdit, today: Day): Loss | null {
   if (!before || (before.entries === after?.entries && before.periods === after.periods)) return null;
-  const past = within(timelineOf(before, today).stretches, upTo(today - 1));
-  const [was, is] = [dailyTotal(before, today), dailyTotal(after, today)];
-  const fromDays = was(today - 1) - is(today - 1);
+  const [was, is] = [timelineOf(before, today).stretches, after ? timelineOf(after, today).stretches : []];
+  const past = within(was, upTo(today - 1));
+  const parts = partsIn([...was, ...is]).map(part => {
+    const totals = [runningDose(ofPart(was, part)), runningDose(ofPart(is, part))] as const;
+    return { part, totals, fromDays: totals[0](today - 1) - totals[1](today - 1) };
+  });
+  const { part, totals, fromDays } = largest(parts, each => each.fromDays);
   const dose = fromDays + ownPrior(before) - (after ? ownPrior(after) : 0);
   if (dose <= 0) return null;
   const { id: objectId, accessionNo } = before.object;
-  return { objectId, accessionNo, dose, days: fromDays > 0 ? spanWhere(past, [was, is], (a, b) => b < a) : null };
+  return { objectId, accessionNo, part, dose, days: fromDays > 0 ? spanWhere(past, totals, (a, b) => b < a) : null };
 }
 
 export function lossesOf(edits: readonly LedgerEdit[], today: Day): Loss[] {

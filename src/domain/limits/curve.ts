@@ -1,4 +1,5 @@
 import { type DateRange, type Day, dayCount, within } from '../day';
+import { ofPart } from '../dose/parts';
 import { isLogged, isPlanned, runningDose, type Stretch, timelineOf } from '../dose/timeline';
 import type { Dose } from '../quantities';
 import type { Ledger } from '../records/ledger';
@@ -31,8 +32,8 @@ function curve(stretches: readonly Stretch[], base: Dose, span: DateRange, landm
 }
 
 /** The lines of the cumulative chart, sampled so that ten years draw as quickly as two months. */
-export function curvesOf(ledger: Ledger, { period, logged, reachDate, overDate }: Forecast, today: Day): Curves {
-  const stretches = within(timelineOf(ledger, today).stretches, period);
+export function curvesOf(ledger: Ledger, { period, part, logged, reachDate, overDate }: Forecast, today: Day): Curves {
+  const stretches = ofPart(within(timelineOf(ledger, today).stretches, period), part);
   const loggedDays = stretches.filter(isLogged);
   const plans = stretches.filter(isPlanned);
   const landmarks = [reachDate, overDate].filter(day => day !== null);

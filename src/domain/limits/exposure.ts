@@ -1,4 +1,5 @@
 import { addMonths, contains, type DateRange, type Day, FIRST_DAY } from '../day';
+import { ofPart, type Part, partsIn } from '../dose/parts';
 import { chainedTotal, datedTotal, type RunningTotal } from '../dose/runningTotal';
 import { isDisplayed, runningDose, type Stretch } from '../dose/timeline';
 import type { Period, Policy } from '../records/records';
@@ -44,11 +45,24 @@ export function dayBeforeWindow(day: Day, years: number | null): Day {
   return years === null ? FIRST_DAY - 1 : addMonths(day, -12 * years);
 }
 
-export function tallyOf({ stretches, priors }: Exposure, policy: Policy, name: WindowLimit): Tally | null {
+/** Lux-hours count for each part by itself, and days for the whole object. */
+export function talliesOf(exposure: Exposure, policy: Policy, name: WindowLimit): Tally[] {
+  return (name === 'rollingDays' ? [null] : partsIn(exposure.stretches)).flatMap(
+    part => tallyOf(exposure, policy, name, part) ?? [],
+  );
+}
+
+export function tallyOf(
+  { stretches: all, priors }: Exposure,
+  policy: Policy,
+  name: WindowLimit,
+  part: Part,
+): Tally | null {
   const limit = { rollingLuxHours: policy.rollingDose, rollingDays: policy.rollingDays, lifetime: policy.lifetimeDose }[
     name
   ];
   if (limit === null) return null;
+  const stretches = ofPart(all, part);
   const years = name === 'lifetime' ? null : policy.rollingYears;
   const countsDays = name === 'rollingDays';
   const checked = countsDays ? stretches.filter(isDisplayed) : stretches;

@@ -1,4 +1,5 @@
 import { type Day, within } from '../day';
+import { largest, ofPart, type Part, partsIn, samePart } from '../dose/parts';
 import { firstDayReaching, totalOver } from '../dose/runningTotal';
 import { isLogged, isPlanned, runningDose, type Stretch, timelineOf } from '../dose/timeline';
 import type { Dose } from '../quantities';
@@ -7,6 +8,7 @@ import type { Period } from '../records/records';
 
 export interface Forecast {
   readonly period: Period;
+  readonly part: Part;
   readonly logged: Dose;
   /** Allowance less prior and logged exposure. Negative when over. */
   readonly remaining: Dose;
@@ -30,8 +32,8 @@ function openDaysIn(stretches: readonly Stretch[]): number {
   return stretches.reduce((days, stretch) => days + totalOver(stretch.doses.countOpenDays(), stretch), 0);
 }
 
-export function forecast(ledger: Ledger, period: Period, today: Day): Forecast {
-  const stretches = within(timelineOf(ledger, today).stretches, period);
+export function partForecast(ledger: Ledger, period: Period, today: Day, part: Part): Forecast {
+  const stretches = ofPart(within(timelineOf(ledger, today).stretches, period), part);
   const loggedDays = stretches.filter(isLogged);
   const plans = stretches.filter(isPlanned);
   const loggedThrough = runningDose(loggedDays);
@@ -50,6 +52,7 @@ export function forecast(ledger: Ledger, period: Period, today: Day): Forecast {
   const plannedOpenDays = openDaysIn(plans);
   return {
     period,
+    part,
     logged,
     remaining,
     planned,
@@ -62,4 +65,27 @@ export function forecast(ledger: Ledger, period: Period, today: Day): Forecast {
     overDate,
     lastSafeDate: safeDays?.[safeDays.length - 1]?.end ?? null,
   };
+}
+
+/** One for each part that is shown in the period, or one for the whole object. */
+export function partForecasts(ledger: Ledger, period: Period, today: Day): Forecast[] {
+  const { stretches } = timelineOf(ledger, today);
+  const parts = partsIn(stretches);
+  const shown = parts[0] === null ? parts : partsIn(within(stretches, period));
+  return shown.map(part => partForecast(ledger, period, today, parts.find(each => samePart(each, part)) ?? null));
+}
+
+export function fullest(forecasts: readonly Forecast[]): Forecast {
+  return largest(forecasts, ({ logged, planned }) => logged + planned);
+}
+
+/** The one whose plan goes over first, which need not be the fullest. */
+export function soonestOver(forecasts: readonly Forecast[]): Forecast | null {
+  const first = largest(forecasts, ({ overDate }) => -(overDate ?? Infinity));
+  return first.overDate === null ? null : first;
+}
+
+/** Of an object with parts, that of the part with the most light. If it fits, they all do. */
+export function forecast(ledger: Ledger, period: Period, today: Day): Forecast {
+  return fullest(partForecasts(ledger, period, today));
 }

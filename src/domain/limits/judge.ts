@@ -11,6 +11,7 @@ import {
   overlaps,
   within,
 } from '../day';
+import { ofPart, type Part, partsIn } from '../dose/parts';
 import { firstDayReaching, type RunningTotal, totalOver } from '../dose/runningTotal';
 import { isDisplayed, outsideOf, runningDose, type Stretch, timesUp } from '../dose/timeline';
 import { type Dose, MAX_ENTRY_DAYS } from '../quantities';
@@ -32,7 +33,7 @@ export type Obstacle = { readonly day: Day } & (
   | { readonly kind: 'overlap'; readonly entry: Entry }
   | { readonly kind: 'noPeriod'; readonly range: DateRange }
   | { readonly kind: 'tooLong' }
-  | { readonly kind: 'allowance'; readonly period: Period; readonly overBy: Dose }
+  | { readonly kind: 'allowance'; readonly period: Period; readonly overBy: Dose; readonly part: Part }
   | { readonly kind: 'limit'; readonly limit: LimitName }
 );
 
@@ -58,6 +59,12 @@ export function lastPossibleEnd(start: Day, today: Day): Day {
   return Math.min(LAST_DAY, Math.max(start, today) + MAX_ENTRY_DAYS - 1);
 }
 
+/** What one part has without the days that are judged. */
+interface Recorded {
+  readonly dose: RunningTotal;
+  readonly tallies: Partial<Record<WindowLimit, Tally | null>>;
+}
+
 /**
  * The one verdict. It judges some days of an object, recorded or only proposed, against all its other days, which are
  * added up once however many proposals are tried.
@@ -67,34 +74,27 @@ export class Judge {
   private readonly ledger: Ledger;
   private readonly others: readonly Stretch[];
   private readonly today: Day;
-  private readonly recorded: RunningTotal;
-  private readonly tallies: { readonly name: WindowLimit; readonly without: Tally }[] = [];
+  private readonly recorded = new Map<Part, Recorded>();
 
   constructor(ledger: Ledger, others: readonly Stretch[], today: Day) {
     this.ledger = ledger;
     this.others = others;
     this.today = today;
     this.timesUp = ledger.policy?.restDays ? timesUp(others) : [];
-    this.recorded = runningDose(others);
-    if (!ledger.policy) return;
-    const exposure = exposureOf(ledger.periods, others);
-    for (const name of WINDOW_LIMITS) {
-      const without = tallyOf(exposure, ledger.policy, name);
-      if (without) this.tallies.push({ name, without });
-    }
   }
 
   /** `own` are in date order, and share no day with the others. */
   fit(own: readonly Stretch[], clashes: readonly Obstacle[]): Fit {
     const { obstacles: unbudgeted, until } = this.budgets(own);
+    const parts = partsIn([...this.others, ...own]);
     const obstacles = [
       ...clashes,
       ...unbudgeted,
       ...this.tooLong(own),
       ...this.tooBright(own),
       ...this.tooSoon(own),
-      ...this.overAllowance(own),
-      ...this.overWindow(own),
+      ...this.overAllowance(own, parts),
+      ...this.overWindow(own, parts),
     ];
     return { obstacles: obstacles.sort((a, b) => a.day - b.day), until };
   }
@@ -146,31 +146,53 @@ export class Judge {
     return rest ? [{ kind: 'limit', limit: 'rest', day: rest.end + 1 }] : [];
   }
 
-  private overAllowance(own: readonly Stretch[]): Obstacle[] {
+  private recordedFor(part: Part): Recorded {
+    if (!this.recorded.has(part))
+      this.recorded.set(part, { dose: runningDose(ofPart(this.others, part)), tallies: {} });
+    return this.recorded.get(part)!;
+  }
+
+  /** Only the parts on which these days cast light are judged, so another opening's overrun does not stop them. */
+  private overAllowance(own: readonly Stretch[], parts: readonly Part[]): Obstacle[] {
     const obstacles: Obstacle[] = [];
     for (const period of this.ledger.periods) {
-      const days = within(own, period);
-      if (!days.length) continue;
-      const added = runningDose(days);
-      const left = period.allowance - period.prior - totalOver(this.recorded, period);
-      const day = firstDayReaching(days, added, left + 1);
-      if (day !== null) obstacles.push({ kind: 'allowance', period, overBy: added(period.end) - left, day });
+      const inPeriod = within(own, period);
+      let first: Obstacle | undefined;
+      for (const part of inPeriod.length ? parts : []) {
+        const days = ofPart(inPeriod, part);
+        const added = runningDose(days);
+        const left = period.allowance - period.prior - totalOver(this.recordedFor(part).dose, period);
+        const day = firstDayReaching(days, added, left + 1);
+        if (day !== null && day < (first?.day ?? Infinity))
+          first = { kind: 'allowance', period, part, overBy: added(period.end) - left, day };
+      }
+      if (first) obstacles.push(first);
     }
     return obstacles;
   }
 
-  private overWindow(own: readonly Stretch[]): Obstacle[] {
+  private overWindow(own: readonly Stretch[], parts: readonly Part[]): Obstacle[] {
     const { policy, periods } = this.ledger;
-    if (!policy || !this.tallies.length || !own[0]) return [];
+    if (!policy || (policy.rollingDose ?? policy.rollingDays ?? policy.lifetimeDose) === null || !own[0]) return [];
     const onwards = onwardsFrom(own[0].start);
     const exposure = exposureOf(periods, [...this.others, ...own].sort(byStart));
-    return this.tallies.flatMap(({ name, without }): Obstacle[] => {
-      const tally = tallyOf(exposure, policy, name)!;
-      const day = earliest(
-        firstDayAbove(tally, name === 'rollingDays' ? own.filter(isDisplayed) : own),
+    const firstBroken = (name: WindowLimit, part: Part): Day | null => {
+      const tally = tallyOf(exposure, policy, name, part);
+      if (!tally) return null;
+      const without = (this.recordedFor(part).tallies[name] ??= tallyOf(
+        exposureOf(periods, this.others),
+        policy,
+        name,
+        part,
+      ))!;
+      return earliest(
+        firstDayAbove(tally, name === 'rollingDays' ? own.filter(isDisplayed) : ofPart(own, part)),
         firstDayAbove(tally, within(without.checked, onwards), later => tally.on(later) > without.on(later)),
         firstPriorAbove(tally, onwards, later => tally.atStartOf(later) > without.atStartOf(later)),
       );
+    };
+    return WINDOW_LIMITS.flatMap((name): Obstacle[] => {
+      const day = earliest(...(name === 'rollingDays' ? [null] : parts).map(part => firstBroken(name, part)));
       return day === null ? [] : [{ kind: 'limit', limit: name, day }];
     });
   }

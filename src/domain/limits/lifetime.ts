@@ -1,6 +1,7 @@
-import { calendarDate, type Day, earliest, LAST_DAY, yearRange } from '../day';
+import { calendarDate, type Day, earliest, LAST_DAY, within, yearRange } from '../day';
+import { largest, largestDose, ofPart, type Part, partsIn } from '../dose/parts';
 import { ownPrior } from '../dose/received';
-import { datedTotal, type RunningTotal, totalOver } from '../dose/runningTotal';
+import { datedTotal, totalOver } from '../dose/runningTotal';
 import { isLogged, isPlanned, outsideOf, runningDose, timelineOf } from '../dose/timeline';
 import type { Dose } from '../quantities';
 import type { Ledger } from '../records/ledger';
@@ -25,44 +26,36 @@ export interface YearExposure {
   readonly planned: Dose;
 }
 
-function totalsOf(ledger: Ledger, today: Day): Record<'prior' | 'logged' | 'planned', RunningTotal> {
-  const { stretches } = timelineOf(ledger, today);
+/** For one part or, without one, each figure's largest over the parts. */
+export function lifetimeOf(ledger: Ledger, today: Day, part: Part = null): Lifetime {
+  const all = timelineOf(ledger, today).stretches;
+  const stretches = ofPart(all, part);
   return {
-    prior: datedTotal(exposureOf(ledger.periods, stretches).priors.map(({ day, dose }) => [day, dose])),
-    logged: runningDose(stretches.filter(isLogged)),
-    planned: runningDose(stretches.filter(isPlanned)),
+    total: ownPrior(ledger) + largestDose(stretches.filter(isLogged), LAST_DAY),
+    notYetLogged: largestDose(stretches.filter(isPlanned), today),
+    received: ownPrior(ledger) + largestDose(stretches, today),
+    outsidePeriods: largestDose(outsideOf(ledger.periods, stretches), today),
+    recordBegins: earliest(ledger.periods[0]?.start ?? null, all[0]?.start ?? null),
   };
 }
 
-export function lifetimeOf(ledger: Ledger, today: Day): Lifetime {
-  const { stretches } = timelineOf(ledger, today);
-  const total = ownPrior(ledger) + runningDose(stretches.filter(isLogged))(LAST_DAY);
-  const notYetLogged = runningDose(stretches.filter(isPlanned))(today);
-  return {
-    total,
-    notYetLogged,
-    received: ownPrior(ledger) + runningDose(stretches)(today),
-    outsidePeriods: runningDose(outsideOf(ledger.periods, stretches))(today),
-    recordBegins: earliest(ledger.periods[0]?.start ?? null, stretches[0]?.start ?? null),
-  };
-}
-
-/** Each calendar year from the start of the record to the end of its last period or plan. */
+/** Each calendar year from the start of the record to the end of its last period or plan, for its fullest part. */
 export function yearlyExposure(ledger: Ledger, today: Day): YearExposure[] {
-  const ranges = [...ledger.periods, ...timelineOf(ledger, today).stretches];
+  const { stretches } = timelineOf(ledger, today);
+  const ranges = [...ledger.periods, ...stretches];
   if (!ranges.length) return [];
   const first = ranges.reduce((day, { start }) => Math.min(day, start), LAST_DAY);
   const last = ranges.reduce((day, { end }) => Math.max(day, end), first);
-  const { prior, logged, planned } = totalsOf(ledger, today);
+  const prior = datedTotal(exposureOf(ledger.periods, stretches).priors.map(({ day, dose }) => [day, dose]));
   const years: YearExposure[] = [];
   for (let { year } = calendarDate(first); year <= calendarDate(last).year; year++) {
     const range = yearRange(year);
-    years.push({
-      year,
-      prior: totalOver(prior, range),
-      logged: totalOver(logged, range),
-      planned: totalOver(planned, range),
-    });
+    const days = within(stretches, range);
+    const parts = partsIn(days).map(part => ({
+      logged: runningDose(ofPart(days, part).filter(isLogged))(range.end),
+      planned: runningDose(ofPart(days, part).filter(isPlanned))(range.end),
+    }));
+    years.push({ year, prior: totalOver(prior, range), ...largest(parts, ({ logged, planned }) => logged + planned) });
   }
   return years;
 }

@@ -2,7 +2,7 @@ import { type Day, dayCount, LAST_DAY, within } from '../day';
 import { isPlanned, type Stretch, timelineOf, timesUp } from '../dose/timeline';
 import type { Ledger } from '../records/ledger';
 import type { Policy } from '../records/records';
-import { exposureOf, peakOf, tallyOf } from './exposure';
+import { exposureOf, peakOf, talliesOf } from './exposure';
 import {
   type Breaches,
   breachesOf,
@@ -53,10 +53,14 @@ function useOf(ledger: Ledger, policy: Policy, name: LimitName, today: Day): Use
       planned: rests.length ? Math.min(...rests) : null,
     };
   }
-  const tally = tallyOf(exposureOf(ledger.periods, stretches), policy, name);
-  if (!tally) return null;
-  const plans = ahead(tally.checked);
-  return { limit: tally.limit, now: tally.on(today), planned: plans.length ? peakOf(tally, plans) : null };
+  const tallies = talliesOf(exposureOf(ledger.periods, stretches), policy, name);
+  if (!tallies[0]) return null;
+  const peaks = tallies.flatMap(tally => (ahead(tally.checked).length ? peakOf(tally, ahead(tally.checked)) : []));
+  return {
+    limit: tallies[0].limit,
+    now: Math.max(...tallies.map(tally => tally.on(today))),
+    planned: peaks.length ? Math.max(...peaks) : null,
+  };
 }
 
 /** One for each limit that the object's policy sets. */

@@ -4,8 +4,8 @@ import { isLogged, isPlanned, type Stretch, timelineOf, timesUp } from '../dose/
 import type { Hundredths } from '../quantities';
 import type { Ledger } from '../records/ledger';
 import { isOnDisplay, type Light } from '../records/light';
-import type { Policy } from '../records/records';
-import { exposureOf, firstDayAbove, firstPriorAbove, tallyOf, WINDOW_LIMITS } from './exposure';
+import type { Display, Policy } from '../records/records';
+import { exposureOf, firstDayAbove, firstPriorAbove, talliesOf, WINDOW_LIMITS } from './exposure';
 
 export const LIMIT_NAMES = ['maxLux', 'rollingLuxHours', 'rollingDays', 'rest', 'lifetime'] as const;
 export type LimitName = (typeof LIMIT_NAMES)[number];
@@ -23,7 +23,7 @@ export interface Breach {
   readonly day: Day;
 }
 
-export type BrighterSource = 'service' | 'extra' | 'daylight' | 'logger';
+export type BrighterSource = 'service' | 'extra' | 'daylight' | 'logger' | 'spotCheck';
 
 const UNBROKEN: FirstBreaches = { logged: null, planned: null };
 const NO_BREACHES: Breaches = {
@@ -79,10 +79,13 @@ export function breachesOf(ledger: Ledger, today: Day, bounds: DateRange = ALL_T
   }
   const exposure = exposureOf(ledger.periods, stretches);
   for (const name of WINDOW_LIMITS) {
-    const tally = tallyOf(exposure, policy, name);
-    if (!tally) continue;
-    const { logged, planned } = firstOf(tally.checked, days => firstDayAbove(tally, days));
-    breaches[name] = { logged: earliest(logged, firstPriorAbove(tally, bounds)), planned };
+    for (const tally of talliesOf(exposure, policy, name)) {
+      const { logged, planned } = firstOf(tally.checked, days => firstDayAbove(tally, days));
+      breaches[name] = {
+        logged: earliest(breaches[name].logged, logged, firstPriorAbove(tally, bounds)),
+        planned: earliest(breaches[name].planned, planned),
+      };
+    }
   }
   return breaches;
 }
@@ -98,14 +101,20 @@ export function firstBreach(breaches: Breaches, status: keyof FirstBreaches): Br
 }
 
 /** Light above the policy's highest lux that does not break that limit, but is flagged beside the verdict. */
-export function brighterSources(entries: readonly EntryDoses[], policy: Policy | null): BrighterSource[] {
+export function brighterSources(
+  entries: readonly EntryDoses[],
+  policy: Policy | null,
+  displays: readonly Display[],
+): BrighterSource[] {
   const maxLux = policy?.maxLux ?? null;
   if (maxLux === null) return [];
+  const checks = displays.flatMap(({ readings }) => readings.filter(({ spotCheck, lux }) => spotCheck && lux > maxLux));
   const tests: [BrighterSource, (doses: EntryDoses) => boolean][] = [
     ['service', doses => doses.entry.serviceLux > maxLux && doses.totals().service > 0],
     ['extra', doses => doses.entry.extraLight.some(({ day, lux }) => lux > maxLux && doses.owns(day))],
     ['daylight', doses => doses.entry.daylightLux > maxLux && doses.totals().daylight > 0],
     ['logger', doses => doses.loggerDays.some(({ peakLux }) => peakLux > maxLux)],
+    ['spotCheck', doses => checks.some(({ day }) => doses.owns(day))],
   ];
   return tests.filter(([, isBrighter]) => entries.some(isBrighter)).map(([source]) => source);
 }

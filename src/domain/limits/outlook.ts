@@ -4,7 +4,7 @@ import { displaysOf, isAllLogged, isUpOn, type WholeDisplay } from '../records/d
 import type { Ledger } from '../records/ledger';
 import type { Entry, Period } from '../records/records';
 import { fitOf } from './fit';
-import { type Forecast, forecast } from './forecast';
+import { type Forecast, fullest, partForecasts, soonestOver } from './forecast';
 import { type Fit, goesWithoutPeriods, type Obstacle } from './judge';
 import { type Breach, breachesOf, type BrighterSource, brighterSources, firstBreach } from './limits';
 
@@ -48,11 +48,14 @@ export function outlook(ledger: Ledger, period: Period | null, today: Day): Outl
   const bounds = period ?? { start: days[0]?.start ?? LAST_DAY, end: days[days.length - 1]?.end ?? LAST_DAY };
   const { obstacles, until } = fitOf(ledger, displaysWith(ledger, days, period !== null), today);
 
-  const figures = period && forecast(ledger, period, today);
-  const [laterOver = null] = obstacles
-    .flatMap(each => (each.kind === 'allowance' && each.day > bounds.end ? forecast(ledger, each.period, today) : []))
-    .filter(({ overDate }) => overDate !== null);
-  const over = figures && figures.overDate !== null ? figures : laterOver;
+  const forecasts = period && partForecasts(ledger, period, today);
+  const figures = forecasts && fullest(forecasts);
+  const [laterOver = null] = obstacles.flatMap(
+    each =>
+      (each.kind === 'allowance' && each.day > bounds.end && soonestOver(partForecasts(ledger, each.period, today))) ||
+      [],
+  );
+  const over = (forecasts && soonestOver(forecasts)) ?? laterOver;
   const breaches = breachesOf(ledger, today, bounds);
   const [laterBreach = null] = obstacles.flatMap(each => (each.kind === 'limit' && each.day > bounds.end ? each : []));
   const loggedBreach = firstBreach(breaches, 'logged');
@@ -82,7 +85,7 @@ export function outlook(ledger: Ledger, period: Period | null, today: Day): Outl
         time => contains(time, today) && contains(time, firstUnsafeDay),
       ) &&
       displaysOf(ledger).some(display => isUpOn(display, today)),
-    brighter: brighterSources([...new Set(days.map(({ doses }) => doses))], ledger.policy),
+    brighter: brighterSources([...new Set(days.map(({ doses }) => doses))], ledger.policy, ledger.displays),
   };
 }
 

@@ -5,7 +5,7 @@ import type { Period } from '../records/records';
 import { type Budget, budgetOf } from './budget';
 import { dayBeforeWindow } from './exposure';
 import { fitOf } from './fit';
-import { type Forecast, forecast } from './forecast';
+import { type Forecast, fullest, partForecasts, soonestOver } from './forecast';
 import { goesWithoutPeriods, type Obstacle } from './judge';
 import { type Breach, breachesOf, firstBreach } from './limits';
 import { unbudgetedDays } from './outlook';
@@ -74,12 +74,14 @@ export function standing(ledger: Ledger, today: Day): Standing {
   const period = shownPeriod(ledger, today);
   const forecasts = ledger.periods
     .filter(({ start }) => period && start >= period.start)
-    .map(each => forecast(ledger, each, today));
-  const [figures] = forecasts;
+    .map(each => partForecasts(ledger, each, today));
+  const figures = forecasts[0] && fullest(forecasts[0]);
   const shown = figures
     ? { timing: timingOf(figures.period, today), forecast: figures, budget: budgetOf(figures) }
     : null;
-  const overPeriod = forecasts.find(each => each.alreadyReached || !each.planFits) ?? null;
+  const overPeriod =
+    forecasts.map(parts => soonestOver(parts) ?? fullest(parts)).find(each => each.alreadyReached || !each.planFits) ??
+    null;
   const { loggedBreach, plannedBreach } = breachesBearingOn(ledger, period, today);
   const displays = displaysOf(ledger);
   const { obstacles } = fitOf(

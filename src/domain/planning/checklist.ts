@@ -69,6 +69,7 @@ export function memberOf(ledger: Ledger, exhibition: Exhibition, today: Day): Me
     brighter: brighterSources(
       entries.map(entry => dosesOf(ledger, entry, today)),
       ledger.policy,
+      displays,
     ),
   };
 }

@@ -24,7 +24,10 @@ export function newEntry(
 /** The same light for the same number of days, from another date. */
 export function repeated(display: WholeDisplay, start: Day): EntryFields {
   const end = isOngoing(display) ? NO_END : start + dayCount(display) - 1;
-  return plannedEntry({ start, end }, { ...display.last, holidays: [], extraLight: [] });
+  return {
+    ...plannedEntry({ start, end }, { ...display.last, holidays: [], extraLight: [] }),
+    part: display.last.part,
+  };
 }
 
 /** The same plan some days later. Its events move with it; holidays belong to the calendar and stay. */

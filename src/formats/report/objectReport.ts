@@ -2,6 +2,7 @@ import { curvesOf } from '../../domain/limits/curve';
 import { lifetimeOf } from '../../domain/limits/lifetime';
 import { limitUses } from '../../domain/limits/limitUse';
 import { outlook } from '../../domain/limits/outlook';
+import { partUses } from '../../domain/limits/volume';
 import { overlapping } from '../../domain/records/display';
 import type { HistoryEvent } from '../../domain/records/history';
 import type { Ledger } from '../../domain/records/ledger';
@@ -18,6 +19,7 @@ import {
   STATUS_LABELS,
 } from '../wording/entryText';
 import { historyText } from '../wording/history';
+import { timeOpenSentence } from '../wording/parts';
 import type { Show } from '../wording/show';
 import { approvalText, describeLimit, forecastFigures, outsideFigures, verdictOf } from '../wording/verdict';
 import { cumulativeChart } from './chart';
@@ -69,6 +71,22 @@ function limitsSection(ledger: Ledger, { show, today }: ReportContext): Content 
   return markup`<div class="together"><h2>Policy: ${policy.name}</h2>${lines([approvalText(policy.approvedBy)])}${rows.length > 0 && table(columns, rows)}</div>`;
 }
 
+function partsSection(ledger: Ledger, period: Period | null, { show, today }: ReportContext): Content[] {
+  const rows = partUses(ledger, period, today).map(({ part, lifetime, forecast }) => [
+    part,
+    ...(forecast ? [forecast.logged, forecast.planned, forecast.remaining - forecast.planned].map(show.dose) : []),
+    show.dose(lifetime.received),
+  ]);
+  const figures = [...(period ? ['Logged', 'Planned', 'Left after the plan'] : []), 'Received in all'];
+  const columns = [
+    { heading: 'Part', width: 100 - 18 * figures.length },
+    ...figures.map(heading => ({ heading, width: 18, figure: true })),
+  ];
+  return rows.length
+    ? [markup`<h2>Parts, in lux-hours</h2>`, table(columns, rows), lines([timeOpenSentence(ledger, today, show)])]
+    : [];
+}
+
 function historySection(history: readonly HistoryEvent[], show: Show): Content {
   const rows = history
     .map(event => historyText(event, show))
@@ -107,6 +125,7 @@ export function objectReport(
     verdictBox(verdictOf(ahead, ledger.policy, today, show)),
     ahead.forecast && cumulativeChart(curvesOf(ledger, ahead.forecast, today), ahead.forecast.period, show),
     figureColumns(figures),
+    ...partsSection(ledger, period, context),
     markup`<h2>Entries</h2>`,
     entriesTable(ledger, period, context),
     limitsSection(ledger, context),

@@ -6,6 +6,7 @@ import type { Dose } from '../../domain/quantities';
 import { displaysOf } from '../../domain/records/display';
 import type { Ledger } from '../../domain/records/ledger';
 import type { Show } from './show';
+import { atPart } from './verdict';
 
 /** What a change will do, in the words that come before it is saved. */
 
@@ -21,8 +22,8 @@ function totalOf(losses: readonly Loss[]): Dose {
 }
 
 /** "P.2 loses 13,200 lux-hours that it has already received, 1 Feb 2027 – 7 Mar 2027." */
-export function lossSentence({ accessionNo, dose, days }: Loss, show: Show): string {
-  return `${accessionNo} loses ${show.luxHours(dose)} that it has already received, ${days ? show.range(days) : 'as prior exposure'}.`;
+export function lossSentence({ accessionNo, part, dose, days }: Loss, show: Show): string {
+  return `${accessionNo}${atPart({ part })} loses ${show.luxHours(dose)} that it has already received, ${days ? show.range(days) : 'as prior exposure'}.`;
 }
 
 export function lossSentences(losses: readonly Loss[], show: Show): string[] {

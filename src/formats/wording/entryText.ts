@@ -15,9 +15,10 @@ export const STATUS_LABELS = { planned: 'Planned', logged: 'Logged' };
 
 /** "50 lux · Tue–Sun, 7 hours" */
 export function lightSummary(display: EntryFields, show: Show): string {
-  return isOnDisplay(display)
+  const light = isOnDisplay(display)
     ? `${show.level(display.displayLux)} · ${show.week(display)}`
     : `Off display · ${show.level(display.backgroundLux)}`;
+  return display.part === null ? light : `${display.part} · ${light}`;
 }
 
 /** All else that an estimate rests on. */

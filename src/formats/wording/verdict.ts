@@ -1,7 +1,6 @@
-import { type DateRange, type Day, isOngoing, onwardsFrom } from '../../domain/day';
+import { type DateRange, type Day, isOngoing, LAST_DAY, onwardsFrom, within } from '../../domain/day';
 import type { DosePart } from '../../domain/dose/dayDose';
-import { totalOver } from '../../domain/dose/runningTotal';
-import { runningDose } from '../../domain/dose/timeline';
+import { largestDose, type Part } from '../../domain/dose/parts';
 import { type BudgetState, budgetState } from '../../domain/limits/budget';
 import type { Forecast } from '../../domain/limits/forecast';
 import type { Fit, Obstacle } from '../../domain/limits/judge';
@@ -43,7 +42,13 @@ const BRIGHTER_LABELS: Readonly<Record<BrighterSource, string>> = {
   extra: 'Extra light',
   daylight: 'Daylight',
   logger: 'A logger reading',
+  spotCheck: 'A spot check',
 };
+
+/** " at f. 12v", or nothing for an object without parts. */
+export function atPart({ part }: { part: Part }): string {
+  return part === null ? '' : ` at ${part}`;
+}
 
 /** An amount in a limit's own unit. */
 export function limitAmount(name: LimitName, amount: number, show: Show): string {
@@ -104,7 +109,7 @@ export function obstacleSentence(obstacle: Obstacle, policy: Policy | null, toda
     case 'tooLong':
       return 'It is planned for more than 3,660 days. Check the year of its end.';
     case 'allowance':
-      return `Over the allowance for ${obstacle.period.label} by ${show.luxHours(obstacle.overBy)}.`;
+      return `Over the allowance for ${obstacle.period.label}${atPart(obstacle)} by ${show.luxHours(obstacle.overBy)}.`;
     case 'limit':
       return breachSentence(obstacle, policy, today, show);
   }
@@ -122,18 +127,20 @@ function reachDateText({ reachDate, alreadyReached }: Forecast, show: Show): str
   return alreadyReached ? 'Reached by prior exposure' : 'Allowance not reached';
 }
 
-function alreadySentence({ remaining, reachDate }: Forecast, show: Show): string {
+function alreadySentence(forecast: Forecast, show: Show): string {
+  const { remaining, reachDate } = forecast;
   const when = reachDate === null ? 'through prior exposure alone' : `on ${show.date(reachDate)}`;
   return remaining < 0
-    ? `Already over by ${show.luxHours(-remaining)}. It reached its allowance ${when}.`
-    : `The allowance was used up ${when}.`;
+    ? `Already over by ${show.luxHours(-remaining)}${atPart(forecast)}. It reached its allowance ${when}.`
+    : `The allowance was used up${atPart(forecast)} ${when}.`;
 }
 
-function advice({ firstUnsafeDay, takeDownBy, stillUp }: Outlook, today: Day, show: Show): string {
+function advice({ firstUnsafeDay, takeDownBy, stillUp, over }: Outlook, today: Day, show: Show): string {
+  const act = over?.part && over.overDate === firstUnsafeDay ? 'Turn the page or take it down' : 'Take it down';
   if (firstUnsafeDay === null) return '';
-  if (firstUnsafeDay <= today) return stillUp ? 'Take it down now.' : 'Log what really happened.';
-  if (takeDownBy === null) return stillUp ? 'Take it down now.' : 'No planned day is safe.';
-  return `Take it down by ${show.date(takeDownBy)}.`;
+  if (firstUnsafeDay <= today) return stillUp ? `${act} now.` : 'Log what really happened.';
+  if (takeDownBy === null) return stillUp ? `${act} now.` : 'No planned day is safe.';
+  return `${act} by ${show.date(takeDownBy)}.`;
 }
 
 const MOST_DETAILS = 4;
@@ -142,7 +149,7 @@ function faultsOf(ahead: Outlook, policy: Policy | null, today: Day, show: Show)
   const { forecast, over, loggedBreach, plannedBreach } = ahead;
   const breach = (broken: Breach | null): string => (broken ? breachSentence(broken, policy, today, show) : '');
   const overDate = over === forecast && forecast?.alreadyReached ? null : (over?.overDate ?? null);
-  const whose = over === forecast ? '' : ` the allowance for ${over?.period.label}`;
+  const whose = `${over?.period === forecast?.period ? '' : ` the allowance for ${over?.period.label}`}${over ? atPart(over) : ''}`;
   const goesOver =
     overDate === null ? '' : `${overDate < today ? 'Went over' : 'Over'}${whose} on ${show.date(overDate)}.`;
   const planned = [goesOver, breach(plannedBreach)];
@@ -158,9 +165,9 @@ function fitsSentence({ forecast, hasPlans, until }: Outlook, show: Show): strin
   if (!forecast)
     return hasPlans ? `The plan fits its policy${untilText(until, show)}.` : 'Within the limits of its policy.';
   const left = forecast.remaining - forecast.planned;
-  if (!hasPlans) return `Nothing is planned. ${show.remaining(left)}.`;
+  if (!hasPlans) return `Nothing is planned. ${show.remaining(left)}${atPart(forecast)}.`;
   const spare = left ? `with ${show.luxHours(left)} to spare` : 'with nothing to spare';
-  return `The plan fits${untilText(until, show)}, ${spare}${until && until.day > forecast.period.end ? ' in this period' : ''}.`;
+  return `The plan fits${untilText(until, show)}, ${spare}${atPart(forecast)}${until && until.day > forecast.period.end ? ' in this period' : ''}.`;
 }
 
 /** The answer for one period in a sentence or two: "Over on 25 Jun 2027. Take it down by 24 Jun 2027." */
@@ -189,6 +196,7 @@ export function verdictOf(ahead: Outlook, policy: Policy | null, today: Day, sho
 export function forecastFigures(forecast: Forecast, show: Show): { label: string; value: string; over?: boolean }[] {
   const { period, logged, remaining, planned, notYetLogged, lastSafeDate } = forecast;
   return [
+    ...(forecast.part === null ? [] : [{ label: 'Part with the most light', value: forecast.part }]),
     { label: 'Allowance', value: show.luxHours(period.allowance) },
     {
       label: period.priorCarriedOver ? 'Prior exposure, carried over' : 'Prior exposure',
@@ -220,7 +228,7 @@ export function outsideFigures(
 ): { label: string; value: string; over?: boolean }[] {
   const days = stretchesIn(ledger, null, today);
   const last = days[days.length - 1];
-  const ahead = totalOver(runningDose(days), onwardsFrom(today + 1));
+  const ahead = largestDose(within(days, onwardsFrom(today + 1)), LAST_DAY);
   const label =
     last && isOngoing(last.doses.entry) ? `Planned from tomorrow to ${show.date(last.end)}` : 'Planned from tomorrow';
   return [
@@ -244,7 +252,7 @@ export function warningsOf(stands: Standing, ledger: Ledger, today: Day, show: S
     !saidByBar &&
     (overPeriod.overDate === null
       ? `The allowance for ${overPeriod.period.label} is used up.`
-      : `${overPeriod.overDate < today ? 'Went over' : 'Due to go over'} on ${show.date(overPeriod.overDate)}.`);
+      : `${overPeriod.overDate < today ? 'Went over' : 'Due to go over'}${atPart(overPeriod)} on ${show.date(overPeriod.overDate)}.`);
   const untold = stands.obstacles.find(
     ({ kind }) => kind !== 'noPeriod' && !(kind === 'allowance' && overPeriod) && !(kind === 'limit' && breach),
   );

@@ -21,6 +21,7 @@ import { Notice } from '../../ui/notices';
 import { Text } from '../../ui/Text';
 import { RoomFields } from '../light/RoomFields';
 import { DisplayHoursField } from '../light/WeekFields';
+import { PartField } from '../parts/PartField';
 import { OUTSIDE, type RouteProps, type Routes, useNavigator } from '../routes';
 import { FormPage, type FormTools, useAppForm, useLiveValues } from '../shared/Form';
 import { FormChoice, FormDate, FormDose, FormHours, FormLastDay, FormLevel, FormText } from '../shared/formFields';
@@ -106,18 +107,26 @@ const EntryForm = observer(function EntryForm({
   };
 
   const canLog = entry?.status === 'planned' && entry.end <= today;
+  const hasParts = ledger.entries.some(({ part }) => part !== null);
   const measurement = (
-    <Section title="Measurement" gap="m">
-      <FormDose
-        name="measuredTotal"
-        label="Measured total"
-        hint="From a dosimeter or a borrower’s report, once it has ended. It replaces the estimate."
-      />
-      <Columns>
-        <FormText name="readBy" label="Read by" />
-        <FormText name="meter" label="Meter" />
-      </Columns>
-    </Section>
+    <>
+      {!hasParts && (
+        <Section title="A book or an album" gap="m">
+          <PartField ledger={ledger} hint="The opening or side that is lit. Each part has the allowance to itself." />
+        </Section>
+      )}
+      <Section title="Measurement" gap="m">
+        <FormDose
+          name="measuredTotal"
+          label="Measured total"
+          hint="From a dosimeter or a borrower’s report, once it has ended. It replaces the estimate."
+        />
+        <Columns>
+          <FormText name="readBy" label="Read by" />
+          <FormText name="meter" label="Meter" />
+        </Columns>
+      </Section>
+    </>
   );
   return (
     <FormPage
@@ -143,6 +152,7 @@ const EntryForm = observer(function EntryForm({
             <FormDate name="start" label="Start date" />
             <FormLastDay name="end" label="End date" />
           </Columns>
+          {hasParts && <PartField ledger={ledger} hint="Left empty, the light counts for every part." />}
           <FormLevel name="displayLux" label="Display lux" />
           <DisplayHoursField />
           {relit && (
@@ -151,7 +161,11 @@ const EntryForm = observer(function EntryForm({
               <FormHours name="hoursFromToday" label="Display hours from today" />
             </Columns>
           )}
-          <RoomFields dates={values} more={measurement} moreNames={['measuredTotal', 'readBy', 'meter']} />
+          <RoomFields
+            dates={values}
+            more={measurement}
+            moreNames={['measuredTotal', 'readBy', 'meter', ...(hasParts ? [] : ['part'])]}
+          />
           {split ? <Notice text={split} /> : null}
           {lacksPeriods && (
             <FormDose

@@ -68,6 +68,7 @@ export function WhatFits({ proposal, open }: { proposal: Proposal; open: boolean
       brighterSources(
         parts.map(part => new EntryDoses(part, loggerImports, [plannedDays(part, check.today)])),
         policy,
+        [],
       ),
       policy,
       show,

@@ -22,6 +22,7 @@ export interface EntryText extends RoomText {
   readBy: string;
   meter: string;
   note: string;
+  part: string;
   allowance: string;
 }
 
@@ -45,6 +46,7 @@ export function entrySchema(read: FormReaders, source: EntryFields | null): z.Zo
     readBy: read.note,
     meter: read.note,
     note: read.note,
+    part: read.note,
     allowance: read.dose.orNull,
   });
   const whole = z.intersection(roomSchema(read), own).transform((typed, context): EntryValues => {
@@ -78,6 +80,7 @@ export function entryText(
     readBy: source?.readBy ?? '',
     meter: source?.meter ?? '',
     note: source?.note ?? '',
+    part: source?.part ?? '',
     allowance: '',
   };
 }

@@ -36,7 +36,15 @@ export function useDisplayMenu(ledger: Ledger, entry: Entry): () => void {
       extend: { label: 'Extend', icon: 'extend', onPress: form('extend') },
       stillUp: null,
     };
+    const hasParts = ledger.entries.some(({ part }) => part !== null);
     menu(show.range(display), [
+      hasParts && { label: 'Turn the page', icon: 'next', onPress: () => navigate('TurnPage', target) },
+      hasParts &&
+        display.end >= today && {
+          label: 'Plan page turns',
+          icon: 'calendar',
+          onPress: () => navigate('PagePlan', target),
+        },
       ...offeredSteps(ledger, display, today).map(step => steps[step]),
       display.entries.some(({ readOn }) => readOn !== null) || display.readings.length > 0
         ? { label: 'Readings', icon: 'reading', onPress: () => navigate('Readings', target) }

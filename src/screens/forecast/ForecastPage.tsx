@@ -22,6 +22,7 @@ import { Figure, Ruled, Section } from '../../ui/layout';
 import { Flag, Notice } from '../../ui/notices';
 import { Body } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
+import { Parts } from '../parts/Parts';
 import { Unbudgeted } from '../periods/Unbudgeted';
 import { useCollection } from '../shared/session';
 
@@ -89,6 +90,7 @@ export const ForecastPage = observer(function ForecastPage({
           ),
         )}
       </View>
+      <Parts ledger={ledger} period={period} />
       {ledger.policy && <Limits ledger={ledger} policy={ledger.policy} />}
     </Body>
   );
