@@ -11,10 +11,13 @@ const LOOKS = {
   tablet: { viewport: { width: 1024, height: 768 } },
 };
 
-/** Text or controls that reach past the side of the window. */
+/** Text or controls that reach past the side of the window, other than in a table that scrolls sideways. */
 function sticksOut() {
+  const scrolls = element =>
+    element !== null && (getComputedStyle(element).overflowX === 'auto' || scrolls(element.parentElement));
   return [...document.querySelectorAll('button, input, [dir="auto"]')]
     .filter(element => element.checkVisibility() && element.getBoundingClientRect().right > window.innerWidth + 1)
+    .filter(element => !scrolls(element.parentElement))
     .map(element => element.textContent || element.ariaLabel);
 }
 

@@ -121,6 +121,8 @@ export async function tour(user, at) {
   );
   await stop('import-preview', '1 problem');
   await user.tap('Import the good rows');
+  await stop('import-left-out', '1 row was left out.');
+  await user.tap('Done');
   await user.tap('Objects', 'tab');
   await user.tap(/Уличная/);
   await user.tap('Entries', 'tab');
