@@ -413,9 +413,9 @@ export const screensAgree = {
     await user.fill('End date', '6 Feb 2027');
     await user.tap('Save');
     await user.tap('Split and save');
-    await user.see(/Part of 20 Dec 2026 – 6 Feb 2027/);
+    await user.see(/Display 20 Dec 2026 – 6 Feb 2027/);
     await step(user, 'End on a date', { 'Last day on display': '20 Jan 2027' }, 'This fits.');
-    await user.see(/Part of 20 Dec 2026 – 20 Jan 2027/);
+    await user.see(/Display 20 Dec 2026 – 20 Jan 2027/);
     await step(user, 'Take down today');
     await user.see('Taken down and logged');
     await user.tap('Back');

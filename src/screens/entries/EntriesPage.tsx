@@ -44,7 +44,7 @@ const EntryRow = observer(function EntryRow({
     basisText(totals, show),
     low && `${show.count(low, 'low day keeps', 'low days keep')} the estimate`,
     counted,
-    display.entries.length > 1 && `Part of ${show.range(display)}`,
+    display.entries.length > 1 && `Display ${show.range(display)}`,
     entry.status === 'planned' && isEndedNotLogged(display, today) && 'Ended and not logged',
     display.takenDown && entry === display.last && 'Taken down',
   ];
