@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { toDose } from '../src/domain/quantities';
+import { closureDays, sortedDays } from '../src/domain/records/datedLight';
 import { plannedEntry } from '../src/domain/records/entry';
 import { blanksOf } from '../src/domain/records/field';
 import { ROOM_FIELDS } from '../src/domain/records/light';
+import { monthDayOf, tidySeasons } from '../src/domain/records/seasons';
 import { aLedger, aPeriod, aPolicy, TODAY } from './builders';
 
 export const seeded = (numRuns = 200) => ({ seed: 157, numRuns });
@@ -11,7 +13,25 @@ const between = (min, max) => fc.noBias(fc.integer({ min, max }));
 const sometimes = (arbitrary, otherwise = null) => fc.oneof(fc.constant(otherwise), arbitrary);
 const seven = arbitrary => fc.array(arbitrary, { minLength: 7, maxLength: 7 });
 
-/** Holidays and extra light fall in and around the range. */
+/** One or two, some over the new year, some touching, and many with an edge near the range or at February's end. */
+function anySeasons(nearby) {
+  const edge = fc.oneof(nearby.map(monthDayOf), between(0, 364).map(monthDayOf), fc.constantFrom(101, 228, 301, 1231));
+  const week = fc.record({ openWeekdays: sometimes(between(0, 127), 0), displayHours: between(0, 1400) });
+  return fc
+    .tuple(fc.uniqueArray(edge, { minLength: 2, maxLength: 4 }), fc.boolean(), sometimes(week), sometimes(week))
+    .map(([edges, wraps, ...weeks]) => {
+      edges.sort((a, b) => a - b);
+      if (wraps) edges.push(edges.shift());
+      const seasons = weeks.map((each, index) => ({
+        from: edges[index * 2],
+        to: edges[index * 2 + 1] ?? edges[index * 2],
+        week: each,
+      }));
+      return tidySeasons(seasons.filter(({ from }) => from));
+    });
+}
+
+/** Holidays, closures and extra light fall in and around the range. */
 export function anyLight({ start, end }) {
   const nearby = between(start - 3, end + 3);
   const more = fc.record({
@@ -28,7 +48,10 @@ export function anyLight({ start, end }) {
     displayLux: fc.oneof(fc.constantFrom(5000, 5000, 0), between(0, 15_000)),
     displayHours: fc.oneof(fc.constant(800), between(0, 1400)),
     openWeekdays: fc.oneof(fc.constantFrom(127, 127, 0), between(0, 127)),
-    holidays: fc.uniqueArray(nearby, { maxLength: 4 }).map(days => days.sort((a, b) => a - b)),
+    holidays: fc
+      .array(fc.tuple(nearby, sometimes(between(1, 12), 0)), { maxLength: 3 })
+      .map(runs => sortedDays(runs.flatMap(([day, more]) => closureDays({ start: day, end: day + more })))),
+    seasons: sometimes(anySeasons(nearby), []),
     backgroundLux: sometimes(between(0, 700), 0),
   });
   return fc.tuple(plain, sometimes(more)).map(([a, b]) => ({ ...blanksOf(ROOM_FIELDS), ...a, ...b }));

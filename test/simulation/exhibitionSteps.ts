@@ -19,7 +19,7 @@ import { toDose } from '../../src/domain/quantities';
 import { displaysIn } from '../../src/domain/records/display';
 import { finish } from '../../src/domain/work';
 import { device } from '../collection';
-import { anyLux, anyWeek, ROOM_EVENT_LUX } from './light';
+import { anyLux, anyWeek, ROOM_EVENT_LUX, roomClosure } from './light';
 import {
   addDisplay,
   displaysInRoom,
@@ -66,7 +66,8 @@ function hang(object, exhibition, { start, end, lux, spot }) {
   addDisplay(object, fields, { room: exhibition.id, spot, follows: end === null, opensWith: start === null });
 }
 
-function changesOfStep(step, exhibition, { day, lux, hours }) {
+function changesOfStep(step, exhibition, { day, lastDay: until, lux, hours }) {
+  const closed = Array.from({ length: (until ?? day) - day + 1 }, (_, offset) => day + offset);
   const days = day - exhibition.start;
   return {
     extend: { end: day },
@@ -76,7 +77,7 @@ function changesOfStep(step, exhibition, { day, lux, hours }) {
       end: exhibition.end && exhibition.end + days,
       extraLight: exhibition.extraLight.map(each => ({ ...each, day: each.day + days })),
     },
-    closure: { holidays: [...exhibition.holidays, day] },
+    closure: { holidays: [...new Set([...exhibition.holidays, ...closed])] },
     event: { extraLight: [...exhibition.extraLight, { day, lux, hours }] },
   }[step];
 }
@@ -99,6 +100,7 @@ export const exhibitionSteps = {
     const changed = world.one([
       anyWeek(world),
       { displayHours: 1000, backgroundLux: 500 },
+      { seasons: anyWeek(world).seasons },
       { start },
       { start, end: start + world.int(10, 200) },
       { end: null },
@@ -202,7 +204,7 @@ export const exhibitionSteps = {
       ? defaults
       : {
           ...defaults,
-          day: step === 'closure' ? day | 1 : day,
+          ...(step === 'closure' ? roomClosure(world, day) : { day }),
           lux: ROOM_EVENT_LUX,
           hours: 200,
           endsOwnDates: world.chance(50),

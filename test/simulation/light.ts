@@ -3,8 +3,29 @@ import { sortedDays } from '../../src/domain/records/datedLight';
 import { plannedEntry } from '../../src/domain/records/entry';
 import { WEEKDAYS } from '../../src/domain/records/light';
 
-// Random light. An object's own holidays fall on even days and a room's on odd ones, and their events differ in level, so
-// that the model can tell whose each is.
+// Random light. An object's own holidays and a room's fall in alternate runs of eight days, and their events differ in
+// level, so that the model can tell whose each is.
+
+export const isOwnDay = day => (day & 8) === 0;
+
+/** One day or a few from about this day on, all of them a room's. */
+export function roomClosure(world, near) {
+  const day = near | 8;
+  return { day, lastDay: world.chance(50) ? world.int(day, day | 7) : null };
+}
+
+const SEASONS = [
+  [{ from: 1101, to: 331, week: null }],
+  [{ from: 1101, to: 228, week: { openWeekdays: 96, displayHours: 400 } }],
+  [
+    { from: 301, to: 615, week: { openWeekdays: 31, displayHours: 1050 } },
+    { from: 1215, to: 228, week: null },
+  ],
+  [
+    { from: 110, to: 120, week: { openWeekdays: 0, displayHours: 0 } },
+    { from: 801, to: 831, week: null },
+  ],
+];
 
 export function anyWeek(world) {
   const sometimes = (value, otherwise) => (world.chance(20) ? value : otherwise);
@@ -12,7 +33,7 @@ export function anyWeek(world) {
     displayHours: world.one([800, 800, 750, 1000, 333]),
     openWeekdays: world.one([127, 127, 126, 31, 96]),
     backgroundLux: world.one([0, 0, 0, 50, 500]),
-    seasons: [],
+    seasons: world.chance(30) ? world.one(SEASONS) : [],
     hoursByWeekday: WEEKDAYS.map(weekday => (weekday === 4 ? sometimes(1100, null) : null)),
     ...sometimes(
       { serviceLux: 15_000, serviceHours: WEEKDAYS.map(() => 200) },
@@ -34,11 +55,12 @@ export function anyEntry(world, { mayRunOn = true } = {}) {
         ? Math.max(start, world.dayNear(200, 400))
         : start + world.int(0, 45);
   const inside = () => world.int(start, Math.min(end, start + 400));
+  const closed = inside();
   const light = {
     ...anyWeek(world),
     ...(world.chance(6) && { openWeekdays: 0 }),
     displayLux: anyLux(world),
-    holidays: sortedDays([inside(), inside()].filter(day => day % 2 === 0)),
+    holidays: sortedDays([inside(), closed, closed + 1, closed + 2].filter(day => day <= end && isOwnDay(day))),
     extraLight: world.chance(25) ? [{ day: inside(), lux: 20_000, hours: 150 }] : [],
   };
   const ended = end <= world.today;

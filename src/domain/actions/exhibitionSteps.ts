@@ -3,7 +3,7 @@ import { needsNextPeriod, noticeFor } from '../planning/checklist';
 import { periodsNeeded } from '../planning/periodDrafts';
 import type { Hundredths } from '../quantities';
 import { change, Refusal } from '../records/changes';
-import { sortedDays } from '../records/datedLight';
+import { closureDays, sortedDays } from '../records/datedLight';
 import { datesOf, displaysIn } from '../records/display';
 import type { Ledger } from '../records/ledger';
 import type { Exhibition, ExhibitionFields } from '../records/records';
@@ -21,6 +21,8 @@ export type ExhibitionStepName =
 
 export interface ExhibitionStepValues {
   readonly day: Day | null;
+  /** The end of a closure of several days. */
+  readonly lastDay: Day | null;
   readonly lux: Hundredths | null;
   readonly hours: Hundredths | null;
   readonly keepsPast: boolean;
@@ -66,6 +68,7 @@ export function offeredExhibitionSteps(hanging: Hanging, today: Day): Exhibition
 export function exhibitionStepDefaults(step: ExhibitionStepName, hanging: Hanging, today: Day): ExhibitionStepValues {
   return {
     day: step === 'log' ? lastDayToLog(hanging, today) : null,
+    lastDay: null,
     lux: null,
     hours: null,
     keepsPast: true,
@@ -83,15 +86,19 @@ export function* planExhibitionStep(
   const { today } = context;
   const dates = datesOf(exhibition);
   const day = values.day!;
-  const demand = (met: boolean, message: string): void => {
-    if (!met) throw new Refusal(message, 'day');
+  const isRoom = exhibition.end === null;
+  const done = (what: string): string => `${isRoom ? 'Room' : 'Exhibition'} ${what}`;
+  const demand = (met: boolean, message: string, field = 'day'): void => {
+    if (!met) throw new Refusal(message, field);
   };
-  const revise = (done: string, changed: Partial<ExhibitionFields>): Work<RevisionPlan> =>
-    reviseExhibition(done, hanging, { changed, endsOwnDates, onlyFromToday: false }, context);
+  const inDates = isRoom
+    ? `Choose a date from ${context.showDate(dates.start)} on, when the room opens`
+    : `Choose a date within the exhibition, ${rangeText(dates, context.showDate)}`;
+  const revise = (summary: string, changed: Partial<ExhibitionFields>): Work<RevisionPlan> =>
+    reviseExhibition(summary, hanging, { changed, endsOwnDates, onlyFromToday: false }, context);
   const each = (some: readonly Ledger[], edit: BulkEdit): Work<BulkRow[]> =>
     mapped(some, ledger => bulkRow(ledger, edit));
-  if (step === 'closeEarly' || step === 'closure' || step === 'event')
-    demand(contains(dates, day), `Choose a date within the exhibition, ${rangeText(dates, context.showDate)}`);
+  if (step === 'closeEarly' || step === 'closure' || step === 'event') demand(contains(dates, day), inDates);
   switch (step) {
     case 'extend':
       demand(day > dates.end, 'Choose a date after the present end');
@@ -100,7 +107,7 @@ export function* planExhibitionStep(
       demand(day > dates.start, 'Choose a date after the present start');
       const days = day - dates.start;
       const extraLight = exhibition.extraLight.map(extra => ({ ...extra, day: extra.day + days }));
-      return yield* revise('Exhibition postponed', {
+      return yield* revise(done('postponed'), {
         start: day,
         end: exhibition.end === null ? null : exhibition.end + days,
         extraLight,
@@ -108,10 +115,18 @@ export function* planExhibitionStep(
     }
     case 'closeEarly':
       demand(day < dates.end, 'Choose a date before the present end');
-      return yield* revise(exhibition.end === null ? 'Room closed' : 'Exhibition closed early', { end: day });
-    case 'closure':
-      demand(!exhibition.holidays.includes(day), 'That day is already closed');
-      return yield* revise('Closure day added', { holidays: sortedDays([...exhibition.holidays, day]) });
+      return yield* revise(isRoom ? 'Room closed' : 'Exhibition closed early', { end: day });
+    case 'closure': {
+      const closed = closureDays({ start: day, end: values.lastDay ?? day }, 'lastDay');
+      demand(contains(dates, values.lastDay ?? day), inDates, 'lastDay');
+      const holidays = sortedDays([...exhibition.holidays, ...closed]);
+      const isOne = closed.length === 1;
+      demand(
+        holidays.length > exhibition.holidays.length,
+        `${isOne ? 'That day is' : 'Those days are'} already closed`,
+      );
+      return yield* revise(isOne ? 'Closure day added' : 'Closure added', { holidays });
+    }
     case 'event':
       return yield* revise('Event added', {
         extraLight: [...exhibition.extraLight, { day, lux: lux!, hours: hours! }],
@@ -120,7 +135,7 @@ export function* planExhibitionStep(
       demand(day <= today, 'Days after today cannot be logged');
       const log: BulkEdit = held =>
         displaysIn(held, exhibition).reduce((edited, { id }) => logUpTo(edited, id, day, context), held);
-      return bulkPlan('Exhibition logged', yield* each(ledgers, log), context);
+      return bulkPlan(done('logged'), yield* each(ledgers, log), context);
     }
     case 'renew': {
       const renew: BulkEdit = held => addPeriodsAhead(held, displaysIn(held, exhibition).filter(isOngoing), context);
@@ -128,7 +143,7 @@ export function* planExhibitionStep(
     }
     case 'delete': {
       const { rows } = yield* removeObjects(hanging, keepsPast, context);
-      return bulkPlan('Exhibition deleted', rows, context, [change('exhibitions', exhibition, null)]);
+      return bulkPlan(done('deleted'), rows, context, [change('exhibitions', exhibition, null)]);
     }
   }
 }

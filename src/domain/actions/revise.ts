@@ -89,7 +89,9 @@ export function redatedWith(ledger: Ledger, revision: Revision, leaveOut: LeaveO
     if (follows && dates.end < display.start && !display.startsWithExhibition) {
       edited = replaceEntries(edited, display.entries, () => [], context);
     } else if (dates.start > dates.end || !overlaps(dates, display)) {
-      throw new Refusal(`Its dates, ${rangeText(display, showDate)}, lie outside the exhibition’s`);
+      throw new Refusal(
+        `Its dates, ${rangeText(display, showDate)}, lie outside the ${after.end === null ? 'room' : 'exhibition'}’s`,
+      );
     } else if (dates.start !== display.start || dates.end !== display.end) {
       edited = redated(edited, id, dates, context);
     }

@@ -13,7 +13,10 @@ export interface DayEstimate extends Readonly<Record<DosePart, Dose>> {
 
 const FULL_COVER = 2300;
 
-/** The one place that knows a day's dose. 50 lux for 8 hours over 5 lux of background is 400 + 5 × 16 = 480. */
+/**
+ * The one place that knows a day's dose, from the light as it is in that day's season. 50 lux for 8 hours over 5 lux of
+ * background is 400 + 5 × 16 = 480.
+ */
 export function estimateDay(light: Light, day: Day, holiday: boolean, extra: Dose): DayEstimate {
   const weekday = weekdayOf(day);
   const open = !holiday && opensOn(light, weekday);

@@ -1,6 +1,8 @@
 import { contains, type DateRange, type Day, dayCount } from '../day';
 import type { Dose } from '../quantities';
+import { inSeason, type Light } from '../records/light';
 import type { EntryFields, LoggerImport } from '../records/records';
+import { seasonPlace, type SeasonRun, seasonRuns } from '../records/seasons';
 import type { DayDose } from '../records/values';
 import { type DayEstimate, type DosePart, estimateDay, extraDose, isSuspectlyLow, measuredDay } from './dayDose';
 import { type LoggerDay, loggerDays } from './loggerDays';
@@ -25,7 +27,13 @@ export function addedTotals(a: EntryTotals, b: EntryTotals): EntryTotals {
 
 const NONE: readonly never[] = [];
 
-/** What one entry or proposed display adds, over the days that it owns. Cost follows its exceptional days only. */
+function weekFrom(light: Light, start: Day): DayEstimate[] {
+  const week: DayEstimate[] = [];
+  for (let offset = 0; offset < 7; offset++) week.push(estimateDay(light, start + offset, false, 0));
+  return week;
+}
+
+/** What one entry or proposed display adds, over the days that it owns. Cost follows its exceptional days and season edges. */
 export class EntryDoses<T extends EntryFields = EntryFields> {
   readonly entry: T;
   /** All its days, less those of an earlier-created entry that it overlaps. In date order. */
@@ -35,13 +43,21 @@ export class EntryDoses<T extends EntryFields = EntryFields> {
   /** The days that count a logger's figure, with that figure. A typed total replaces them. */
   readonly measuredDays: readonly DayDose[];
   readonly doseThrough: RunningTotal;
-  private readonly week: DayEstimate[] = [];
+  private readonly week: DayEstimate[];
+  /** Each season's light, and its estimates for the entry's first seven days. */
+  private readonly seasons: readonly { light: Light; week: DayEstimate[] }[];
+  private readonly seasonRuns: readonly SeasonRun[];
   private exceptions: Map<Day, DayEstimate> | null = null;
 
   constructor(entry: T, loggerImports: readonly LoggerImport[], owned: readonly DateRange[] = [entry]) {
     this.entry = entry;
     this.owned = owned;
-    for (let offset = 0; offset < 7; offset++) this.week.push(estimateDay(entry, entry.start + offset, false, 0));
+    this.week = weekFrom(entry, entry.start);
+    const { seasons } = entry;
+    this.seasons = seasons.length
+      ? seasons.map(season => inSeason(entry, season)).map(light => ({ light, week: weekFrom(light, entry.start) }))
+      : NONE;
+    this.seasonRuns = seasons.length ? owned.flatMap(range => seasonRuns(seasons, range)) : NONE;
     if (entry.holidays.length || entry.extraLight.length) this.exceptions = this.exceptionalDays();
     this.loggerDays = entry.loggerImportIds.length ? this.linkedLoggerDays(loggerImports) : NONE;
     const measured = entry.measuredTotal === null && (this.loggerDays.length || entry.importedLoggerDays.length);
@@ -60,7 +76,7 @@ export class EntryDoses<T extends EntryFields = EntryFields> {
 
   /** For a day within the entry's dates. */
   estimateOn(day: Day): DayEstimate {
-    return this.exceptions?.get(day) ?? this.week[(day - this.entry.start) % 7]!;
+    return this.exceptions?.get(day) ?? (this.seasonOn(day)?.week ?? this.week)[(day - this.entry.start) % 7]!;
   }
 
   doseOn(day: Day): Dose {
@@ -96,13 +112,22 @@ export class EntryDoses<T extends EntryFields = EntryFields> {
     };
   }
 
+  private seasonOn(day: Day): { light: Light; week: DayEstimate[] } | undefined {
+    return this.seasons.length ? this.seasons[seasonPlace(this.entry.seasons, day)] : undefined;
+  }
+
   private exceptionalDays(): Map<Day, DayEstimate> {
     const { entry } = this;
     const holidays = new Set(entry.holidays);
     const extras = new Map<Day, Dose>();
     for (const extra of entry.extraLight) extras.set(extra.day, (extras.get(extra.day) ?? 0) + extraDose(extra));
     const days = [...holidays, ...extras.keys()].filter(day => contains(entry, day));
-    return new Map(days.map(day => [day, estimateDay(entry, day, holidays.has(day), extras.get(day) ?? 0)]));
+    return new Map(
+      days.map(day => [
+        day,
+        estimateDay(this.seasonOn(day)?.light ?? entry, day, holidays.has(day), extras.get(day) ?? 0),
+      ]),
+    );
   }
 
   private linkedLoggerDays(loggerImports: readonly LoggerImport[]): LoggerDay[] {
@@ -143,6 +168,11 @@ export class EntryDoses<T extends EntryFields = EntryFields> {
       exceptions = [...values];
     }
     const total = weeklyTotal(this.entry, this.week.map(valueOf), exceptions);
+    if (this.seasons.length) {
+      // Each run takes its days from a total that has its season's week all year round.
+      const seasonal = this.seasons.map(({ week }) => weeklyTotal(this.entry, week.map(valueOf), exceptions));
+      return chainedTotal(this.seasonRuns, ({ place }, day) => (place < 0 ? total : seasonal[place]!)(day));
+    }
     const [first] = this.owned;
     const ownsAll = first?.start === this.entry.start && first.end === this.entry.end;
     return ownsAll ? total : chainedTotal(this.owned, (_, day) => total(day));

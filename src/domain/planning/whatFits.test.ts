@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { anyDisplay, anyLedger, anyPolicy, seeded } from '../../../test/arbitraries';
 import { aDisplay, aLedger, aPolicy, day, TODAY } from '../../../test/builders';
 import { daysOf, slowFitCheck } from '../../../test/oracle';
+import { isShown, seasonOf } from '../../../test/oracleDay';
 import { dayCount } from '../day';
 import { FitCheck } from '../limits/fit';
 import { levelToLux } from '../quantities';
@@ -60,8 +61,8 @@ test('the highest lux', () => {
   agrees(
     150,
     (check, display) => highestLux(check, [display], 'lux').value,
-    (fits, { openWeekdays }) => {
-      if (!openWeekdays) return null;
+    (fits, display) => {
+      if (!isShown(display)) return null;
       if (fits({ displayLux: 10_000_000 })) return 10_000_000;
       // In strides and then in single steps, since there are 100,000 levels.
       let lux = 0;
@@ -79,6 +80,7 @@ test('the most hours', () => {
       const weekdays = WEEKDAYS.filter(
         weekday => opensOn(display, weekday) && display.hoursByWeekday[weekday] === null,
       );
+      if (daysOf(display).every(each => seasonOf(display, each))) return null;
       const possible = daysOf({ start: 1, end: 96 })
         .map(quarters => quarters * 25)
         .filter(hours => weekdays.length && weekdays.every(weekday => hours + display.serviceHours[weekday] <= 2400));

@@ -1,11 +1,12 @@
 import { firstPassing } from '../bisect';
-import { addMonths, cutBy, type Day, dayCount, isOngoing } from '../day';
+import { addMonths, cutBy, type Day, dayCount, isOngoing, within } from '../day';
 import type { FitCheck } from '../limits/fit';
 import { goesWithoutPeriods, type Obstacle } from '../limits/judge';
 import { HOURS_IN_DAY, type Hundredths, levelToLux, levelWithin, type LightUnit, MAX_LUX } from '../quantities';
 import { moved, relitFrom } from '../records/entry';
 import { isOnDisplay, type Light, opensOn, WEEKDAYS } from '../records/light';
 import type { EntryFields } from '../records/records';
+import { seasonRuns } from '../records/seasons';
 
 /** Each answer changes one thing about a display, and only on the days from today on. Taking it gives a plan that fits. */
 
@@ -84,12 +85,16 @@ export function highestLux(
   return { value: value && luxOf(value), reason };
 }
 
-/** In quarter hours. Weekdays with their own hours keep them. */
+/** In quarter hours. Weekdays and seasons with their own hours keep them. */
 export function mostHours(check: FitCheck, parts: readonly EntryFields[], from = check.today): Answer {
   if (hasEnded(check, parts)) return none('ended');
   const last = parts[parts.length - 1]!;
   const weekdays = WEEKDAYS.filter(weekday => opensOn(last, weekday) && last.hoursByWeekday[weekday] === null);
   if (!weekdays.length) return none(isOnDisplay(last) ? 'ownHours' : 'offDisplay');
+  // Seasons repeat, so a year of days shows whether any has the usual hours.
+  const start = Math.max(from, parts[0]!.start);
+  const ahead = within(parts, { start, end: addMonths(start, 12) });
+  if (ahead.every(part => seasonRuns(part.seasons, part).every(({ place }) => place >= 0))) return none('ownHours');
   const serviceHours = Math.max(...weekdays.map(weekday => last.serviceHours[weekday] ?? 0));
   const most = Math.floor((HOURS_IN_DAY - serviceHours) / QUARTER_HOUR);
   if (!most) return none('ownHours');

@@ -3,7 +3,7 @@ import { type DateRange, dayCount, isOngoing } from '../day';
 import { HOURS_IN_DAY, MAX_ENTRY_DAYS } from '../quantities';
 import { Refusal } from './changes';
 import { schemaOf } from './field';
-import { displayHoursOn, type Room, WEEKDAY_NAMES, WEEKDAYS } from './light';
+import { displayHoursOn, inSeason, type Room, WEEKDAY_NAMES, WEEKDAYS } from './light';
 import {
   ENTRY_FIELDS,
   EXHIBITION_FIELDS,
@@ -31,11 +31,19 @@ export function checkDateOrder(range: DateRange, context: z.RefinementCtx): void
 }
 
 function checkHours(room: Room, context: z.RefinementCtx): void {
-  const full = WEEKDAYS.find(
-    weekday => displayHoursOn(room, weekday) + (room.serviceHours[weekday] ?? 0) > HOURS_IN_DAY,
-  );
-  if (full === undefined || !room.serviceHours[full]) return;
-  report(context, 'serviceHours', `Display and service hours on ${WEEKDAY_NAMES[full]} come to more than 24`);
+  const overfull = (week: Room): string | null => {
+    const full = WEEKDAYS.find(
+      weekday =>
+        week.serviceHours[weekday] && displayHoursOn(week, weekday) + week.serviceHours[weekday] > HOURS_IN_DAY,
+    );
+    return full === undefined ? null : `Display and service hours on ${WEEKDAY_NAMES[full]} come to more than 24`;
+  };
+  const usual = overfull(room);
+  if (usual) report(context, 'serviceHours', usual);
+  for (const season of room.seasons) {
+    const message = overfull(inSeason(room, season));
+    if (message) report(context, 'serviceHours', `${message} in a season`);
+  }
 }
 
 function checkLength(range: DateRange, context: z.RefinementCtx): void {

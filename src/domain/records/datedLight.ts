@@ -1,9 +1,9 @@
-import { contains, type DateRange, type Day } from '../day';
-import { sameValue } from './changes';
+import { contains, type DateRange, type Day, dayCount, joined } from '../day';
+import { Refusal, sameValue } from './changes';
 import { pick } from './field';
 import type { Room } from './light';
 
-/** Closure days and events. They are counted lists: two identical events on one day are twice the light. */
+/** Closure days and events. Events are a counted list: two identical events on one day are twice the light. */
 export type DatedLight = Pick<Room, 'holidays' | 'extraLight'>;
 
 function without<T>(items: readonly T[], others: readonly T[]): T[] {
@@ -30,8 +30,9 @@ export function plusLight(light: DatedLight, added: DatedLight): DatedLight {
 }
 
 export function minusLight(light: DatedLight, removed: DatedLight): DatedLight {
+  const reopened = new Set(removed.holidays);
   return {
-    holidays: without(light.holidays, removed.holidays),
+    holidays: light.holidays.filter(day => !reopened.has(day)),
     extraLight: without(light.extraLight, removed.extraLight),
   };
 }
@@ -52,4 +53,20 @@ export function withoutRoomDays(
 
 export function sortedDays(days: readonly Day[]): Day[] {
   return [...new Set(days)].sort((a, b) => a - b);
+}
+
+/** A longer one is more likely a slip in the year, and would count too little light. */
+export const MAX_CLOSURE_DAYS = 366;
+
+/** Each day of a closure. A refusal names `field`. */
+export function closureDays(range: DateRange, field: string | null = null): Day[] {
+  if (range.end < range.start) throw new Refusal('A closure cannot end before it starts', field);
+  if (dayCount(range) > MAX_CLOSURE_DAYS)
+    throw new Refusal(`A closure can be at most ${MAX_CLOSURE_DAYS} days long. Check the year`, field);
+  return Array.from({ length: dayCount(range) }, (_, offset) => range.start + offset);
+}
+
+/** Days that follow each other as one range, in date order. */
+export function runsOfDays(days: readonly Day[]): DateRange[] {
+  return joined(sortedDays(days).map(day => ({ start: day, end: day })));
 }

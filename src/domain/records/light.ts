@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Day } from '../day';
 import type { Hundredths } from '../quantities';
 import { field, namesOf, pick, type RecordOf } from './field';
+import { checkSeasonsApart, monthDay, type Season } from './seasons';
 import { bounded, listOf, VALID } from './values';
 
 /** The fields of light, which entries, exhibitions and week patterns share. */
@@ -19,16 +20,7 @@ export interface ExtraLight {
 
 const extraLight: z.ZodType<ExtraLight> = z.object({ day: VALID.day, lux: VALID.lux, hours: VALID.hours });
 
-/** Days that come back each year, from one month and day to another: 1 November is 1101. A dark one is shuttered. */
-export interface Season {
-  readonly from: number;
-  readonly to: number;
-  /** Null where it is dark. */
-  readonly week: { readonly openWeekdays: number; readonly displayHours: Hundredths } | null;
-}
-
 const openWeekdays = bounded(0, EVERY_WEEKDAY, 'Choose the weekly open days');
-const monthDay = bounded(101, 1231, 'Enter a day and a month');
 const season: z.ZodType<Season> = z.object({
   from: monthDay,
   to: monthDay,
@@ -38,7 +30,7 @@ const season: z.ZodType<Season> = z.object({
 /** All the light that the objects of one room share. Lists by weekday have seven values, Monday first. */
 export const ROOM_FIELDS = {
   displayHours: field('hours', VALID.hours, { history: 'Display hours', heading: 'Display hours', needed: true }),
-  /** Bitmask, Monday is bit 0. With no open weekday the object is off display. */
+  /** Bitmask, Monday is bit 0. With no open weekday, here or in a season, the object is off display. */
   openWeekdays: field('weekdays', openWeekdays, {
     history: 'Open days',
     heading: 'Weekly open days',
@@ -61,7 +53,11 @@ export const ROOM_FIELDS = {
   extraLight: field('extras', listOf(extraLight), { blank: [], history: 'Extra light', heading: 'Extra light' }),
   daylightLux: field('lux', VALID.lux, { blank: 0, history: 'Daylight', heading: 'Daylight lux' }),
   daylightHours: field('hours', VALID.hours, { blank: 0, history: 'Daylight hours', heading: 'Daylight hours' }),
-  seasons: field('seasons', listOf(season), { blank: [], history: 'Seasons', heading: 'Seasons' }),
+  seasons: field('seasons', listOf(season).superRefine(checkSeasonsApart), {
+    blank: [],
+    history: 'Seasons',
+    heading: 'Seasons',
+  }),
 };
 
 /** When the display lights are on. */
@@ -84,8 +80,15 @@ export function opensOn(week: Pick<Week, 'openWeekdays'>, weekday: number): bool
   return (week.openWeekdays & (1 << weekday)) !== 0;
 }
 
-export function isOnDisplay(week: Pick<Week, 'openWeekdays'>): boolean {
-  return week.openWeekdays !== 0;
+export function isOnDisplay({ openWeekdays: usual, seasons }: Pick<Week, 'openWeekdays' | 'seasons'>): boolean {
+  return usual !== 0 || seasons.some(({ week }) => week?.openWeekdays);
+}
+
+/** The light on a season's days or, with none, the usual light. A dark season leaves only extra light. */
+export function inSeason<T extends Room>(room: T, season: Season | undefined): T {
+  if (!season) return room;
+  if (!season.week) return { ...room, openWeekdays: 0, backgroundLux: 0, serviceLux: 0, daylightLux: 0 };
+  return { ...room, ...season.week, hoursByWeekday: ROOM_FIELDS.hoursByWeekday.blank };
 }
 
 /** Hours with the display lights on, on that weekday when it is not a holiday. */

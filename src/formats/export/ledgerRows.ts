@@ -1,13 +1,15 @@
 import { uniqueKey } from '../../domain/accession';
-import { type Day, isOngoing, NO_END, toIso } from '../../domain/day';
+import { type DateRange, type Day, isOngoing, NO_END, toIso } from '../../domain/day';
 import { DOSE_PARTS } from '../../domain/dose/dayDose';
 import { countedDoses } from '../../domain/dose/split';
 import { dosesOf } from '../../domain/dose/timeline';
 import { fromHundredths, toLuxHours } from '../../domain/quantities';
 import type { ActionContext } from '../../domain/records/changes';
+import { MAX_CLOSURE_DAYS, runsOfDays } from '../../domain/records/datedLight';
 import type { Ledger } from '../../domain/records/ledger';
-import { type ExtraLight, opensOn, type Season, WEEKDAYS } from '../../domain/records/light';
+import { type ExtraLight, opensOn, WEEKDAYS } from '../../domain/records/light';
 import type { Entry, Period, Policy } from '../../domain/records/records';
+import type { Season } from '../../domain/records/seasons';
 import type { DayDose, Id } from '../../domain/records/values';
 import { DETAIL_PREFIX, LEDGER_COLUMNS, type LedgerColumn, POLICY_COLUMNS } from '../import/columns';
 import { seasonsCell } from '../import/seasons';
@@ -39,6 +41,13 @@ export function plainNumber(value: number): string {
 
 const hundredths = (value: number): string => plainNumber(fromHundredths(value));
 
+/** In pieces that an import accepts. */
+function closureCells({ start, end }: DateRange): string[] {
+  if (start >= end) return start === end ? [toIso(start)] : [];
+  const last = Math.min(end, start + MAX_CLOSURE_DAYS - 1);
+  return [`${toIso(start)}..${toIso(last)}`, ...closureCells({ start: last + 1, end })];
+}
+
 export function exportCell({ kind }: LedgerColumn, value: unknown): ExportCell {
   if (value === null || value === undefined) return null;
   switch (kind) {
@@ -47,7 +56,9 @@ export function exportCell({ kind }: LedgerColumn, value: unknown): ExportCell {
     case 'lastDay':
       return value === NO_END ? 'ongoing' : { day: value as Day };
     case 'days':
-      return (value as Day[]).map(toIso).join(' ');
+      return runsOfDays(value as Day[])
+        .flatMap(closureCells)
+        .join(' ');
     case 'lux':
     case 'hours':
       return fromHundredths(value as number);

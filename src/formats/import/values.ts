@@ -2,10 +2,12 @@ import { searchKey } from '../../domain/accession';
 import { type Day, NO_END } from '../../domain/day';
 import { levelToLux, toDose, toHundredths } from '../../domain/quantities';
 import { Refusal } from '../../domain/records/changes';
+import { closureDays, sortedDays } from '../../domain/records/datedLight';
 import type { FieldKind } from '../../domain/records/field';
 import { EVERY_WEEKDAY, WEEKDAYS } from '../../domain/records/light';
 import type { NumberUnit } from '../table/numbers';
 import { type Cell, quoted, textOf } from '../table/table';
+import { RANGE_MARK } from '../typed/dateSpelling';
 import { clockHours, meansNoEnd } from '../typed/typed';
 import { readSeasons } from './seasons';
 
@@ -69,6 +71,22 @@ function pairs(text: string, example: string): [string, string][] {
   return found.map(([, name, value]) => [name!.trim(), value!.replace(/,$/, '')]);
 }
 
+/** "2028-12-24 2028-08-01..2028-08-21" */
+function daysAndRanges(text: string, date: (text: string) => Day): Day[] {
+  const pieces = text
+    // Dashes within a date join no range.
+    .replace(/\b(\d{1,4})[–—](\w{1,9})[–—](\d{1,4})\b/g, '$1-$2-$3')
+    .split(RANGE_MARK)
+    .map(piece => (piece.match(DATES) ?? []).map(date));
+  if (pieces.length > 1 && pieces.some(days => !days.length))
+    unreadable(text, 'a list of dates and ranges, such as 2028-08-01..2028-08-21');
+  const ranges = pieces.slice(1).flatMap(([end], index) => {
+    const before = pieces[index]!;
+    return closureDays({ start: before[before.length - 1]!, end: end! });
+  });
+  return sortedDays([...pieces.flat(), ...ranges]);
+}
+
 /** A cell that is not blank, as a value in the records' units. It throws a refusal that quotes the cell. */
 export function readValue(
   kind: FieldKind,
@@ -104,7 +122,7 @@ export function readValue(
     case 'lastDay':
       return meansNoEnd(text) ? NO_END : date(text);
     case 'days':
-      return /^(none|-)$/i.test(text) ? [] : [...new Set((text.match(DATES) ?? []).map(date))].sort((a, b) => a - b);
+      return /^(none|-)$/i.test(text) ? [] : daysAndRanges(text, date);
     case 'lux':
       return levelToLux(number(text, 'lux'), options.footCandles ? 'fc' : 'lux');
     case 'hours':

@@ -1,5 +1,6 @@
 import { searchKey } from '../../domain/accession';
-import { calendarDate, type Day, dayFrom } from '../../domain/day';
+import { addMonths, calendarDate, type Day, dayFrom } from '../../domain/day';
+import { type MonthDay, monthDayOf } from '../../domain/records/seasons';
 
 export type DateOrder = 'dmy' | 'mdy' | 'ymd';
 
@@ -47,3 +48,14 @@ export function readDate(text: string, order: DateOrder, today: Day): Day | null
     Number(day),
   );
 }
+
+/** A date with no year: "1 Nov", "11/1" or just "November", which as an `end` is its last day. */
+export function readMonthDay(text: string, order: DateOrder, edge: 'start' | 'end'): MonthDay | null {
+  const isMonth = !/\d/.test(text);
+  // In a leap year, so that 29 February is a date.
+  const day = readDate(`${isMonth ? '1 ' : ''}${text} 2000`, order === 'dmy' ? 'dmy' : 'mdy', 0);
+  return day === null ? null : monthDayOf(isMonth && edge === 'end' ? addMonths(day, 1) - 1 : day);
+}
+
+/** What stands between the ends of a range. A hyphen needs its spaces, since dates hold hyphens too. */
+export const RANGE_MARK = /\.{2,3}|[…–—]|\s-\s|\s(?:to|until|till|through|bis|au)\s/i;

@@ -1,6 +1,9 @@
 import type { Day } from '../../domain/day';
-import { readDate } from './dateSpelling';
+import { attempt, Refusal } from '../../domain/records/changes';
+import { closureDays } from '../../domain/records/datedLight';
+import type { MonthDay } from '../../domain/records/seasons';
 import type { NumberMarks, Show } from '../wording/show';
+import { type DateOrder, RANGE_MARK, readDate, readMonthDay } from './dateSpelling';
 
 /** Numbers and dates as people type them into a form. */
 
@@ -54,11 +57,34 @@ export function numberForField(value: number, { decimalMark }: Pick<NumberMarks,
     .replace('.', decimalMark);
 }
 
+function orderOf({ options: { dateFormat } }: Show): DateOrder {
+  return dateFormat.startsWith('D') ? 'dmy' : dateFormat.startsWith('M') ? 'mdy' : 'ymd';
+}
+
 /** Takes the user's date format with any separator, and also `2027-03-01` and month names. */
 export function typedDate(input: string, show: Show, today: Day): Typed<Day> {
-  const { dateFormat } = show.options;
-  const day = readDate(input, dateFormat.startsWith('D') ? 'dmy' : dateFormat.startsWith('M') ? 'mdy' : 'ymd', today);
+  const day = readDate(input, orderOf(show), today);
   return day === null ? { error: `Enter a date such as ${show.date(today)}` } : { value: day };
+}
+
+/** One date, or each day of a range. Its start may leave out what its end says: "1–21 Aug 2028". */
+export function typedClosure(input: string, show: Show, today: Day): Typed<Day[]> {
+  const read = (text: string): Day | null => readDate(text, orderOf(show), today);
+  const single = read(input);
+  if (single !== null) return { value: [single] };
+  const [first = '', last = '', ...more] = input.replace(/^(\s*\d\d?)-(?=\d\d? \p{L})/u, '$1–').split(RANGE_MARK);
+  const shared = [/\d{4}\s*$/, /\p{L}+\.?,? \d{4}\s*$/u].map(tail => `${first} ${tail.exec(last)?.[0] ?? ''}`);
+  const [start = null] = [first, ...shared].map(read).filter(day => day !== null);
+  const end = read(last);
+  if (start === null || end === null || more.length)
+    return { error: `Enter a date such as ${show.date(today)}, or two with “to” between them` };
+  const days = attempt(() => closureDays({ start, end }));
+  return days instanceof Refusal ? { error: days.message } : { value: days };
+}
+
+export function typedMonthDay(input: string, show: Show, edge: 'start' | 'end'): Typed<MonthDay> {
+  const value = readMonthDay(input, orderOf(show), edge);
+  return value === null ? { error: `Enter a month, or a day such as ${show.monthDay(1115)}` } : { value };
 }
 
 export function meansNoEnd(text: string): boolean {

@@ -8,8 +8,11 @@ import {
   luxToLevel,
   toLuxHours,
 } from '../../domain/quantities';
-import { opensOn, type Week, WEEKDAY_NAMES, WEEKDAYS } from '../../domain/records/light';
+import { runsOfDays } from '../../domain/records/datedLight';
+import { isOnDisplay, opensOn, type Week, WEEKDAY_NAMES, WEEKDAYS } from '../../domain/records/light';
 import type { DateFormat } from '../../domain/records/records';
+import type { MonthDay } from '../../domain/records/seasons';
+import { seasonsText } from './seasons';
 
 export interface NumberMarks {
   readonly decimalMark: string;
@@ -60,6 +63,15 @@ export class Show {
   readonly spelledDate = (day: Day): string => new Show({ ...this.options, dateFormat: 'D MMM YYYY' }).date(day);
 
   readonly range = (range: DateRange): string => rangeText(range, this.date);
+
+  /** "1 Nov" or "Nov 1" */
+  readonly monthDay = (monthDay: MonthDay): string => {
+    const month = MONTHS[Math.floor(monthDay / 100) - 1];
+    return this.options.dateFormat.startsWith('M') ? `${month} ${monthDay % 100}` : `${monthDay % 100} ${month}`;
+  };
+
+  /** Days that follow each other are one range. */
+  readonly days = (days: readonly Day[]): string => runsOfDays(days).map(this.range).join(', ');
 
   /** "12,450.5" */
   readonly number = (value: number, mostDecimals = 2): string => {
@@ -124,8 +136,16 @@ export class Show {
       .join(', ');
   };
 
-  /** "Tue–Sun, 7 hours (Fri 11)" */
+  /** "Tue–Sun, 7 hours (Fri 11); 1 Nov – 31 Mar: dark" */
   readonly week = (week: Week): string => {
+    const seasons = seasonsText(week.seasons, this);
+    if (!seasons) return this.usualWeek(week);
+    return isOnDisplay(week) && !week.openWeekdays
+      ? `${seasons}; otherwise closed`
+      : `${this.usualWeek(week)}; ${seasons}`;
+  };
+
+  private usualWeek(week: Week): string {
     if (!week.openWeekdays) return this.weekdays(week);
     const own = WEEKDAYS.flatMap(weekday => {
       const hours = week.hoursByWeekday[weekday] ?? null;
@@ -134,5 +154,5 @@ export class Show {
         : [];
     });
     return `${this.weekdays(week)}, ${this.hours(week.displayHours)}${own.length ? ` (${own.join(', ')})` : ''}`;
-  };
+  }
 }

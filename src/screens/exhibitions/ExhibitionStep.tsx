@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { exhibitionStepDefaults, planExhibitionStep } from '../../domain/actions/exhibitionSteps';
 import { exhibitionDates } from '../../formats/wording/checklist';
@@ -26,6 +27,8 @@ const WORDS: Record<Step, { title: string; date?: string; save: string }> = {
   delete: { title: 'Delete exhibition', save: 'Delete' },
 };
 
+const ROOM_TITLES: Partial<Record<Step, string>> = { closeEarly: 'Close the room', delete: 'Delete room' };
+
 function StepForm({ hung, step }: { hung: Hung; step: Step }): ReactElement {
   const { show, today } = useCollection();
   const navigator = useNavigator();
@@ -37,6 +40,7 @@ function StepForm({ hung, step }: { hung: Hung; step: Step }): ReactElement {
     read =>
       z.object({
         day: read.date[words.date ? 'required' : 'orNull'],
+        lastDay: read.date.orNull,
         lux: read.level[light],
         hours: read.hours[light],
         keepsPast: z.boolean(),
@@ -46,16 +50,18 @@ function StepForm({ hung, step }: { hung: Hung; step: Step }): ReactElement {
     text => ({
       ...defaults,
       day: text.date(defaults.day),
+      lastDay: '',
       lux: text.level(null),
       hours: '',
       allowance: '',
     }),
   );
+  const isRange = useWatch({ control: form.control, name: 'lastDay' }) !== '';
   return (
     <BulkPage
-      title={words.title}
+      title={(exhibition.end === null && ROOM_TITLES[step]) || words.title}
       overline={exhibition.name}
-      saveLabel={words.save}
+      saveLabel={isRange ? 'Add closure' : words.save}
       form={form}
       basis={hung}
       plan={({ allowance, ...values }, _, context, task) =>
@@ -72,6 +78,9 @@ function StepForm({ hung, step }: { hung: Hung; step: Step }): ReactElement {
     >
       <Hint>{exhibitionDates(exhibition, show)}</Hint>
       {words.date ? <FormDate name="day" label={words.date} /> : null}
+      {step === 'closure' && (
+        <FormDate name="lastDay" label="Closed until" hint="For more than one day: the last closed day." />
+      )}
       {step === 'extend' && (
         <Inline>
           {[1, 2, 4].map(weeks => (

@@ -27,7 +27,7 @@ export function RevisionNotes({ plan }: { plan: BulkPlan | RevisionPlan }): Reac
       {plan.outlasting > 0 && (
         <FormCheckbox
           name="endsOwnDates"
-          label={`End ${show.count(plan.outlasting, 'object')} with the exhibition too`}
+          label={`End ${show.count(plan.outlasting, 'object')} with the ${plan.revision.before.end === null ? 'room' : 'exhibition'} too`}
           detail="They have a later end date of their own, which they keep otherwise."
         />
       )}

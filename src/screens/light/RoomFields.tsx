@@ -8,8 +8,10 @@ import { Hint } from '../../ui/Text';
 import { FormDate, FormHours, FormLevel } from '../shared/formFields';
 import { holdsText } from '../shared/formValues';
 import { useCollection } from '../shared/session';
-import { MORE_LIGHT_FIELDS, type RoomText } from './lightForm';
-import { HolidaysField, OpenDaysField, OwnHoursFields, PatternButton, WeekdayHoursFields } from './WeekFields';
+import { HolidaysField } from './HolidaysField';
+import { MORE_LIGHT_FIELDS, type RoomText, type SeasonText } from './lightForm';
+import { SeasonFields } from './SeasonFields';
+import { OpenDaysField, OwnHoursFields, PatternButton, WeekdayHoursFields } from './WeekFields';
 
 function ExtraLightFields({ dates }: { dates: DateRange | null }): ReactElement {
   const { show, today } = useCollection();
@@ -48,7 +50,7 @@ function ExtraLightFields({ dates }: { dates: DateRange | null }): ReactElement 
 
 interface Props {
   readonly dates: DateRange | null;
-  /** More fields for "More light", and their names. */
+  /** An entry's further fields for "More light", and their names. Its seasons go there too, where a room's are in sight. */
   readonly more?: ReactNode;
   readonly moreNames?: readonly string[];
 }
@@ -59,11 +61,13 @@ export function RoomFields({ dates, more, moreNames = [] }: Props): ReactElement
   const { errors } = useFormState();
   // A week pattern can fill these while they are out of sight.
   const ownHours = (useWatch({ name: 'hoursByWeekday' }) as string[]).join('');
-  const names = [...Object.keys(MORE_LIGHT_FIELDS), ...moreNames];
+  const seasons = (useWatch({ name: 'seasons' }) as SeasonText[]).map(({ from, to }) => from + to).join('');
+  const names = [...Object.keys(MORE_LIGHT_FIELDS).filter(name => more || name !== 'seasons'), ...moreNames];
   return (
     <>
       <OpenDaysField />
       <PatternButton />
+      {!more && <SeasonFields />}
       <HolidaysField dates={dates} />
       <FormLevel
         name="backgroundLux"
@@ -74,9 +78,10 @@ export function RoomFields({ dates, more, moreNames = [] }: Props): ReactElement
         label="More light"
         initiallyOpen={holdsText(getValues(names))}
         open={names.some(name => name in errors)}
-        content={ownHours}
+        content={more ? ownHours + seasons : ownHours}
       >
         <OwnHoursFields />
+        {more ? <SeasonFields /> : null}
         <Section title="Service light" gap="m">
           <Hint>Cleaning, security and staff, open or closed, but not on holidays.</Hint>
           <Columns>

@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { contains, type DateRange, type Day } from '../../domain/day';
 import { sortedDays } from '../../domain/records/datedLight';
 import { opensOn, WEEKDAY_NAMES, WEEKDAYS } from '../../domain/records/light';
-import { typedDate } from '../../formats/typed/typed';
 import { shortWeekday } from '../../formats/wording/show';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Chip, ChipGroup } from '../../ui/choices';
 import { useDialogs } from '../../ui/dialogs';
 import { Labelled } from '../../ui/fields';
-import { Beside, Columns, Fill, Stack } from '../../ui/layout';
-import { Hint, Text } from '../../ui/Text';
-import { FormDate, FormHours } from '../shared/formFields';
+import { Columns } from '../../ui/layout';
+import { FormHours } from '../shared/formFields';
 import { FormTexts } from '../shared/formValues';
 import { useCollection } from '../shared/session';
-import { weekText, withDay } from './lightForm';
+import { type SeasonText, weekText } from './lightForm';
 
 export function DisplayHoursField(): ReactElement {
   return (
@@ -26,20 +23,28 @@ export function DisplayHoursField(): ReactElement {
   );
 }
 
-export function OpenDaysField(): ReactElement {
-  const { field } = useController({ name: 'openWeekdays' });
+/** `hint` shows while no day is chosen. `of` names a season, which tells its days from the usual ones for a screen reader. */
+export function WeekdayChips({
+  name,
+  label,
+  hint,
+  of,
+}: {
+  name: string;
+  label: string;
+  hint?: string;
+  of?: string;
+}): ReactElement {
+  const { field } = useController({ name });
   return (
-    <Labelled
-      label="Weekly open days"
-      hint={field.value ? undefined : 'Off display, such as in a lit store: it adds dose only.'}
-    >
-      <ChipGroup label="Weekly open days">
+    <Labelled label={label} hint={field.value ? undefined : hint}>
+      <ChipGroup label={label}>
         {WEEKDAYS.map(weekday => (
           <Chip
             key={weekday}
             grow
             label={shortWeekday(weekday)}
-            name={WEEKDAY_NAMES[weekday]}
+            name={[of, WEEKDAY_NAMES[weekday]].filter(Boolean).join(': ')}
             selected={opensOn({ openWeekdays: field.value }, weekday)}
             onPress={() => field.onChange(field.value ^ (1 << weekday))}
           />
@@ -47,6 +52,13 @@ export function OpenDaysField(): ReactElement {
       </ChipGroup>
     </Labelled>
   );
+}
+
+export function OpenDaysField(): ReactElement {
+  const seasons: SeasonText[] = useWatch({ name: 'seasons' });
+  const opens = seasons.some(({ dark, week }) => !dark && week.openWeekdays);
+  const hint = opens ? 'Closed outside its seasons.' : 'Off display, such as in a lit store: it adds dose only.';
+  return <WeekdayChips name="openWeekdays" label="Weekly open days" hint={hint} />;
 }
 
 export function PatternButton(): ReactElement | null {
@@ -66,48 +78,6 @@ export function PatternButton(): ReactElement | null {
   }));
   return (
     <Button kind="quiet" icon="calendar" label="Use a week pattern" onPress={() => menu('Week patterns', choices)} />
-  );
-}
-
-/** Holidays outside `dates` are pointed out. */
-export function HolidaysField({ dates }: { dates?: DateRange | null }): ReactElement {
-  const { show, today } = useCollection();
-  const { field } = useController({ name: 'holidays' });
-  const { field: pending } = useController({ name: 'newHoliday' });
-  const days: Day[] = field.value;
-  const add = (text: string): void => {
-    const typed = typedDate(text, show, today);
-    if (typed.error !== undefined) return;
-    field.onChange(withDay(days, typed.value));
-    pending.onChange('');
-  };
-  return (
-    <Stack gap="xs">
-      <FormDate
-        name="newHoliday"
-        label="Add a holiday"
-        caption="Holiday dates"
-        onPick={add}
-        onSubmitEditing={() => add(pending.value)}
-        submitBehavior="submit"
-      />
-      {typedDate(pending.value, show, today).error === undefined && (
-        <Button kind="quiet" icon="add" label="Add this holiday" onPress={() => add(pending.value)} />
-      )}
-      {days.map(day => (
-        <Beside key={day}>
-          <Fill>
-            <Text>{show.date(day)}</Text>
-            {dates && !contains(dates, day) && <Hint>Outside these dates, so ignored</Hint>}
-          </Fill>
-          <IconButton
-            icon="close"
-            label={`Remove ${show.date(day)}`}
-            onPress={() => field.onChange(days.filter(other => other !== day))}
-          />
-        </Beside>
-      ))}
-    </Stack>
   );
 }
 

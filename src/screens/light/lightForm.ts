@@ -2,17 +2,26 @@ import { z } from 'zod';
 import type { Day } from '../../domain/day';
 import { sortedDays } from '../../domain/records/datedLight';
 import { groupBy } from '../../domain/records/ledger';
-import { EVERY_WEEKDAY, type Room, type Week, WEEKDAYS } from '../../domain/records/light';
-import type { FormReaders, FormTexts, LevelText } from '../shared/formValues';
+import { EVERY_WEEKDAY, type Room, ROOM_FIELDS, type Week, WEEKDAYS } from '../../domain/records/light';
+import { type Season, tidySeasons } from '../../domain/records/seasons';
+import { alsoCheck, type FormReaders, type FormTexts, type LevelText } from '../shared/formValues';
 
 /** The week and room fields that entries, week patterns and exhibitions share. */
+
+export interface SeasonText {
+  from: string;
+  to: string;
+  dark: boolean;
+  week: { openWeekdays: number; displayHours: string };
+}
 
 export interface WeekText {
   openWeekdays: number;
   displayHours: string;
   hoursByWeekday: string[];
   holidays: Day[];
-  /** A date that was typed and not yet added still counts. */
+  seasons: SeasonText[];
+  /** A date or range that was typed and not yet added still counts. */
   newHoliday: string;
 }
 
@@ -35,10 +44,27 @@ export const MORE_LIGHT_FIELDS = {
   daylightLux: 'Daylight',
   daylightHours: 'Daylight hours',
   extraLight: 'Extra light',
+  seasons: 'Seasons',
 };
 
-export function withDay(days: readonly Day[], day: Day | null): Day[] {
-  return sortedDays(day === null ? days : [...days, day]);
+/** Checked before they are put in order, so that a complaint stands beside the season that it is about. */
+function seasonsSchema(read: FormReaders): z.ZodType<readonly Season[], SeasonText[]> {
+  const fields = {
+    from: read.firstOfSeason.required,
+    to: read.lastOfSeason.required,
+    dark: z.boolean(),
+    week: z.object({ openWeekdays: z.number(), displayHours: z.string() }),
+  };
+  const season = z
+    .object(fields)
+    .transform(({ dark, week: { openWeekdays, displayHours }, ...dates }, context): Season => {
+      if (dark) return { ...dates, week: null };
+      const hours = read.hours.required.safeParse(openWeekdays ? displayHours : '0');
+      for (const { message } of hours.error?.issues ?? [])
+        context.addIssue({ code: 'custom', path: ['week', 'displayHours'], message });
+      return { ...dates, week: { openWeekdays, displayHours: hours.data ?? 0 } };
+    });
+  return alsoCheck(z.array(season), ROOM_FIELDS.seasons.check).transform(tidySeasons);
 }
 
 export function weekSchema(read: FormReaders): z.ZodType<Week, WeekText> {
@@ -47,12 +73,17 @@ export function weekSchema(read: FormReaders): z.ZodType<Week, WeekText> {
     displayHours: read.hours.orNull,
     hoursByWeekday: z.array(read.hours.orNull),
     holidays: z.array(z.number()),
-    newHoliday: read.date.orNull,
+    newHoliday: read.closure.orNull,
+    seasons: seasonsSchema(read),
   };
   return z.object(fields).transform(({ newHoliday, ...week }, context) => {
     if (week.displayHours === null && week.openWeekdays)
       context.addIssue({ code: 'custom', path: ['displayHours'], message: 'Enter the hours' });
-    return { ...week, seasons: [], displayHours: week.displayHours ?? 0, holidays: withDay(week.holidays, newHoliday) };
+    return {
+      ...week,
+      displayHours: week.displayHours ?? 0,
+      holidays: sortedDays([...week.holidays, ...(newHoliday ?? [])]),
+    };
   });
 }
 
@@ -93,6 +124,15 @@ export function weekText(week: Week | null | undefined, text: FormTexts): WeekTe
     hoursByWeekday: WEEKDAYS.map(weekday => text.hours(week?.hoursByWeekday[weekday])),
     holidays: [...(week?.holidays ?? [])],
     newHoliday: '',
+    seasons: (week?.seasons ?? []).map(season => ({
+      from: text.monthDay(season.from),
+      to: text.monthDay(season.to),
+      dark: !season.week,
+      week: {
+        openWeekdays: (season.week ?? week!).openWeekdays,
+        displayHours: season.week?.openWeekdays ? text.hours(season.week.displayHours) : '',
+      },
+    })),
   };
 }
 

@@ -4,8 +4,10 @@ import { deleteWeekPattern, saveWeekPattern } from '../../domain/actions/library
 import { weekPatternFields } from '../../domain/records/checks';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
+import { HolidaysField } from '../light/HolidaysField';
 import { weekSchema, weekText } from '../light/lightForm';
-import { DisplayHoursField, HolidaysField, OpenDaysField, OwnHoursFields } from '../light/WeekFields';
+import { SeasonFields } from '../light/SeasonFields';
+import { DisplayHoursField, OpenDaysField, OwnHoursFields } from '../light/WeekFields';
 import type { RouteProps } from '../routes';
 import { FormPage, useAppForm } from '../shared/Form';
 import { FormText } from '../shared/formFields';
@@ -39,6 +41,7 @@ export function WeekPatternEditor({ route: { params } }: RouteProps<'WeekPattern
           <OpenDaysField />
           <DisplayHoursField />
           <OwnHoursFields />
+          <SeasonFields />
           <HolidaysField />
           {pattern && (
             <Button

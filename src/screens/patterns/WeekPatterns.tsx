@@ -23,7 +23,7 @@ export const WeekPatterns = observer(function WeekPatterns(): ReactElement {
         <Empty
           icon="calendar"
           title="No week patterns yet"
-          text="Save a room’s open days, hours and holidays once, and pick them in any entry or exhibition."
+          text="Save a room’s open days, hours, seasons and holidays once, and pick them in any entry, room or exhibition."
         />
       )}
       <View>
