@@ -25,7 +25,7 @@ import { namesOf, pick } from '../../src/domain/records/field';
 import { BLANK_POLICY, ENTRY_FIELDS } from '../../src/domain/records/records';
 import { finish } from '../../src/domain/work';
 import { daysOf } from '../oracle';
-import { anyEntry, anyLux, ROOM_EVENT_LUX } from './light';
+import { anyEntry, anyLux, isOwnDay, ROOM_EVENT_LUX } from './light';
 import {
   addDisplay,
   byHandAfter,
@@ -403,7 +403,7 @@ function replaceRun(world, object, twin, old, request) {
     twin,
     ({ day }) => day >= old.start && (day <= old.end || (fields.end < old.end && !keepsLater)),
   );
-  const holidays = room ? fields.holidays.filter(day => day % 2 === 0) : fields.holidays;
+  const holidays = room ? fields.holidays.filter(isOwnDay) : fields.holidays;
   const typed = newPart(
     twin,
     [],

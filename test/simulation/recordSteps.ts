@@ -123,9 +123,12 @@ export const recordSteps = {
     // An export leaves unused additions blank, and a blank never erases.
     const given = WEEKLY.filter(
       name =>
-        ({ service: fields.serviceLux, dayligh: fields.daylightLux, hoursBy: fields.hoursByWeekday[4] })[
-          name.slice(0, 7)
-        ] ?? name !== 'hoursByWeekday',
+        ({
+          service: fields.serviceLux,
+          dayligh: fields.daylightLux,
+          hoursBy: fields.hoursByWeekday[4],
+          seasons: fields.seasons.length,
+        })[name.slice(0, 7)] ?? name !== 'hoursByWeekday',
     );
     await world.commit({ summary: 'Imported', changes }, () => {
       if (fields.status === 'planned' && changes.length) twin.takenDown = false;

@@ -1,8 +1,9 @@
 import { type Day, fromIso, NO_END, toIso } from '../day';
 import { type FieldKind, type Fields, makerOf } from './field';
-import type { ExtraLight, Season } from './light';
+import type { ExtraLight } from './light';
 import type { LightReading } from './reading';
 import { RECORDS, type RecordTypes, TABLE_NAMES, type TableName } from './records';
+import type { Season } from './seasons';
 import type { DayDose, Detail } from './values';
 
 /** Records as rows of plain values with readable dates. The database, the history and a backup all hold these. */
@@ -114,6 +115,10 @@ export const STORED = Object.fromEntries(
 
 export function storedCell(record: object, column: StoredColumn): StoredCell {
   return column.encode((record as Record<string, unknown>)[column.field]);
+}
+
+export function fromCell(kind: FieldKind, cell: StoredCell): unknown {
+  return CODECS[kind][1](cell as never);
 }
 
 export function toRow<T extends TableName>(table: T, record: RecordTypes[T]): StoredRow {

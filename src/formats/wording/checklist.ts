@@ -13,7 +13,7 @@ const NO_ANSWER: Record<NoAnswer, string> = {
   begun: 'It is already up.',
   goesOn: 'The display goes on in a later entry. Open that one.',
   offDisplay: 'It is off display.',
-  ownHours: 'Its hours are set by weekday.',
+  ownHours: 'Its hours are set by weekday or season.',
 };
 
 export function exhibitionDates({ start, end }: Exhibition, show: Show): string {

@@ -6,6 +6,7 @@ import type { LimitUse } from '../../domain/limits/limitUse';
 import type { Ledger } from '../../domain/records/ledger';
 import { isOnDisplay } from '../../domain/records/light';
 import type { Entry, EntryFields, Period } from '../../domain/records/records';
+import { closuresText, seasonsText } from './seasons';
 import type { Show } from './show';
 import { limitAmount, PART_LABELS } from './verdict';
 
@@ -26,10 +27,8 @@ export function lightDetails(display: EntryFields, show: Show): string[] {
   const holidays = display.holidays.filter(day => contains(display, day));
   const serviceHours = display.serviceHours.reduce((sum, hours) => sum + hours, 0);
   return [
-    isOnDisplay(display) ? `Background ${show.level(display.backgroundLux)}` : '',
-    holidays.length
-      ? `Closed ${holidays.length > 4 ? `on ${show.count(holidays.length, 'holiday')}` : holidays.map(show.date).join(', ')}`
-      : '',
+    isOnDisplay(display) ? `Background ${show.level(display.backgroundLux)}` : seasonsText(display.seasons, show),
+    closuresText(holidays, show),
     serviceHours ? `Service ${show.level(display.serviceLux)}, ${show.hours(serviceHours)} a week` : '',
     display.daylightHours
       ? `Daylight ${show.level(display.daylightLux)}, ${show.hours(display.daylightHours)} when closed`

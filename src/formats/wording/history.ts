@@ -3,8 +3,10 @@ import { fromHundredths } from '../../domain/quantities';
 import type { FieldKind, Fields } from '../../domain/records/field';
 import type { HistoryEvent } from '../../domain/records/history';
 import { RECORDS } from '../../domain/records/records';
-import type { StoredCell, StoredRow } from '../../domain/records/stored';
+import type { Season } from '../../domain/records/seasons';
+import { fromCell, type StoredCell, type StoredRow } from '../../domain/records/stored';
 import type { Timestamp } from '../../domain/records/values';
+import { seasonsText } from './seasons';
 import { shortWeekday, type Show } from './show';
 
 function showCell(cell: StoredCell, kind: FieldKind, show: Show): string {
@@ -30,7 +32,7 @@ function showCell(cell: StoredCell, kind: FieldKind, show: Show): string {
     case 'lastDay':
       return date(cell);
     case 'days':
-      return list.map(date).join(', ');
+      return show.days(list.map(iso => fromIso(String(iso)) ?? 0));
     case 'weekdays':
       return show.weekdays({ openWeekdays: Number(cell) });
     case 'ownHours':
@@ -47,6 +49,7 @@ function showCell(cell: StoredCell, kind: FieldKind, show: Show): string {
         .map(([day, lux, hours]) => `${date(day)}: ${show.level(Number(lux))} for ${show.hours(Number(hours))}`)
         .join(', ');
     case 'seasons':
+      return seasonsText(fromCell('seasons', cell) as Season[], show);
     case 'readings':
     case 'details':
     case 'names':

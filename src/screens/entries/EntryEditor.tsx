@@ -197,8 +197,8 @@ export function EntryEditor({ route: { params } }: RouteProps<'EntryEditor'>): R
   const query = useQuery(async queries => {
     const [ledger, last] = await Promise.all([queries.ledger(params.objectId), queries.lastEntry()]);
     const gone = params.entryId && !ledger?.entries.some(({ id }) => id === params.entryId);
-    // Holidays are dates, so those of another display would close days that nobody chose.
-    return ledger && !gone ? { ledger, lastWeek: last && { ...weekOf(last), holidays: [] } } : null;
+    // Holidays and seasons are dates, so those of another display would close days that nobody chose.
+    return ledger && !gone ? { ledger, lastWeek: last && { ...weekOf(last), holidays: [], seasons: [] } } : null;
   });
   return <Loaded query={query}>{loaded => <EntryForm {...loaded} params={params} />}</Loaded>;
 }

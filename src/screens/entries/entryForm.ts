@@ -5,7 +5,7 @@ import type { Dose, Hundredths } from '../../domain/quantities';
 import { entryFields } from '../../domain/records/checks';
 import { plannedEntry } from '../../domain/records/entry';
 import { namesOf, pick } from '../../domain/records/field';
-import type { Week } from '../../domain/records/light';
+import { isOnDisplay, type Week } from '../../domain/records/light';
 import { type Entry, ENTRY_FIELDS, type EntryFields, type EntryStatus } from '../../domain/records/records';
 import { VALID } from '../../domain/records/values';
 import { MORE_LIGHT_FIELDS, roomSchema, roomText, type RoomText } from '../light/lightForm';
@@ -50,7 +50,7 @@ export function entrySchema(read: FormReaders, source: EntryFields | null): z.Zo
     allowance: read.dose.orNull,
   });
   const whole = z.intersection(roomSchema(read), own).transform((typed, context): EntryValues => {
-    if (typed.displayLux === null && typed.openWeekdays)
+    if (typed.displayLux === null && isOnDisplay(typed))
       context.addIssue({ code: 'custom', path: ['displayLux'], message: 'Enter the light level' });
     const fields = { ...typed, displayLux: typed.displayLux ?? 0 };
     return {

@@ -12,7 +12,17 @@ import {
   toHundredths,
   toLuxHours,
 } from '../../domain/quantities';
-import { meansNoEnd, numberForField, type Typed, typedDate, typedHours, typedNumber } from '../../formats/typed/typed';
+import type { MonthDay } from '../../domain/records/seasons';
+import {
+  meansNoEnd,
+  numberForField,
+  type Typed,
+  typedClosure,
+  typedDate,
+  typedHours,
+  typedMonthDay,
+  typedNumber,
+} from '../../formats/typed/typed';
 import type { Show } from '../../formats/wording/show';
 
 /** A light level keeps its exact lux until it is edited, so foot-candles are never converted back. */
@@ -54,6 +64,10 @@ export class FormReaders {
   readonly date: Reader<Day>;
   /** A date, or `NO_END` for words such as “ongoing”. */
   readonly lastDay: Reader<Day>;
+  /** One day, or each day of a range. */
+  readonly closure: Reader<Day[]>;
+  readonly firstOfSeason: Reader<MonthDay>;
+  readonly lastOfSeason: Reader<MonthDay>;
   readonly hours: Reader<Hundredths>;
   readonly level: Reader<Hundredths, LevelText>;
   readonly dose: Reader<Dose>;
@@ -66,6 +80,9 @@ export class FormReaders {
     this.lastDay = reader('Enter a date', text =>
       meansNoEnd(text) ? { value: NO_END } : typedDate(text, show, today),
     );
+    this.closure = reader('Enter a date', text => typedClosure(text, show, today));
+    this.firstOfSeason = reader('Enter a month or a day', text => typedMonthDay(text, show, 'start'));
+    this.lastOfSeason = reader('Enter a month or a day', text => typedMonthDay(text, show, 'end'));
     this.hours = reader('Enter the hours', text => converted(typedHours(text, options), toHundredths));
     this.level = reader('Enter the light level', (text, { lux }: LevelText) =>
       lux === undefined
@@ -92,6 +109,7 @@ export class FormTexts {
     typeof value === 'number' ? numberForField(value, this.show.options) : '';
   readonly date = (day: Day | Blank): string =>
     day === NO_END ? 'Ongoing' : typeof day === 'number' ? this.show.date(day) : '';
+  readonly monthDay = (monthDay: MonthDay): string => this.show.monthDay(monthDay);
   readonly hours = (hours: Hundredths | Blank): string => this.count(hours && fromHundredths(hours));
   readonly dose = (dose: Dose | Blank): string => this.count(dose && toLuxHours(dose));
   readonly level = (lux: Hundredths | Blank): LevelText =>
