@@ -70,7 +70,7 @@ export const lightIsCounted = {
     await addChosen(user, ['Print 1']);
     await user.setToday('2027-12-31');
     await act(user, 'Log up to a date', {}, 'Log');
-    await user.tap('Edit exhibition');
+    await user.tap('Edit room');
     await fillAll(user, { 'Display hours per open day': '10', 'Background lux': '5' });
     await user.see('1 object changes');
     await user.tap('Save');
@@ -168,7 +168,7 @@ export const lightIsCounted = {
     await user.see('1 Jan 2020 – ongoing');
     await user.tap('From today', 'radio');
     await user.see('1 May 2027 – ongoing');
-    await user.tap('Add to exhibition');
+    await user.tap('Add to room');
     await user.see('50 lux · 1 May 2027 – ongoing · 400 lux-hours so far');
   },
   async 'removing the samples keeps one that the user has made their own'(user) {

@@ -1,17 +1,5 @@
 import assert from 'node:assert/strict';
-import { act, addAllObjects, fillAll, importTable, newExhibition, printList } from './steps';
-
-/** The same user, with a count of taps and field entries. */
-function counting(user) {
-  const counted = { ...user, steps: 0 };
-  for (const name of ['tap', 'fill', 'print']) {
-    counted[name] = (...args) => {
-      counted.steps += 1;
-      return user[name](...args);
-    };
-  }
-  return counted;
-}
+import { act, addAllObjects, counting, fillAll, importTable, newExhibition, printList } from './steps';
 
 export const exhibitions = {
   async 'forty objects are planned, checked, extended, logged and reported in at most 30 steps'(anyone) {
@@ -47,7 +35,7 @@ export const exhibitions = {
     await user.tap('Since 1 Jan 2027', 'radio');
     await user.fill('Allowance for new periods', '150000');
     await user.see('After this: All 30 objects fit until 31 Dec 2027.');
-    await user.tap('Add to exhibition');
+    await user.tap('Add to room');
     await user.see('All 30 objects fit until 31 Dec 2027.');
     assert.ok(user.steps <= 20, `${user.steps} steps`);
 

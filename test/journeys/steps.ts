@@ -5,6 +5,18 @@ const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Satur
 export const LEDGER_HEADER =
   'Accession number,Title,Period start,Period end,Allowance (lux-hours),Status,Start date,End date,Display lux,Display hours,Weekly open days,Background lux';
 
+/** The same user, with a count of taps and field entries. */
+export function counting(user) {
+  const counted = { ...user, steps: 0 };
+  for (const name of ['tap', 'fill', 'print']) {
+    counted[name] = (...args) => {
+      counted.steps += 1;
+      return user[name](...args);
+    };
+  }
+  return counted;
+}
+
 export async function fillAll(user, fields) {
   for (const [label, text] of Object.entries(fields)) await user.fill(label, text);
 }
@@ -89,7 +101,7 @@ export async function addAllObjects(user, count) {
   await user.tap(`Continue with ${count} objects`);
   await user.fill('Display lux', '50');
   await user.see(/^After this/);
-  await user.tap('Add to exhibition');
+  await user.tap(/^Add to (exhibition|room)$/);
   await user.see('Objects added');
 }
 
@@ -152,14 +164,14 @@ export async function chooseToAdd(user, titles, part) {
   await user.tap(/^Continue with/);
   await user.fill('Display lux', '50');
   if (!part) return;
-  await user.tap('Only for part of the show');
+  await user.tap(/^Only for (part of the show|some dates)$/);
   await fillAll(user, part);
 }
 
 export async function addChosen(user, titles, part) {
   await chooseToAdd(user, titles, part);
   await user.see(/^After this/);
-  await user.tap('Add to exhibition');
+  await user.tap(/^Add to (exhibition|room)$/);
   await user.see('Objects added');
 }
 

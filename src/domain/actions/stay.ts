@@ -5,6 +5,7 @@ import { checked, entryFields } from '../records/checks';
 import { datedLight } from '../records/datedLight';
 import { datesOf, displaysIn } from '../records/display';
 import { newEntry, plannedEntry } from '../records/entry';
+import { kindOf } from '../records/exhibitionKind';
 import type { Ledger } from '../records/ledger';
 import type { EntryFields, Exhibition } from '../records/records';
 import { placed, type PlanContext, refuseOverlap, removeDays } from './days';
@@ -20,6 +21,7 @@ export interface StayRequest {
   readonly start: Day | null;
   readonly end: Day | null;
   readonly spot: string | null;
+  readonly caseName?: string | null;
   /** An ongoing display elsewhere ends the day before. */
   readonly endsOngoing: boolean;
 }
@@ -40,7 +42,7 @@ export function stayDates(exhibition: Exhibition, { start, end }: Pick<StayReque
 export function addStay(ledger: Ledger, exhibition: Exhibition, request: StayRequest, context: PlanContext): Ledger {
   const dates = stayDates(exhibition, request);
   if (dates.start < exhibition.start || dates.end > datesOf(exhibition).end || dates.start > dates.end)
-    throw new Refusal('Its dates must lie within the exhibition’s');
+    throw new Refusal(`Its dates must lie within the ${kindOf(exhibition)}’s`);
   refuseOverlap(
     displaysIn(ledger, exhibition)
       .flatMap(({ entries }) => entries)
@@ -52,6 +54,7 @@ export function addStay(ledger: Ledger, exhibition: Exhibition, request: StayReq
   const display = newDisplay(ledger, dates, context, {
     exhibitionId: exhibition.id,
     spot: request.spot,
+    caseName: request.caseName ?? null,
     ending: request.end === null ? 'withExhibition' : 'onDate',
     startsWithExhibition: request.start === null,
   });
@@ -75,6 +78,12 @@ export function freedFrom(ledger: Ledger, exhibition: Exhibition, day: Day, cont
 /** Logged entries stay in the ledger. With `keepsPast` so do planned days up to today, since that light may have fallen. */
 export function leave(ledger: Ledger, exhibition: Exhibition, keepsPast: boolean, context: ActionContext): Ledger {
   const ended = freedFrom(ledger, exhibition, keepsPast ? context.today + 1 : FIRST_DAY, context);
-  const apart = { exhibitionId: null, spot: null, ending: 'onDate', startsWithExhibition: false } as const;
+  const apart = {
+    exhibitionId: null,
+    spot: null,
+    caseName: null,
+    ending: 'onDate',
+    startsWithExhibition: false,
+  } as const;
   return displaysIn(ended, exhibition).reduce((edited, { id }) => patchDisplay(edited, id, apart), ended);
 }

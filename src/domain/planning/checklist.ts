@@ -1,4 +1,4 @@
-import { type DateRange, type Day, isOngoing, NO_END, overlaps, uncovered } from '../day';
+import { contains, type DateRange, type Day, isOngoing, NO_END, overlaps, uncovered } from '../day';
 import { countedDoses } from '../dose/split';
 import { dosesOf, plannedDays } from '../dose/timeline';
 import { FitCheck, fitOf } from '../limits/fit';
@@ -7,6 +7,7 @@ import { type Fit, goesWithoutPeriods, lastPossibleEnd } from '../limits/judge';
 import { type BrighterSource, brighterSources } from '../limits/limits';
 import type { Dose, Hundredths, LightUnit } from '../quantities';
 import { datesOf, displaysIn, isAllLogged, type WholeDisplay } from '../records/display';
+import { type ExhibitionKind, kindOf } from '../records/exhibitionKind';
 import type { Ledger } from '../records/ledger';
 import type { Entry, Exhibition } from '../records/records';
 import { mapped, type Work } from '../work';
@@ -16,6 +17,8 @@ import { type Answer, highestLux, latestEnd } from './whatFits';
 /** One object's line in the checklist. */
 export interface Member extends Fit {
   readonly ledger: Ledger;
+  /** What it is a member of. */
+  readonly kind: ExhibitionKind;
   /** In date order. */
   readonly displays: readonly WholeDisplay[];
   readonly entries: readonly Entry[];
@@ -58,6 +61,7 @@ export function memberOf(ledger: Ledger, exhibition: Exhibition, today: Day): Me
   return {
     ...fitOf(ledger, displays, today),
     ledger,
+    kind: kindOf(exhibition),
     displays,
     entries,
     dates: { start: displays[0]!.start, end: last.end },
@@ -92,6 +96,14 @@ export function needsNextPeriod(ledger: Ledger, display: DateRange, today: Day):
   return uncovered(noticeFor(display.start, today), ledger.periods).length > 0;
 }
 
+/** Today, unless that is logged or measured already. */
+export function firstDayToPlan({ entries }: WholeDisplay, today: Day): Day {
+  const isFixed = entries.some(
+    entry => contains(entry, today) && (entry.status === 'logged' || entry.measuredTotal !== null),
+  );
+  return isFixed ? today + 1 : today;
+}
+
 /** For the display that is up, or else the next. Null when none has planned days left. */
 export function marginsOf(
   { ledger, displays }: Member,
@@ -107,7 +119,7 @@ export function marginsOf(
   const onwards = isOngoing(display) ? [] : [daysAfter(display.last, NO_END, exhibition)];
   return {
     latestEnd: latestEnd(check, [...display.entries, ...onwards], lastPossibleEnd(display.start, today)),
-    highestLux: highestLux(check, display.entries, unit),
+    highestLux: highestLux(check, display.entries, unit, firstDayToPlan(display, today)),
   };
 }
 

@@ -8,6 +8,7 @@ import {
   spanOf,
   worstFirst,
 } from '../../domain/planning/checklist';
+import { kindTitle } from '../../domain/records/exhibitionKind';
 import type { Exhibition } from '../../domain/records/records';
 import type { Work } from '../../domain/work';
 import { checklistVerdict, exhibitionDates, marginsText, memberVerdict } from '../wording/checklist';
@@ -108,5 +109,8 @@ export function* exhibitionReport(
   const facts = [
     [exhibition.place, exhibitionDates(exhibition, show), show.week(exhibition)].filter(Boolean).join(' · '),
   ];
-  return reportPage({ kind: 'Exhibition light report', overline: '', title: exhibition.name, facts, body }, context);
+  return reportPage(
+    { kind: `${kindTitle(exhibition)} light report`, overline: '', title: exhibition.name, facts, body },
+    context,
+  );
 }

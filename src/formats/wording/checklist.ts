@@ -38,8 +38,9 @@ export function memberVerdict(member: Member, today: Day, show: Show): string {
     allLogged,
     until,
     ledger,
+    kind,
   } = member;
-  const behind = leftBehind && `It could not follow the exhibition’s dates, and still has ${show.range(leftBehind)}.`;
+  const behind = leftBehind && `It could not follow the ${kind}’s dates, and still has ${show.range(leftBehind)}.`;
   if (obstacle || behind)
     return [behind, obstacle && obstacleSentence(obstacle, ledger.policy, today, show)].filter(Boolean).join(' ');
   return allLogged ? 'Logged, within its limits' : `Fits${untilText(until, show)}`;

@@ -6,6 +6,7 @@ import { newLedger } from '../../domain/actions/objects';
 import { defaultStart } from '../../domain/actions/stay';
 import { contains, isOngoing } from '../../domain/day';
 import { datesOf } from '../../domain/records/display';
+import { kindOf } from '../../domain/records/exhibitionKind';
 import { Labelled } from '../../ui/fields';
 import { Columns, Disclosure } from '../../ui/layout';
 import type { RouteProps } from '../routes';
@@ -56,7 +57,7 @@ function Adding({ hung, step: { ids, lines, kept, goBack } }: { hung: Hung; step
     <BulkPage
       title="Add objects"
       overline={exhibition.name}
-      saveLabel="Add to exhibition"
+      saveLabel={`Add to ${kindOf(exhibition)}`}
       form={form}
       basis={hung}
       changed
@@ -122,7 +123,10 @@ function Adding({ hung, step: { ids, lines, kept, goBack } }: { hung: Hung; step
           ]}
         />
       )}
-      <Disclosure label="Only for part of the show" initiallyOpen={Boolean(start || end || spot)}>
+      <Disclosure
+        label={kindOf(exhibition) === 'room' ? 'Only for some dates' : 'Only for part of the show'}
+        initiallyOpen={Boolean(start || end || spot)}
+      >
         <Columns least={160}>
           <FormDate name="start" label="Start date" />
           <FormDate name="end" label="End date" />
@@ -137,7 +141,7 @@ export function AddObjects({ route: { params } }: RouteProps<'AddObjects'>): Rea
   return (
     <WithMembers id={params.exhibitionId}>
       {hung => (
-        <ChooseThen title="Add objects" overline={hung.exhibition.name}>
+        <ChooseThen title="Add objects" overline={hung.exhibition.name} addingTo={hung}>
           {step => <Adding hung={hung} step={step} />}
         </ChooseThen>
       )}

@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button';
 import { List } from '../../ui/Screen';
 import type { RouteProps } from '../routes';
 import { BulkPage } from '../shared/BulkPage';
-import { useAppForm } from '../shared/Form';
+import { useAppForm, useLeaveGuard } from '../shared/Form';
 import { Page } from '../shared/Page';
 import { useCollection } from '../shared/session';
 import { useSharing } from '../sharing/useSharing';
@@ -20,15 +20,23 @@ export function MemberChooser({
   hung,
   title,
   verb,
+  initial = [],
+  unsaved = false,
+  onBack,
   onDone,
 }: {
   hung: Hung;
   title: string;
   verb: string;
+  initial?: Id[];
+  /** The form that it was opened from holds input. */
+  unsaved?: boolean;
+  onBack?: () => void;
   onDone: (members: Member[]) => void;
 }): ReactElement {
   const { show } = useCollection();
-  const [chosen, setChosen] = useState<Id[]>([]);
+  const [chosen, setChosen] = useState(initial);
+  useLeaveGuard(unsaved);
   const { exhibition, members } = hung;
   const all = chosen.length === members.length;
   const done = (): void => onDone(members.filter(({ ledger }) => chosen.includes(ledger.object.id)));
@@ -37,6 +45,7 @@ export function MemberChooser({
       title={title}
       overline={exhibition.name}
       scrollsItself
+      onBack={onBack}
       footer={
         <Button
           grow

@@ -1,14 +1,18 @@
 import { type ReactElement, useState } from 'react';
+import { uniqueKey } from '../../domain/accession';
 import { attempt, Refusal } from '../../domain/records/changes';
 import type { Id } from '../../domain/records/values';
 import { type ObjectLine, readObjectLines } from '../../formats/typed/objectLines';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/fields';
+import { Row } from '../../ui/layout';
 import { useLeaveGuard } from '../shared/Form';
 import type { LevelText } from '../shared/formValues';
 import { ObjectPicker, type Picks, usePicking } from '../shared/ObjectPicker';
 import { Page } from '../shared/Page';
 import { useCollection } from '../shared/session';
+import { useQuery } from '../shared/useQuery';
+import type { Hung } from './WithMembers';
 
 export interface Choice {
   readonly picks: Picks;
@@ -28,12 +32,43 @@ interface Props {
   readonly title: string;
   readonly overline: string;
   readonly inOrder?: boolean;
+  /** Offers the objects whose location is its name or its place. */
+  readonly addingTo?: Hung;
+}
+
+/** One choice for each of the two, without the objects that it has already. */
+function LocatedHere({ hung, onChoose }: { hung: Hung; onChoose: (ids: Id[]) => void }): ReactElement {
+  const { show } = useCollection();
+  const { name, place } = hung.exhibition;
+  const query = useQuery(async queries => {
+    const held = new Set(hung.ledgers.map(({ object }) => object.id));
+    const locations = place && uniqueKey(place) !== uniqueKey(name) ? [name, place] : [name];
+    return Promise.all(
+      locations.map(async location => ({ location, ids: (await queries.idsAt(location)).filter(id => !held.has(id)) })),
+    );
+  }, hung);
+  return (
+    <>
+      {query.answer?.value.map(
+        ({ location, ids }) =>
+          ids.length > 0 && (
+            <Row
+              key={location}
+              icon="objects"
+              label={`The ${show.count(ids.length, 'object')} located in ${location}`}
+              onPress={() => onChoose(ids)}
+            />
+          ),
+      )}
+    </>
+  );
 }
 
 function Choosing({
   title,
   overline,
   inOrder,
+  addingTo,
   choice,
   onDone,
 }: Props & { choice: Choice; onDone: (choice: Choice) => void }): ReactElement {
@@ -58,6 +93,12 @@ function Choosing({
     />
   );
   const next = (): void => void (lines instanceof Refusal || onDone({ picks, ids, typed, lines }));
+  const nextWith = (located: Id[]): void => {
+    const more = { ...picks, ticked: [...new Set([...picks.ticked, ...located])] };
+    // Whatever is typed or pasted may still need attention, so then the objects are only ticked.
+    if (typed || picks.pasted) picking.setPicks(more);
+    else onDone({ picks: more, ids: more.ticked, typed, lines: [] });
+  };
   return (
     <Page
       title={title}
@@ -73,7 +114,12 @@ function Choosing({
         />
       }
     >
-      <ObjectPicker picking={picking} numbered={inOrder} newObjects={newObjects} />
+      <ObjectPicker
+        picking={picking}
+        numbered={inOrder}
+        newObjects={newObjects}
+        shortcut={addingTo && <LocatedHere hung={addingTo} onChoose={nextWith} />}
+      />
     </Page>
   );
 }

@@ -1,8 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useMemo, useState } from 'react';
 import { dueForPeriods, offeredExhibitionSteps } from '../../domain/actions/exhibitionSteps';
-import { inHangingOrder, type Member, spanOf, worstFirst } from '../../domain/planning/checklist';
+import { inHangingOrder, type Member, memberFits, spanOf, worstFirst } from '../../domain/planning/checklist';
 import { spotsOf } from '../../domain/planning/spots';
+import { kindOf, kindTitle } from '../../domain/records/exhibitionKind';
 import { exhibitionReport } from '../../formats/report/exhibitionReport';
 import { checklistVerdict, exhibitionDates, spotSentences } from '../../formats/wording/checklist';
 import type { Task } from '../../state/task';
@@ -38,17 +39,24 @@ const Detail = observer(function Detail(hung: Hung): ReactElement {
   const target = { exhibitionId: exhibition.id };
   const step = (name: Routes['ExhibitionStep']['step']) => (): void =>
     navigate('ExhibitionStep', { ...target, step: name });
+  const kind = kindOf(exhibition);
   const any = members.length > 0;
   const offered = offeredExhibitionSteps(hung, today);
 
   const openActions = (): void =>
     menu(exhibition.name, [
       any && { label: 'Reading round', icon: 'reading', onPress: () => navigate('ReadingRound', target) },
+      any &&
+        exhibition.start <= today && {
+          label: 'Record a dosimeter',
+          icon: 'logger',
+          onPress: () => navigate('Dosimeter', target),
+        },
       offered.includes('log') && { label: 'Log up to a date', icon: 'check', onPress: step('log') },
       offered.includes('extend') && { label: 'Extend', icon: 'extend', onPress: step('extend') },
       offered.includes('postpone') && { label: 'Postpone', icon: 'history', onPress: step('postpone') },
       offered.includes('closeEarly') && {
-        label: exhibition.end === null ? 'Close the room' : 'Close early',
+        label: kind === 'room' ? 'Close the room' : 'Close early',
         icon: 'down',
         onPress: step('closeEarly'),
       },
@@ -61,7 +69,7 @@ const Detail = observer(function Detail(hung: Hung): ReactElement {
         icon: 'close',
         onPress: () => navigate('ChooseMembers', { ...target, purpose: 'remove' }),
       },
-      { label: 'Delete exhibition', icon: 'trash', colour: 'plum', onPress: step('delete') },
+      { label: `Delete ${kind}`, icon: 'trash', colour: 'plum', onPress: step('delete') },
     ]);
   const current = (task: Task): Promise<Member[]> => readMembers(exhibition, today, collection.queries, task);
   const calendar = async (task: Task): Promise<string> =>
@@ -73,7 +81,7 @@ const Detail = observer(function Detail(hung: Hung): ReactElement {
   const openExport = (): void =>
     menu('Export', [
       {
-        label: 'Exhibition report',
+        label: `${kindTitle(exhibition)} report`,
         detail: 'A PDF with the checklist, timeline and readings',
         icon: 'file',
         onPress: () =>
@@ -110,9 +118,13 @@ const Detail = observer(function Detail(hung: Hung): ReactElement {
         {[exhibition.place, exhibitionDates(exhibition, show), show.week(exhibition)].filter(Boolean).join(' · ')}
       </Hint>
       {any ? (
-        <Notice verdict tone={verdict.state} text={verdict.headline} />
+        <Notice verdict tone={verdict.state} text={verdict.headline}>
+          {members.filter(member => !memberFits(member)).length > 1 && (
+            <Button kind="quiet" label="Make them fit" onPress={() => navigate('Remedy', target)} />
+          )}
+        </Notice>
       ) : (
-        <Empty icon="objects" title="No objects yet" text="Add objects to see whether this show can open." />
+        <Empty icon="objects" title="No objects yet" text={`Add objects to see whether they fit in this ${kind}.`} />
       )}
       {due.length > 0 && (
         <Notice
@@ -132,7 +144,7 @@ const Detail = observer(function Detail(hung: Hung): ReactElement {
       actions={
         <>
           {any && <IconButton icon="share" label="Export" onPress={openExport} />}
-          <IconButton icon="edit" label="Edit exhibition" onPress={() => navigate('ExhibitionEditor', target)} />
+          <IconButton icon="edit" label={`Edit ${kind}`} onPress={() => navigate('ExhibitionEditor', target)} />
         </>
       }
       top={any && <PageTabs label="Pages" options={TABS} value={tab} onChange={setTab} />}

@@ -5,6 +5,7 @@ import { createExhibition, reviseExhibition } from '../../domain/actions/exhibit
 import { sameValue } from '../../domain/records/changes';
 import { exhibitionFields } from '../../domain/records/checks';
 import { datesOf } from '../../domain/records/display';
+import { kindOf, kindTitle } from '../../domain/records/exhibitionKind';
 import { WEEKLY_FIELDS } from '../../domain/records/light';
 import { Columns } from '../../ui/layout';
 import { roomSchema, roomText } from '../light/lightForm';
@@ -19,7 +20,7 @@ import { useCollection } from '../shared/session';
 import { PlanVerdict, RevisionNotes, RowVerdict } from './revision';
 import { type Hung, WithMembers } from './WithMembers';
 
-function ExhibitionForm({ hung }: { hung: Hung | null }): ReactElement {
+function ExhibitionForm({ hung, isNewRoom = false }: { hung: Hung | null; isNewRoom?: boolean }): ReactElement {
   const navigator = useNavigator();
   const { device, today } = useCollection();
   const [newId] = useState(device.newId);
@@ -52,9 +53,9 @@ function ExhibitionForm({ hung }: { hung: Hung | null }): ReactElement {
       ...roomText(exhibition, null, text),
       name: exhibition?.name ?? '',
       place: exhibition?.place ?? '',
-      start: text.date(exhibition?.start),
+      start: text.date(isNewRoom ? today : exhibition?.start),
       end: text.date(exhibition?.end),
-      openEnded: exhibition?.end === null,
+      openEnded: isNewRoom || exhibition?.end === null,
       endsOwnDates: false,
       onlyFromToday: false,
       allowance: '',
@@ -69,7 +70,7 @@ function ExhibitionForm({ hung }: { hung: Hung | null }): ReactElement {
     WEEKLY_FIELDS.some(name => !sameValue(live[name], exhibition[name]));
   return (
     <BulkPage
-      title={hung ? 'Edit exhibition' : 'New exhibition'}
+      title={exhibition ? `Edit ${kindOf(exhibition)}` : openEnded ? 'New room' : 'New exhibition'}
       saveLabel="Save"
       form={form}
       basis={hung}
@@ -77,7 +78,7 @@ function ExhibitionForm({ hung }: { hung: Hung | null }): ReactElement {
         hung
           ? task.run(
               reviseExhibition(
-                'Exhibition saved',
+                `${kindTitle(changed)} saved`,
                 hung,
                 { changed, endsOwnDates, onlyFromToday },
                 { ...context, allowance },
@@ -96,13 +97,23 @@ function ExhibitionForm({ hung }: { hung: Hung | null }): ReactElement {
       }
       rowDetail={(row, plan) => exhibition && <RowVerdict row={row} plan={plan} exhibition={exhibition} />}
     >
-      <FormText name="name" label="Name" />
+      <FormText
+        name="name"
+        label="Name"
+        hint={isNewRoom ? 'Objects with this as their location can then be added together.' : undefined}
+      />
       <FormText name="place" label="Place" />
       <Columns least={160}>
         <FormDate name="start" label="Start date" />
         {!openEnded && <FormDate name="end" label="End date" />}
       </Columns>
-      <FormCheckbox name="openEnded" label="Until further notice" detail="For a permanent room." />
+      {!isNewRoom && (
+        <FormCheckbox
+          name="openEnded"
+          label="Until further notice"
+          detail="With no end date, it is a permanent room."
+        />
+      )}
       <DisplayHoursField />
       <RoomFields dates={live && datesOf(live)} />
       {relights && (
@@ -120,6 +131,6 @@ export function ExhibitionEditor({ route: { params } }: RouteProps<'ExhibitionEd
   return params?.exhibitionId ? (
     <WithMembers id={params.exhibitionId}>{hung => <ExhibitionForm hung={hung} />}</WithMembers>
   ) : (
-    <ExhibitionForm hung={null} />
+    <ExhibitionForm hung={null} isNewRoom={params?.kind === 'room'} />
   );
 }

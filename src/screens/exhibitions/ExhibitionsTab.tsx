@@ -1,9 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { needsNextPeriod } from '../../domain/planning/checklist';
+import { kindTitle } from '../../domain/records/exhibitionKind';
 import type { Exhibition } from '../../domain/records/records';
 import { checklistVerdict, exhibitionDates } from '../../formats/wording/checklist';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Ruled } from '../../ui/layout';
 import { Empty, Flag } from '../../ui/notices';
 import { List, Screen } from '../../ui/Screen';
@@ -23,7 +24,7 @@ const ExhibitionRow = observer(function ExhibitionRow({ exhibition }: { exhibiti
   return (
     <Ruled onPress={() => navigate('ExhibitionDetail', { exhibitionId: exhibition.id })}>
       <Text kind="label" colour="muted">
-        {[timing, exhibition.place].filter(Boolean).join('  ·  ')}
+        {[kindTitle(exhibition), timing, exhibition.place].filter(Boolean).join('  ·  ')}
       </Text>
       <Text kind="title">{exhibition.name}</Text>
       <Hint>{exhibitionDates(exhibition, show)}</Hint>
@@ -42,27 +43,28 @@ const ExhibitionRow = observer(function ExhibitionRow({ exhibition }: { exhibiti
 export const ExhibitionsTab = observer(function ExhibitionsTab(): ReactElement {
   const { library, today } = useCollection();
   const { navigate } = useNavigator();
-  const create = (): void => navigate('ExhibitionEditor');
+  const create = (
+    <>
+      <Button grow label="New room" onPress={() => navigate('ExhibitionEditor', { kind: 'room' })} />
+      <Button grow kind="primary" label="New exhibition" onPress={() => navigate('ExhibitionEditor')} />
+    </>
+  );
   const isClosed = ({ end }: Exhibition): number => Number(end !== null && end < today);
   if (!library.exhibitions.length) {
     return (
-      <Screen title="Exhibitions">
+      <Screen title="Exhibitions and rooms">
         <Empty
           icon="exhibitions"
           title="No exhibitions yet"
           text="Plan a show or a permanent room once, and check, extend and log all its objects together."
         >
-          <Button kind="primary" label="New exhibition" onPress={create} />
+          {create}
         </Empty>
       </Screen>
     );
   }
   return (
-    <Screen
-      title="Exhibitions"
-      actions={<IconButton icon="add" label="New exhibition" onPress={create} />}
-      scrollsItself
-    >
+    <Screen title="Exhibitions and rooms" footer={create} scrollsItself>
       <List
         items={[...library.exhibitions].sort((a, b) => isClosed(a) - isClosed(b))}
         keyOf={({ id }) => id}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { planRotation } from '../../domain/actions/rotation';
 import { checkDateOrder } from '../../domain/records/checks';
+import { kindOf } from '../../domain/records/exhibitionKind';
 import { WEEKDAY_NAMES } from '../../domain/records/light';
 import { requiredText } from '../../domain/records/values';
 import { Columns } from '../../ui/layout';
@@ -85,8 +86,8 @@ function Planner({ hung, step: { ids, kept, goBack } }: { hung: Hung; step: Seco
       }}
     >
       <Hint>
-        Each object in turn gets the longest stay that fits. Each that is already in this show gives up its planned days
-        from the start date.
+        Each object in turn gets the longest stay that fits. Each that is already in this {kindOf(exhibition)} gives up
+        its planned days from the start date.
       </Hint>
       <Columns>
         <FormText name="spot" label="Spot" placeholder="North wall" />

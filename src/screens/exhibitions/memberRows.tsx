@@ -7,12 +7,19 @@ import { marginsText, memberVerdict } from '../../formats/wording/checklist';
 import { brighterSentences, unsureSentence } from '../../formats/wording/verdict';
 import { Bar } from '../../ui/bars';
 import { Checkbox } from '../../ui/choices';
-import { Inline, Ruled } from '../../ui/layout';
+import { Inline, Ruled, Stack } from '../../ui/layout';
 import { Flag } from '../../ui/notices';
+import { Tap } from '../../ui/Tap';
 import { Hint, Text } from '../../ui/Text';
+import { RemedyButtons } from '../rooms/RemedyButtons';
 import { OUTSIDE, useNavigator } from '../routes';
 import { ObjectLabel } from '../shared/ObjectLabel';
 import { useCollection } from '../shared/session';
+
+/** Its case and spot. The page already names the room. */
+function placeOf({ displays, spot }: Member): string {
+  return [...new Set([displays[displays.length - 1]!.caseName, spot])].filter(Boolean).join(', ');
+}
 
 export const ChecklistRow = observer(function ChecklistRow({
   member,
@@ -30,21 +37,26 @@ export const ChecklistRow = observer(function ChecklistRow({
   const day = obstacles[0]?.day ?? Math.min(Math.max(today, dates.start), dates.end);
   const periodId = ledger.periods.find(period => contains(period, day))?.id ?? OUTSIDE;
   return (
-    <Ruled onPress={() => navigate('ObjectDetail', { objectId: ledger.object.id, periodId, page: 'entries' })}>
-      <ObjectLabel object={ledger.object} />
-      <Flag tone={memberFits(member) ? 'green' : 'red'} text={memberVerdict(member, today, show)} />
-      <Hint>
-        {`${show.level(member.lux)} · ${show.range(dates)} · ${show.luxHours(member.dose)}${isOngoing(dates) ? ' so far' : ''}`}
-      </Hint>
-      {unsure ? <Flag text={unsure} /> : null}
-      {margins && (
-        <Text kind="small">
-          {`Latest end: ${latest} · Level that fits${dates.start < today ? ' from today' : ''}: ${level}`}
-        </Text>
-      )}
-      {brighterSentences(member.brighter, ledger.policy, show).map(text => (
-        <Hint key={text}>{text}</Hint>
-      ))}
+    <Ruled>
+      <Tap onPress={() => navigate('ObjectDetail', { objectId: ledger.object.id, periodId, page: 'entries' })}>
+        <Stack gap="xs">
+          <ObjectLabel object={ledger.object} place={placeOf(member)} />
+          <Flag tone={memberFits(member) ? 'green' : 'red'} text={memberVerdict(member, today, show)} />
+          <Hint>
+            {`${show.level(member.lux)} · ${show.range(dates)} · ${show.luxHours(member.dose)}${isOngoing(dates) ? ' so far' : ''}`}
+          </Hint>
+          {unsure ? <Flag text={unsure} /> : null}
+          {margins && (
+            <Text kind="small">
+              {`Latest end: ${latest} · Level that fits${dates.start < today ? ' from today' : ''}: ${level}`}
+            </Text>
+          )}
+          {brighterSentences(member.brighter, ledger.policy, show).map(text => (
+            <Hint key={text}>{text}</Hint>
+          ))}
+        </Stack>
+      </Tap>
+      {!memberFits(member) && <RemedyButtons member={member} exhibition={exhibition} />}
     </Ruled>
   );
 });
@@ -97,11 +109,11 @@ export function MemberCheckbox({
   chosen: readonly string[];
   onChange: (chosen: string[]) => void;
 }): ReactElement {
-  const { id, accessionNo, title, location } = member.ledger.object;
+  const { id, accessionNo, title } = member.ledger.object;
   return (
     <Checkbox
       label={title}
-      detail={[accessionNo, member.spot ?? location].filter(Boolean).join(' · ')}
+      detail={[accessionNo, placeOf(member)].filter(Boolean).join(' · ')}
       checked={chosen.includes(id)}
       onChange={checked => onChange(checked ? [...chosen, id] : chosen.filter(other => other !== id))}
     />

@@ -5,6 +5,7 @@ import { goesWithoutPeriods } from '../../domain/limits/judge';
 import { standing } from '../../domain/limits/standing';
 import type { Ledger } from '../../domain/records/ledger';
 import { warningsOf } from '../../formats/wording/verdict';
+import { whereItHangs } from '../../formats/wording/whereabouts';
 import { Button } from '../../ui/Button';
 import { Inline, Ruled, Stack } from '../../ui/layout';
 import { Flag } from '../../ui/notices';
@@ -17,6 +18,11 @@ import { useCollection } from '../shared/session';
 
 const TIMING = { current: '', next: 'next period ', past: 'ended period ' };
 
+function withoutPeriodText(ledger: Ledger): string {
+  if (ledger.object.needsNoAllowance) return 'Needs no allowance';
+  return goesWithoutPeriods(ledger) ? `Limited by its policy, ${ledger.policy!.name}` : 'No budget period';
+}
+
 export const ObjectRow = observer(function ObjectRow({
   ledger,
   askEnded,
@@ -24,7 +30,7 @@ export const ObjectRow = observer(function ObjectRow({
   ledger: Ledger;
   askEnded: boolean;
 }): ReactElement {
-  const { show, today } = useCollection();
+  const { show, today, library } = useCollection();
   const { navigate } = useNavigator();
   const objectId = ledger.object.id;
   const stands = standing(ledger, today);
@@ -42,7 +48,7 @@ export const ObjectRow = observer(function ObjectRow({
     <Ruled>
       <Tap onPress={() => navigate('ObjectDetail', { objectId })}>
         <Stack gap="xs">
-          <ObjectLabel object={ledger.object} />
+          <ObjectLabel object={ledger.object} place={whereItHangs(ledger, library.exhibitions, today)} />
           {shown ? (
             <BudgetLine
               forecast={shown.forecast}
@@ -50,9 +56,7 @@ export const ObjectRow = observer(function ObjectRow({
               show={show}
             />
           ) : (
-            <Hint>
-              {goesWithoutPeriods(ledger) ? `Limited by its policy, ${ledger.policy!.name}` : 'No budget period'}
-            </Hint>
+            <Hint>{withoutPeriodText(ledger)}</Hint>
           )}
           {state ? (
             <Text kind="label" colour="accent">

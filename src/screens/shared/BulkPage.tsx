@@ -7,6 +7,7 @@ import { type ActionContext, Refusal, sameValue } from '../../domain/records/cha
 import { mapped } from '../../domain/work';
 import { correctionSentences, effectsOf, leftOutText, lossSentence } from '../../formats/wording/changes';
 import type { Show } from '../../formats/wording/show';
+import { whereItHangs } from '../../formats/wording/whereabouts';
 import type { Queries } from '../../state/listing';
 import type { Task } from '../../state/task';
 import { Ruled } from '../../ui/layout';
@@ -87,7 +88,7 @@ export function BulkPage<In extends FieldValues, Out, Plan extends BulkPlan>(
 ): ReactElement {
   const { form, plan, basis, after, summary, rowDetail, listAll, single, saveLabel, children, ...page } = props;
   const collection = useCollection();
-  const { show, today } = collection;
+  const { show, today, library } = collection;
   const confirmPlan = useConfirmedPlan();
   const values = useLiveValues(form);
   const inputs = useMemo(() => [values, basis], [values, basis]);
@@ -170,7 +171,12 @@ export function BulkPage<In extends FieldValues, Out, Plan extends BulkPlan>(
           const effects = isWaiting(row) ? row.refusal!.message : effectsOf(row, today, show).join(' · ');
           return (
             <Ruled>
-              {!single && <ObjectLabel object={row.after.object} />}
+              {!single && (
+                <ObjectLabel
+                  object={row.after.object}
+                  place={whereItHangs(row.before ?? row.after, library.exhibitions, today)}
+                />
+              )}
               {effects ? <Hint>{effects}</Hint> : null}
               {isIncomplete(row) && !isWaiting(row) && <Flag tone="plum" text={leftOutText(row)} />}
               {loss && <Flag tone="plum" text={lossSentence(loss, show)} />}

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import type { MuseumObject } from '../../domain/records/records';
 import { Text } from '../../ui/Text';
 
-/** As on a gallery label: the number small above the title. */
-export function ObjectLabel({ object }: { object: MuseumObject }): ReactElement {
+/** As on a gallery label: the number small above the title. `place` stands in for its location. */
+export function ObjectLabel({ object, place }: { object: MuseumObject; place?: string | null }): ReactElement {
   return (
     <View>
       <Text kind="label" colour="muted" numberOfLines={1}>
-        {[object.accessionNo, object.location].filter(Boolean).join('  ·  ')}
+        {[object.accessionNo, place ?? object.location].filter(Boolean).join('  ·  ')}
       </Text>
       <Text kind="title" numberOfLines={2}>
         {object.title}

@@ -62,6 +62,8 @@ interface Props {
   /** A third way, for objects that are not in the collection yet. */
   readonly newObjects?: ReactNode;
   readonly numbered?: boolean;
+  /** A ready-made choice, above the rest. */
+  readonly shortcut?: ReactNode;
 }
 
 /** Fills the body of a page that scrolls itself. */
@@ -69,6 +71,7 @@ export function ObjectPicker({
   picking: { picks, setPicks, ids, unknown },
   newObjects,
   numbered,
+  shortcut,
 }: Props): ReactElement {
   const { queries } = useCollection();
   const start = useTask();
@@ -86,6 +89,7 @@ export function ObjectPicker({
   const ways = ['Search', 'Paste numbers', ...(newObjects ? ['New objects'] : [])];
   const header = (
     <>
+      {shortcut}
       <Segmented
         label="How to choose"
         options={ways.map(label => ({ label, value: label }))}
