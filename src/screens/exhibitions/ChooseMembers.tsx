@@ -6,7 +6,7 @@ import type { Id } from '../../domain/records/values';
 import { exhibitionReport } from '../../formats/report/exhibitionReport';
 import { Button } from '../../ui/Button';
 import { List } from '../../ui/Screen';
-import type { RouteProps } from '../routes';
+import { type RouteProps, useNavigator } from '../routes';
 import { BulkPage } from '../shared/BulkPage';
 import { useAppForm, useLeaveGuard } from '../shared/Form';
 import { Page } from '../shared/Page';
@@ -36,6 +36,7 @@ export function MemberChooser({
 }): ReactElement {
   const { show } = useCollection();
   const [chosen, setChosen] = useState(initial);
+  const { goBack } = useNavigator();
   useLeaveGuard(unsaved);
   const { exhibition, members } = hung;
   const all = chosen.length === members.length;
@@ -45,7 +46,7 @@ export function MemberChooser({
       title={title}
       overline={exhibition.name}
       scrollsItself
-      onBack={onBack}
+      onBack={onBack ?? goBack}
       footer={
         <Button
           grow

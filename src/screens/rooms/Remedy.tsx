@@ -95,7 +95,6 @@ function RemedyForm({ hung, params }: { hung: Hung; params: Routes['Remedy'] }):
       form={form}
       basis={basis}
       changed={ids.length > 0}
-      listAll
       plan={async (values, queries, given, task): Promise<RemedyPlan | SwapPlan> => {
         if (!members.length) throw new Refusal('Nothing here needs a remedy');
         const context = { ...given, allowance: values.allowance, lightUnit: show.options.lightUnit };

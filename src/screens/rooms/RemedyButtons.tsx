@@ -26,9 +26,9 @@ export function RemedyButtons({ member, exhibition }: { member: Member; exhibiti
   ];
   const target = { exhibitionId: exhibition.id, objectId: member.ledger.object.id };
   return offers.length ? (
-    <Inline>
+    <Inline gap="l">
       {offers.map(({ how, label }) => (
-        <Button key={how} grow label={label} onPress={() => navigate('Remedy', { ...target, how })} />
+        <Button key={how} kind="quiet" label={label} onPress={() => navigate('Remedy', { ...target, how })} />
       ))}
     </Inline>
   ) : null;
