@@ -59,7 +59,7 @@ function ObjectForm({ ledger }: { ledger: Ledger | null }): ReactElement {
             );
             return all.filter(({ value }) => value);
           }),
-        }).transform(typed => ({ needsNoAllowance: false, blueWool: null, ...object, ...typed })),
+        }),
         objectFields,
       ),
     () => ({

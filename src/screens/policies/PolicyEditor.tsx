@@ -33,7 +33,7 @@ export function PolicyEditor({ route: { params } }: RouteProps<'PolicyEditor'>):
           rollingDays: count,
           restDays: count,
           lifetimeDose: dose,
-        }).transform(typed => ({ blueWool: null, source: null, ...typed })),
+        }),
         policyFields,
       ),
     ({ dose, count, limit }) => ({
