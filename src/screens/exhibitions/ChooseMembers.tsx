@@ -6,9 +6,9 @@ import type { Id } from '../../domain/records/values';
 import { exhibitionReport } from '../../formats/report/exhibitionReport';
 import { Button } from '../../ui/Button';
 import { List } from '../../ui/Screen';
-import type { RouteProps } from '../routes';
+import { type RouteProps, useNavigator } from '../routes';
 import { BulkPage } from '../shared/BulkPage';
-import { useAppForm } from '../shared/Form';
+import { useAppForm, useLeaveGuard } from '../shared/Form';
 import { Page } from '../shared/Page';
 import { useCollection } from '../shared/session';
 import { useSharing } from '../sharing/useSharing';
@@ -20,15 +20,24 @@ export function MemberChooser({
   hung,
   title,
   verb,
+  initial = [],
+  unsaved = false,
+  onBack,
   onDone,
 }: {
   hung: Hung;
   title: string;
   verb: string;
+  initial?: Id[];
+  /** The form that it was opened from holds input. */
+  unsaved?: boolean;
+  onBack?: () => void;
   onDone: (members: Member[]) => void;
 }): ReactElement {
   const { show } = useCollection();
-  const [chosen, setChosen] = useState<Id[]>([]);
+  const [chosen, setChosen] = useState(initial);
+  const { goBack } = useNavigator();
+  useLeaveGuard(unsaved);
   const { exhibition, members } = hung;
   const all = chosen.length === members.length;
   const done = (): void => onDone(members.filter(({ ledger }) => chosen.includes(ledger.object.id)));
@@ -37,6 +46,7 @@ export function MemberChooser({
       title={title}
       overline={exhibition.name}
       scrollsItself
+      onBack={onBack ?? goBack}
       footer={
         <Button
           grow
