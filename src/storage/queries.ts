@@ -79,6 +79,17 @@ export class Queries {
     return [...new Map(names.map(name => [uniqueKey(name), name])).values()];
   }
 
+  /** The objects whose whole location is this, whatever its letter case. */
+  async idsAt(location: string): Promise<Id[]> {
+    const all = await this.database.read(sql =>
+      sql.values<string>('SELECT DISTINCT location FROM objects WHERE location IS NOT NULL'),
+    );
+    return this.inOrder(
+      'SELECT id FROM objects WHERE location IN (SELECT value FROM json_each(?))',
+      JSON.stringify(all.filter(each => uniqueKey(each) === uniqueKey(location))),
+    );
+  }
+
   idsInExhibition(exhibitionId: Id): Promise<Id[]> {
     return this.inOrder('SELECT object_id FROM displays WHERE exhibition_id = ?', exhibitionId);
   }

@@ -38,7 +38,7 @@ import { NotNow } from './world';
 
 // What a user does to an exhibition. The model does all that was asked, except for what the plan names as left out.
 
-function anyHanging(world) {
+export function anyHanging(world) {
   const exhibition = world.one(world.collection.library.exhibitions);
   return { exhibition, ledgers: world.ledgers.filter(ledger => displaysIn(ledger, exhibition).length) };
 }
@@ -60,7 +60,7 @@ function revise(world, plan, before, changed, { endsOwnDates, onlyFromToday }) {
   }
 }
 
-function hang(object, exhibition, { start, end, lux, spot }) {
+export function hang(object, exhibition, { start, end, lux, spot }) {
   const dates = { start: start ?? exhibition.start, end: modelEnd(end ?? exhibition.end) };
   const fields = { ...exhibition, ...dates, displayLux: lux, readOn: null, measuredTotal: null };
   addDisplay(object, fields, { room: exhibition.id, spot, follows: end === null, opensWith: start === null });

@@ -5,6 +5,7 @@ import type { Hundredths } from '../quantities';
 import { change, Refusal } from '../records/changes';
 import { closureDays, sortedDays } from '../records/datedLight';
 import { datesOf, displaysIn } from '../records/display';
+import { kindOf, kindTitle } from '../records/exhibitionKind';
 import type { Ledger } from '../records/ledger';
 import type { Exhibition, ExhibitionFields } from '../records/records';
 import { mapped, type Work } from '../work';
@@ -86,8 +87,8 @@ export function* planExhibitionStep(
   const { today } = context;
   const dates = datesOf(exhibition);
   const day = values.day!;
-  const isRoom = exhibition.end === null;
-  const done = (what: string): string => `${isRoom ? 'Room' : 'Exhibition'} ${what}`;
+  const isRoom = kindOf(exhibition) === 'room';
+  const done = (what: string): string => `${kindTitle(exhibition)} ${what}`;
   const demand = (met: boolean, message: string, field = 'day'): void => {
     if (!met) throw new Refusal(message, field);
   };

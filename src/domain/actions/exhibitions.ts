@@ -6,6 +6,7 @@ import type { Hundredths } from '../quantities';
 import { type ActionContext, attempt, change, changedRows, Refusal, sameValue } from '../records/changes';
 import { checked, exhibitionFields } from '../records/checks';
 import { datesOf, displaysIn, type WholeDisplay } from '../records/display';
+import { kindOf, kindTitle } from '../records/exhibitionKind';
 import type { Ledger } from '../records/ledger';
 import type { Exhibition, ExhibitionFields, MuseumObject } from '../records/records';
 import type { Id } from '../records/values';
@@ -39,7 +40,7 @@ export function createExhibition(id: Id, input: ExhibitionFields, context: Actio
   const fields = checked(exhibitionFields, input);
   checkLength(fields, null, context.today);
   const created = { ...fields, id, caseOrder: [], createdAt: context.now, updatedAt: context.now };
-  return bulkPlan('Exhibition saved', [], context, [change('exhibitions', null, created)]);
+  return bulkPlan(`${kindTitle(fields)} saved`, [], context, [change('exhibitions', null, created)]);
 }
 
 /** The rows, with `instead` in place of each that would put a second object into a spot. The earlier row keeps it. */
@@ -144,7 +145,7 @@ export function* removeObjects(
   context: ActionContext,
 ): Work<BulkPlan> {
   const rows = yield* mapped(ledgers, ledger => bulkRow(ledger, held => leave(held, exhibition, keepsPast, context)));
-  return bulkPlan('Removed from the exhibition', rows, context);
+  return bulkPlan(`Removed from the ${kindOf(exhibition)}`, rows, context);
 }
 
 /** The display that a reading of this date is about: the one that was up, or else the next. */

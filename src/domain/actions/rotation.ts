@@ -6,6 +6,7 @@ import type { Hundredths } from '../quantities';
 import { Refusal } from '../records/changes';
 import { ENTRY_TOO_LONG } from '../records/checks';
 import { datesOf } from '../records/display';
+import { kindOf } from '../records/exhibitionKind';
 import type { Ledger } from '../records/ledger';
 import { type BulkPlan, bulkPlan, bulkRow, type BulkRow } from './bulk';
 import type { PlanContext } from './days';
@@ -47,7 +48,10 @@ export function planRotation(
 ): Rotation {
   const { changeover } = request;
   if (request.start < exhibition.start || request.end > datesOf(exhibition).end)
-    throw new Refusal('Choose dates within the exhibition', request.start < exhibition.start ? 'start' : 'end');
+    throw new Refusal(
+      `Choose dates within the ${kindOf(exhibition)}`,
+      request.start < exhibition.start ? 'start' : 'end',
+    );
   if (request.end > lastPossibleEnd(request.start, request.start)) throw new Refusal(ENTRY_TOO_LONG, 'end');
   const waiting = request.objects.map(({ ledger, lux }) => {
     const freed = freedFrom(ledger, exhibition, request.start, context);

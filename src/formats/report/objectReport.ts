@@ -22,6 +22,7 @@ import { historyText } from '../wording/history';
 import { timeOpenSentence } from '../wording/parts';
 import type { Show } from '../wording/show';
 import { approvalText, describeLimit, forecastFigures, outsideFigures, verdictOf } from '../wording/verdict';
+import { whereaboutsLines } from '../wording/whereabouts';
 import { cumulativeChart } from './chart';
 import { type Content, lines, markup, table } from './html';
 import { figureColumns, type ReportContext, reportPage, verdictBox } from './page';
@@ -132,7 +133,7 @@ export function objectReport(
     history && historySection(history, show),
   ];
   const facts = [
-    object.location && `Location: ${object.location}`,
+    ...whereaboutsLines(ledger, context.exhibitions ?? [], today),
     ...object.details.map(({ name, value }) => `${name}: ${value}`),
     object.notes,
   ];

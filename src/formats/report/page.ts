@@ -1,5 +1,5 @@
 import type { Day } from '../../domain/day';
-import type { PaperSize } from '../../domain/records/records';
+import type { Exhibition, PaperSize } from '../../domain/records/records';
 import type { Show } from '../wording/show';
 import type { Verdict } from '../wording/verdict';
 import { type Content, lines, Markup, markup } from './html';
@@ -9,6 +9,8 @@ export interface ReportContext {
   readonly show: Show;
   readonly today: Day;
   readonly paperSize: PaperSize;
+  /** To say where an object hangs. */
+  readonly exhibitions?: readonly Exhibition[];
 }
 
 export const INK = {

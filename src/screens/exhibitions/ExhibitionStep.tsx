@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { exhibitionStepDefaults, planExhibitionStep } from '../../domain/actions/exhibitionSteps';
+import { kindOf } from '../../domain/records/exhibitionKind';
 import { exhibitionDates } from '../../formats/wording/checklist';
 import { Button } from '../../ui/Button';
 import { Columns, Inline } from '../../ui/layout';
@@ -59,7 +60,7 @@ function StepForm({ hung, step }: { hung: Hung; step: Step }): ReactElement {
   const isRange = useWatch({ control: form.control, name: 'lastDay' }) !== '';
   return (
     <BulkPage
-      title={(exhibition.end === null && ROOM_TITLES[step]) || words.title}
+      title={(kindOf(exhibition) === 'room' && ROOM_TITLES[step]) || words.title}
       overline={exhibition.name}
       saveLabel={isRange ? 'Add closure' : words.save}
       form={form}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { BulkPlan, BulkRow } from '../../domain/actions/bulk';
 import type { RevisionPlan } from '../../domain/actions/exhibitions';
 import { memberFits, memberOf } from '../../domain/planning/checklist';
+import { kindOf } from '../../domain/records/exhibitionKind';
 import type { Exhibition } from '../../domain/records/records';
 import { checklistVerdict, memberVerdict } from '../../formats/wording/checklist';
 import { Flag, Notice } from '../../ui/notices';
@@ -27,7 +28,7 @@ export function RevisionNotes({ plan }: { plan: BulkPlan | RevisionPlan }): Reac
       {plan.outlasting > 0 && (
         <FormCheckbox
           name="endsOwnDates"
-          label={`End ${show.count(plan.outlasting, 'object')} with the ${plan.revision.before.end === null ? 'room' : 'exhibition'} too`}
+          label={`End ${show.count(plan.outlasting, 'object')} with the ${kindOf(plan.revision.before)} too`}
           detail="They have a later end date of their own, which they keep otherwise."
         />
       )}

@@ -1,12 +1,19 @@
 import type { ReactElement } from 'react';
-import type { MuseumObject } from '../../domain/records/records';
+import type { Ledger } from '../../domain/records/ledger';
+import { whereaboutsLines } from '../../formats/wording/whereabouts';
 import { Section } from '../../ui/layout';
 import { Hint, Text } from '../../ui/Text';
+import { useCollection } from '../shared/session';
 
-export function AboutObject({ object }: { object: MuseumObject }): ReactElement | null {
-  return object.location || object.notes || object.details.length ? (
+export function AboutObject({ ledger }: { ledger: Ledger }): ReactElement | null {
+  const { library, today } = useCollection();
+  const { object } = ledger;
+  const whereabouts = whereaboutsLines(ledger, library.exhibitions, today);
+  return whereabouts.length || object.notes || object.details.length ? (
     <Section title="About this object" gap="xs">
-      {object.location ? <Text>{object.location}</Text> : null}
+      {whereabouts.map(line => (
+        <Text key={line}>{line}</Text>
+      ))}
       {object.details.map(({ name, value }) => (
         <Text key={name}>
           <Text colour="muted">{name}: </Text>

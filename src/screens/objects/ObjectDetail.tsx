@@ -105,7 +105,7 @@ const Detail = observer(function Detail({
             <Button label="Add entry" onPress={() => navigator.navigate('EntryEditor', { objectId })} />
           )}
         </Empty>
-        <AboutObject object={ledger.object} />
+        <AboutObject ledger={ledger} />
       </Page>
     );
   }

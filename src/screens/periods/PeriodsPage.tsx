@@ -73,7 +73,7 @@ export const PeriodsPage = observer(function PeriodsPage({
           show={show}
         />
       </Section>
-      <AboutObject object={object} />
+      <AboutObject ledger={ledger} />
     </Body>
   );
 });

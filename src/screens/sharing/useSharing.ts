@@ -141,7 +141,11 @@ export function useSharing(): Sharing {
       run(async task => {
         const { show, today, library } = collection;
         const { paperSize } = library.settings;
-        return prepareReport({ name: named(name), paperSize, html: await html({ show, today, paperSize }, task) });
+        return prepareReport({
+          name: named(name),
+          paperSize,
+          html: await html({ show, today, paperSize, exhibitions: library.exhibitions }, task),
+        });
       }),
   };
 }
