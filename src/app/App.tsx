@@ -10,6 +10,7 @@ import { Session } from '../state/session';
 import { DialogProvider } from '../ui/dialogs';
 import { Empty, Loading } from '../ui/notices';
 import { Screen } from '../ui/Screen';
+import { DarkContext } from '../ui/theme';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Navigation } from './Navigation';
 
@@ -47,19 +48,22 @@ const Content = observer(function Content({
 export function App(): ReactElement {
   const [session] = useState(() => new Session(thisDevice()));
   const [elsewhere, setElsewhere] = useState(false);
+  const dark = useColorScheme() === 'dark';
   useEffect(() => {
     void claimStorage().then(claimed => (claimed ? session.open() : setElsewhere(true)));
     return () => void session.close();
   }, [session]);
   return (
     <SafeAreaProvider>
-      <StatusBar barStyle={useColorScheme() === 'dark' ? 'light-content' : 'dark-content'} />
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <SessionContext value={session}>
-        <DialogProvider>
-          <ErrorBoundary>
-            <Content session={session} elsewhere={elsewhere} />
-          </ErrorBoundary>
-        </DialogProvider>
+        <DarkContext value={dark}>
+          <DialogProvider>
+            <ErrorBoundary>
+              <Content session={session} elsewhere={elsewhere} />
+            </ErrorBoundary>
+          </DialogProvider>
+        </DarkContext>
       </SessionContext>
     </SafeAreaProvider>
   );

@@ -1,4 +1,5 @@
-import { Platform, type TextStyle, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { Platform, type TextStyle } from 'react-native';
 
 const LIGHT = {
   ground: '#F5F6F8',
@@ -46,8 +47,11 @@ const DARK: Colours = {
   plumTint: '#30192F',
 };
 
+/** A context, since that also reaches a list that is hidden while the scheme changes. */
+export const DarkContext = createContext(false);
+
 export function useColours(): Colours {
-  return useColorScheme() === 'dark' ? DARK : LIGHT;
+  return useContext(DarkContext) ? DARK : LIGHT;
 }
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
