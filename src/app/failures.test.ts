@@ -94,3 +94,19 @@ test('nor from an exhibition’s forms and bulk changes', async () => {
   await taps('Actions', 'Delete exhibition');
   await saveOnFullDisk('Delete');
 });
+
+test('a round says when its figures cannot be kept on the device, and keeps them once there is room', async () => {
+  await importTable(user, printList([50000, 50000]));
+  await newExhibition(user, '1 Apr 2027', '31 May 2027');
+  await addAllObjects(user, 2);
+  await taps('Actions', 'Reading round');
+  fillDisk();
+  await user.fill('Reading for P.1', '40');
+  await user.see(/^These figures could not be kept/);
+  freeDisk();
+  await user.fill('Reading for P.2', '30');
+  await user.seeNo(/^These figures could not be kept/);
+  await user.restart();
+  await taps(['Exhibitions', 'tab'], /Prints/, 'Go on with the round');
+  await user.holds('Reading for P.1', '40');
+});

@@ -1,11 +1,12 @@
 import { uniqueKey } from '../accession';
 import { type Day, overlaps } from '../day';
 import { lastPossibleEnd } from '../limits/judge';
+import { displayRead } from '../planning/round';
 import { checkSpotsFree, newTenancies, tenanciesOf } from '../planning/spots';
 import type { Hundredths } from '../quantities';
 import { type ActionContext, attempt, change, changedRows, Refusal, sameValue } from '../records/changes';
 import { checked, exhibitionFields } from '../records/checks';
-import { datesOf, displaysIn, type WholeDisplay } from '../records/display';
+import { datesOf, displaysIn } from '../records/display';
 import type { Ledger } from '../records/ledger';
 import type { Exhibition, ExhibitionFields, MuseumObject } from '../records/records';
 import type { Id } from '../records/values';
@@ -39,7 +40,9 @@ export function createExhibition(id: Id, input: ExhibitionFields, context: Actio
   const fields = checked(exhibitionFields, input);
   checkLength(fields, null, context.today);
   const created = { ...fields, id, caseOrder: [], createdAt: context.now, updatedAt: context.now };
-  return bulkPlan('Exhibition saved', [], context, [change('exhibitions', null, created)]);
+  return bulkPlan(fields.end === null ? 'Room saved' : 'Exhibition saved', [], context, [
+    change('exhibitions', null, created),
+  ]);
 }
 
 /** The rows, with `instead` in place of each that would put a second object into a spot. The earlier row keeps it. */
@@ -144,13 +147,7 @@ export function* removeObjects(
   context: ActionContext,
 ): Work<BulkPlan> {
   const rows = yield* mapped(ledgers, ledger => bulkRow(ledger, held => leave(held, exhibition, keepsPast, context)));
-  return bulkPlan('Removed from the exhibition', rows, context);
-}
-
-/** The display that a reading of this date is about: the one that was up, or else the next. */
-export function displayRead(ledger: Ledger, exhibition: Exhibition, day: Day): WholeDisplay {
-  const displays = displaysIn(ledger, exhibition);
-  return displays.find(({ end }) => end >= day) ?? displays[displays.length - 1]!;
+  return bulkPlan(`Removed from the ${exhibition.end === null ? 'room' : 'exhibition'}`, rows, context);
 }
 
 export function readingRound(
@@ -170,5 +167,6 @@ export function readingRound(
   const refused = rows.find(row => row.refusal);
   if (refused)
     throw new Refusal(`${refused.after.object.accessionNo}: ${refused.refusal!.message}`, refused.refusal!.field);
-  return bulkPlan(levels.length === 1 ? '1 reading saved' : `${levels.length} readings saved`, rows, context);
+  const what = `${reading.spotCheck ? 'spot check' : 'reading'}${levels.length === 1 ? '' : 's'}`;
+  return bulkPlan(`${levels.length} ${what} saved`, rows, context);
 }
