@@ -1,11 +1,12 @@
 import { uniqueKey } from '../accession';
 import { type Day, overlaps } from '../day';
 import { lastPossibleEnd } from '../limits/judge';
+import { displayRead } from '../planning/round';
 import { checkSpotsFree, newTenancies, tenanciesOf } from '../planning/spots';
 import type { Hundredths } from '../quantities';
 import { type ActionContext, attempt, change, changedRows, Refusal, sameValue } from '../records/changes';
 import { checked, exhibitionFields } from '../records/checks';
-import { datesOf, displaysIn, type WholeDisplay } from '../records/display';
+import { datesOf, displaysIn } from '../records/display';
 import { kindOf, kindTitle } from '../records/exhibitionKind';
 import type { Ledger } from '../records/ledger';
 import type { Exhibition, ExhibitionFields, MuseumObject } from '../records/records';
@@ -148,12 +149,6 @@ export function* removeObjects(
   return bulkPlan(`Removed from the ${kindOf(exhibition)}`, rows, context);
 }
 
-/** The display that a reading of this date is about: the one that was up, or else the next. */
-export function displayRead(ledger: Ledger, exhibition: Exhibition, day: Day): WholeDisplay {
-  const displays = displaysIn(ledger, exhibition);
-  return displays.find(({ end }) => end >= day) ?? displays[displays.length - 1]!;
-}
-
 export function readingRound(
   exhibition: Exhibition,
   levels: readonly { readonly ledger: Ledger; readonly lux: Hundredths }[],
@@ -171,5 +166,6 @@ export function readingRound(
   const refused = rows.find(row => row.refusal);
   if (refused)
     throw new Refusal(`${refused.after.object.accessionNo}: ${refused.refusal!.message}`, refused.refusal!.field);
-  return bulkPlan(levels.length === 1 ? '1 reading saved' : `${levels.length} readings saved`, rows, context);
+  const what = `${reading.spotCheck ? 'spot check' : 'reading'}${levels.length === 1 ? '' : 's'}`;
+  return bulkPlan(`${levels.length} ${what} saved`, rows, context);
 }
