@@ -78,12 +78,18 @@ export class Collection {
       today: observable,
       revision: observable,
       latest: observableRef,
+      settings: computed,
       show: computed,
     });
   }
 
+  /** Stays the same when only the device's state changes, so that typing a round redraws no other screen. */
+  get settings(): Settings {
+    return this.library.settings;
+  }
+
   get show(): Show {
-    return new Show({ ...this.library.settings, ...this.device.marks });
+    return new Show({ ...this.settings, ...this.device.marks });
   }
 
   context(): ActionContext {

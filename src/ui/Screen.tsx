@@ -1,6 +1,6 @@
-import { LegendList } from '@legendapp/list/react-native';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, type ReactElement, type ReactNode } from 'react';
+import { Activity, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
@@ -87,7 +87,10 @@ export function Screen({
   );
 }
 
+export type ListHandle = LegendListRef;
+
 interface ListProps<T> {
+  readonly ref?: Ref<ListHandle>;
   readonly items: readonly T[];
   readonly keyOf: (item: T, index: number) => string;
   readonly render: (item: T) => ReactElement;
@@ -99,7 +102,7 @@ interface ListProps<T> {
 }
 
 /** Draws only the rows in view. */
-export function List<T>({ items, keyOf, render, version, header, footer, onEnd }: ListProps<T>): ReactElement {
+export function List<T>({ ref, items, keyOf, render, version, header, footer, onEnd }: ListProps<T>): ReactElement {
   // In a browser, a screen under another is `display: none`. LegendList would measure its rows there as 0 high, and draw
   // more and more to fill the view. It measures in effects, which a hidden Activity does not run.
   const hidden = !useIsFocused() && Platform.OS === 'web';
@@ -109,6 +112,7 @@ export function List<T>({ items, keyOf, render, version, header, footer, onEnd }
   return (
     <Activity mode={hidden ? 'hidden' : 'visible'}>
       <LegendList
+        ref={ref}
         data={items}
         extraData={version}
         keyExtractor={keyOf}
@@ -132,7 +136,8 @@ const styles = StyleSheet.create({
   first: { paddingLeft: SPACE.l },
   top: { paddingHorizontal: SPACE.l },
   body: { padding: SPACE.l, gap: SPACE.l },
-  listPart: { paddingTop: SPACE.m, paddingBottom: SPACE.xs, gap: SPACE.m },
+  // In a browser a list's header is in no flex box, so only its margins can centre it.
+  listPart: { marginHorizontal: 'auto', paddingTop: SPACE.m, paddingBottom: SPACE.xs, gap: SPACE.m },
   footer: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s, gap: SPACE.s },
   list: { flex: 1 },
 });

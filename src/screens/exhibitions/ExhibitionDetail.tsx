@@ -14,6 +14,7 @@ import { useDialogs } from '../../ui/dialogs';
 import { Empty, Notice } from '../../ui/notices';
 import { List } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
+import { RoundUnderWay } from '../rounds/RoundUnderWay';
 import { type RouteProps, type Routes, useNavigator } from '../routes';
 import { Page } from '../shared/Page';
 import { useCollection } from '../shared/session';
@@ -126,6 +127,7 @@ const Detail = observer(function Detail(hung: Hung): ReactElement {
       ) : (
         <Empty icon="objects" title="No objects yet" text={`Add objects to see whether they fit in this ${kind}.`} />
       )}
+      <RoundUnderWay exhibitionId={exhibition.id} />
       {due.length > 0 && (
         <Notice
           text={`${show.count(due.length, 'object needs its', 'objects need their')} next period. Light is still counted, but has no allowance without one.`}
