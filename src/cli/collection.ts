@@ -8,7 +8,7 @@ import { finish } from '../domain/work';
 import { isBackup, LineSplitter } from '../formats/backup/backupFile';
 import { type Backup, BackupReader } from '../formats/backup/backupReader';
 import { importTables, omissions, openImport } from '../formats/import/importTables';
-import { unusedHeadings } from '../formats/import/mapping';
+import { unusedHeadings, withBlankDate } from '../formats/import/mapping';
 import { checkFileSize } from '../formats/table/openTables';
 import type { RowCounts } from '../formats/table/table';
 import { type FileProblem, type Options, problemOf, readFile } from './output';
@@ -74,7 +74,9 @@ export class FileCollection {
   }
 
   private async addTables(file: string, options: Options): Promise<void> {
-    const mappings = await openImport(readFile(file, checkFileSize), options);
+    const { readOn } = options;
+    const guesses = await openImport(readFile(file, checkFileSize), options);
+    const mappings = readOn === undefined ? guesses : guesses.map(mapping => withBlankDate(mapping, toIso(readOn)));
     const context = {
       today: options.today,
       now: new Date().toISOString(),
@@ -95,7 +97,10 @@ export class FileCollection {
         sheet: mapping.table.sheet,
         headerRow: mapping.headerRow,
         columns: Object.fromEntries(
-          [...mapping.sources].map(([{ heading }, place]) => [heading, mapping.headings[place as number]!]),
+          [...mapping.sources].map(([{ heading }, place]) => [
+            heading,
+            typeof place === 'number' ? mapping.headings[place]! : place,
+          ]),
         ),
       })),
       unusedSheets: mappings.flatMap(({ used, table }) => (used ? [] : table.sheet!)),

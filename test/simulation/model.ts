@@ -82,6 +82,7 @@ export function addDisplay(object, fields, facts = {}) {
     opensWith: false,
     takenDown: false,
     days: [],
+    readings: [],
   };
   Object.assign(
     display,
@@ -110,6 +111,7 @@ export function setDates(object, display, start, end, rooms) {
     ...display.days,
     ...claimed(object, display, lastDay(display) + 1, end, like(display.days.at(-1))),
   ];
+  keepOwnReadings(display);
 }
 
 export function modelEndOn(object, display, end, rooms) {
@@ -128,10 +130,53 @@ export const modelLogUpTo = (display, last) =>
     () => ({ logged: true }),
   );
 
-export function modelRead(display, { day, lux, applyBack }) {
-  const next = Math.min(...new Set(display.days.map(({ readOn }) => (readOn > day ? readOn : Infinity))));
-  const applies = each => each.day < next && (each.day >= day || (applyBack && !each.logged));
-  changeDays(display, applies, () => ({ lux, readOn: day }));
+const countingOn = (display, day) =>
+  display.readings.filter(each => each.day === day && !each.spotCheck).sort((a, b) => b.lux - a.lux)[0];
+const isTwin = (a, b) =>
+  ['day', 'lux', 'spotCheck'].every(name => a[name] === b[name]) &&
+  ['readBy', 'meter'].every(name => !a[name] || !b[name] || a[name] === b[name]);
+
+/** A display has the readings of its own time, and those that its days have their level from. */
+export function keepOwnReadings(display, after = -Infinity) {
+  const named = new Set(display.days.map(({ readOn }) => readOn));
+  display.readings = display.readings.filter(
+    ({ day, spotCheck }) => (day > after && day <= lastDay(display)) || (!spotCheck && named.has(day)),
+  );
+  return display;
+}
+
+export function modelRead(display, { day, lux, readBy = null, meter = null, spotCheck = false, applyBack }) {
+  const reading = { day, lux, readBy, meter, spotCheck };
+  const twin = display.readings.find(each => isTwin(each, reading));
+  const isHighest = !spotCheck && lux > (countingOn(display, day)?.lux ?? -1);
+  const under = dayOf(display, Math.max(day, firstDay(display))) ?? display.days.at(-1);
+  const planned = under.readOn ? countingOn(display, under.readOn).planned : under.lux;
+  const kept = twin ? { ...twin, readBy: twin.readBy ?? readBy, meter: twin.meter ?? meter } : { ...reading, planned };
+  display.readings = [...display.readings.filter(each => each !== twin), kept];
+  if (spotCheck) return;
+  const next = Math.min(...display.readings.map(each => (each.day > day && !each.spotCheck ? each.day : Infinity)));
+  const applies = each =>
+    each.day < day ? (applyBack && !each.logged) || (isHighest && each.readOn === day) : isHighest && each.day < next;
+  const level = { lux: countingOn(display, day).lux, readOn: day };
+  changeDays(display, applies, () => level);
+}
+
+/** Corrects a reading or, with null, removes it. */
+export function modelChangeReading(display, mistaken, given) {
+  const old = display.readings.find(each => isTwin(each, mistaken));
+  const inPlace = given?.day === old.day && given.spotCheck === old.spotCheck;
+  display.readings = display.readings.filter(each => each !== old && !(inPlace && isTwin(each, given)));
+  if (inPlace) display.readings.push({ ...old, ...given });
+  const eve = dayOf(display, old.day - 1);
+  const earlier = display.readings.filter(each => !each.spotCheck && each.day < old.day).map(({ day }) => day);
+  const levelOn = ({ day }) => {
+    if (countingOn(display, old.day)) return { lux: countingOn(display, old.day).lux };
+    if (day >= old.day && earlier.length && eve && !eve.readOn) return { lux: eve.lux, readOn: null };
+    const before = countingOn(display, Math.max(...earlier.filter(each => each <= day)));
+    return before ? { lux: before.lux, readOn: before.day } : { lux: old.planned, readOn: null };
+  };
+  changeDays(display, ({ readOn }) => !old.spotCheck && readOn === old.day, levelOn);
+  if (given && !inPlace) modelRead(display, given);
 }
 
 /** What is left of a display is one display for each unbroken run. */
@@ -156,6 +201,7 @@ export function modelRemoveDays(object, display, doomed) {
       takenDown: closes && display.takenDown,
     };
   });
+  parts.forEach((part, index) => keepOwnReadings(part, index ? lastDay(parts[index - 1]) : -Infinity));
   object.displays.splice(object.displays.indexOf(display), 1, ...parts);
   return parts;
 }

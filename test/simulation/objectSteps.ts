@@ -2,9 +2,8 @@ import assert from 'node:assert/strict';
 import { deletePeriod } from '../../src/domain/actions/deletePeriod';
 import { offeredSteps, planDisplayStep, stepDefaults } from '../../src/domain/actions/displaySteps';
 import { AS_TYPED, saveEntry } from '../../src/domain/actions/entries';
-import { ledgerChanges } from '../../src/domain/actions/ledgerEdit';
+import { ledgerChanges, replaceEntries } from '../../src/domain/actions/ledgerEdit';
 import { assignPolicy, deletePolicy, savePolicy } from '../../src/domain/actions/library';
-import { replaceEntries } from '../../src/domain/actions/ledgerEdit';
 import { importLogger, removeImportedLoggerDays, unlinkLogger } from '../../src/domain/actions/loggers';
 import { newLedger } from '../../src/domain/actions/objects';
 import { renewPeriods, savePeriod, withPeriodsFor } from '../../src/domain/actions/periods';
@@ -33,6 +32,7 @@ import {
   dayOf,
   FAR,
   firstDay,
+  keepOwnReadings,
   lastDay,
   modelEnd,
   modelEndOn,
@@ -55,7 +55,7 @@ const POLICIES = [
   { periodAllowance: toDose(60_000), periodMonths: 6 },
 ];
 
-function anyDisplayOf(world) {
+export function anyDisplayOf(world) {
   const ledger = world.one(world.ledgers.filter(({ entries }) => entries.length));
   const display = world.one(displaysOf(ledger));
   return { ledger, display, object: world.objectOf(ledger), twin: world.twinOf(ledger, display) };
@@ -285,7 +285,7 @@ export const objectSteps = {
     const day = step === 'extend' && world.chance(30) ? NO_END : world.dayNear(200, 300);
     const values = keepsDefaults
       ? defaults
-      : { ...defaults, day, applyBack: world.chance(30), leavesSpot: world.chance(50) };
+      : { ...defaults, day, applyBack: world.chance(30), spotCheck: world.chance(20), leavesSpot: world.chance(50) };
     const take = async () => {
       const plan = planDisplayStep(
         step,
@@ -427,9 +427,12 @@ function replaceRun(world, object, twin, old, request) {
   const joined = newPart(twin, all('days'), all('holidays'), all('events'));
   joined.opensWith = firstDay(joined) === first && twin.opensWith;
   object.displays = [...object.displays.filter(each => !touching.includes(each)), joined];
-  const closing = [...parts.filter(part => !touching.includes(part)), joined]
-    .sort((a, b) => lastDay(a) - lastDay(b))
-    .at(-1);
+  const pieces = [...parts.filter(part => !touching.includes(part)), joined].sort((a, b) => lastDay(a) - lastDay(b));
+  pieces.forEach((piece, index) => {
+    piece.readings = twin.readings;
+    keepOwnReadings(piece, index ? lastDay(pieces[index - 1]) : -Infinity);
+  });
+  const closing = pieces.at(-1);
   const keepsEnd = lastDay(closing) === last;
   closing.follows = keepsEnd ? twin.follows : lastDay(closing) === FAR && room?.end === null;
   closing.takenDown = keepsEnd && twin.takenDown && !(old.status === 'logged' && fields.status === 'planned');

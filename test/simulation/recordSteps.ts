@@ -6,15 +6,18 @@ import { commandFigures } from '../../src/cli/forecast';
 import { AS_TYPED, saveEntry } from '../../src/domain/actions/entries';
 import { timelineOf } from '../../src/domain/dose/timeline';
 import { Refusal } from '../../src/domain/records/changes';
+import { displaysOf } from '../../src/domain/records/display';
+import { readingsOf } from '../../src/domain/records/readingsOf';
 import { finish } from '../../src/domain/work';
 import { csvLines } from '../../src/formats/export/csv';
 import { LEDGER_HEADER as EXPORT_HEADER, ledgerRows } from '../../src/formats/export/ledgerRows';
-import { WorkbookWriter } from '../../src/formats/export/workbook';
+import { READING_SHEET_HEADER, readingSheetRows } from '../../src/formats/export/readingRows';
 import { importTables, openImport } from '../../src/formats/import/importTables';
 import { changesOf } from '../../src/formats/import/mergeTables';
 import { UNSAVED_TABLES } from '../../src/storage/migrations';
 import { aTask, backupText, openSession, readBackup } from '../collection';
 import { dump, storage } from '../phone/sqlite';
+import { workbookOf } from '../tables';
 import { checkJson } from './checks';
 import { anyEntry } from './light';
 import {
@@ -36,7 +39,7 @@ import { NotNow } from './world';
 
 const LAST_TODAY = FIRST_TODAY + 5 * 366;
 
-async function imported(world, content, ledgers, replace = false) {
+export async function imported(world, content, ledgers, replace = false) {
   const { policies } = world.collection.library;
   const merge = await importTables(
     { mappings: await openImport(Buffer.from(content)), answers: {}, replace },
@@ -90,14 +93,24 @@ export const recordSteps = {
   async exportAndImport(world) {
     const rows = world.ledgers.flatMap(ledger => ledgerRows(ledger, world.context()));
     if (!rows.length) throw new NotNow();
-    const book = new WorkbookWriter();
-    const file = world.chance(70)
-      ? csvLines([EXPORT_HEADER, ...rows])
-      : Buffer.concat([book.startSheet('Ledger', EXPORT_HEADER), book.addRows(rows), book.end()].flat());
+    const isWorkbook = world.chance(50);
+    const file = isWorkbook
+      ? workbookOf({
+          Ledger: [EXPORT_HEADER, ...rows],
+          Readings: [READING_SHEET_HEADER, ...world.ledgers.flatMap(each => readingSheetRows(each))],
+        })
+      : csvLines([EXPORT_HEADER, ...rows]);
     const [fresh, again] = [await imported(world, file, []), await imported(world, file, world.ledgers)];
     assert.deepEqual([fresh.problems, again.problems, again.changes], [[], [], []]);
     for (const { after } of fresh.edits) {
       const held = world.ledgers.find(({ object }) => object.accessionNo === after.object.accessionNo);
+      const read = ledger =>
+        new Set(
+          displaysOf(ledger)
+            .flatMap(readingsOf)
+            .map(({ day, lux, spotCheck }) => `${day} ${lux} ${spotCheck}`),
+        );
+      if (isWorkbook) assert.deepEqual(read(after), read(held));
       // A table does not say where one display ends and a touching one begins, which moves how far an ongoing one is planned.
       const horizon = ledger => timelineOf(ledger, world.today).stretches.at(-1)?.end;
       if (horizon(after) === horizon(held))
@@ -137,6 +150,7 @@ export const recordSteps = {
           return {
             week,
             lux: fields.displayLux,
+            readOn: each.lux === fields.displayLux ? each.readOn : null,
             logged: fields.status === 'logged',
             byHand: byHandAfter(each, week, world.model.rooms.get(twin.room)),
           };

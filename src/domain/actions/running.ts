@@ -1,24 +1,13 @@
-import {
-  type DateRange,
-  type Day,
-  earliest,
-  FIRST_DAY,
-  intersection,
-  isOngoing,
-  NO_END,
-  onwardsFrom,
-  rangeText,
-  upTo,
-} from '../day';
+import { type DateRange, type Day, FIRST_DAY, isOngoing, NO_END, onwardsFrom, upTo } from '../day';
 import type { Hundredths } from '../quantities';
 import { type ActionContext, Refusal } from '../records/changes';
-import { checked, entryFields } from '../records/checks';
 import { displayOf, displaysOf, type WholeDisplay } from '../records/display';
 import type { Ledger } from '../records/ledger';
 import type { Display, Entry } from '../records/records';
 import type { Id } from '../records/values';
 import { editDays, placed, type PlanContext, redated, removeDays, roomOfDisplay } from './days';
 import { patchDisplay } from './ledgerEdit';
+import { addReading, applyBackFrom } from './readings';
 import { OWN_END, settled } from './settle';
 
 /** Steps on a whole display, however periods, readings and logging have cut it. */
@@ -32,9 +21,6 @@ export interface Reading {
   /** Apply it from the first unlogged day instead of from `day`. */
   readonly applyBack: boolean;
 }
-
-/** A level is often read while a show is hung. Much earlier than that, the date is a slip. */
-const HANGING_DAYS = 60;
 
 export function logDays(ledger: Ledger, entries: readonly Entry[], day: Day, context: ActionContext): Ledger {
   if (day > context.today) throw new Refusal('Days after today cannot be logged', 'day');
@@ -50,23 +36,9 @@ export function logUpTo(ledger: Ledger, id: Id, day: Day, context: ActionContext
 
 /** It sets the level until the next reading. On logged days that is a correction, which changes no status or typed total. */
 export function applyReading(ledger: Ledger, id: Id, reading: Reading, context: ActionContext): Ledger {
-  const { day, lux, readBy, meter, applyBack } = reading;
-  const { today, showDate } = context;
-  const display = displayOf(ledger, id);
-  const { entries } = display;
-  if (day > today) throw new Refusal('A reading cannot be dated after today', 'day');
-  if (day > display.end || day < Math.min(display.start, today) - HANGING_DAYS)
-    throw new Refusal(`It was not on display then: its dates are ${rangeText(display, showDate)}`, 'day');
-  const next = earliest(...entries.map(({ readOn }) => (readOn !== null && readOn > day ? readOn : null)));
-  const days = intersection(display, { start: day, end: next === null ? NO_END : next - 1 });
-  if (!days) throw new Refusal(`The reading of ${showDate(next!)} is later, and holds for all its days`, 'day');
-  const read = (part: Entry): Entry => ({
-    ...part,
-    ...checked(entryFields, { ...part, displayLux: lux, readOn: day, readBy, meter }),
-  });
-  const onwards = editDays(ledger, entries, days, read, context);
-  const unlogged = applyBack ? displayOf(onwards, id).entries.filter(({ status }) => status === 'planned') : [];
-  return settled(editDays(onwards, unlogged, upTo(day - 1), read, context), context);
+  const { day, lux, readBy, meter, spotCheck = false, applyBack } = reading;
+  const added = addReading(ledger, id, { day, lux, readBy, meter, spotCheck }, context);
+  return applyBack && !spotCheck ? applyBackFrom(added, id, day, context) : added;
 }
 
 /** How a display ends once its own action has given it this last day, or none. */

@@ -5,6 +5,7 @@ import {
   type DateRange,
   type Day,
   dayCount,
+  FIRST_DAY,
   isOngoing,
   joined,
   NO_END,
@@ -15,6 +16,7 @@ import { MAX_ENTRY_DAYS } from '../quantities';
 import type { ActionContext } from '../records/changes';
 import { displayOf, overlapping } from '../records/display';
 import { byCreation, byId, groupBy, type Ledger } from '../records/ledger';
+import type { LightReading } from '../records/reading';
 import type { Display, Entry, Period } from '../records/records';
 import type { Id } from '../records/values';
 import { nextSequence, replaceEntries } from './ledgerEdit';
@@ -62,6 +64,18 @@ function inPeriods(ledger: Ledger, context: ActionContext): Ledger {
   return replaceEntries(ledger, unsettled, cut, context);
 }
 
+/**
+ * The readings that belong to these entries of a display: those since `after`, and any that they have their level from.
+ * One from after the last day goes, since the object was not up then.
+ */
+function readingsFor({ readings }: Display, entries: readonly Entry[], after = FIRST_DAY - 1): readonly LightReading[] {
+  const { end } = entries[entries.length - 1]!;
+  const own = readings.filter(
+    ({ day, spotCheck }) => (day > after && day <= end) || (!spotCheck && entries.some(({ readOn }) => readOn === day)),
+  );
+  return own.length === readings.length ? readings : own;
+}
+
 /** A display is unbroken, so days taken from its middle leave two. One that has no days left goes. */
 function unbroken(ledger: Ledger, context: ActionContext): Ledger {
   const parts = groupBy(ledger.entries, entry => entry.displayId);
@@ -69,12 +83,13 @@ function unbroken(ledger: Ledger, context: ActionContext): Ledger {
   const displays = ledger.displays.flatMap(display => {
     const entries = parts.get(display.id)?.sort(byStart) ?? [];
     const runs = joined(entries);
-    if (runs.length === 1) return display;
+    if (runs.length === 1 && readingsFor(display, entries) === display.readings) return display;
     return runs.map((run, index): Display => {
       const id = index ? context.newId() : display.id;
       for (const entry of within(entries, run)) if (index) moves.set(entry.id, id);
       const startsWithExhibition = display.startsWithExhibition && !index;
-      return { ...display, ...(index < runs.length - 1 && OWN_END), id, startsWithExhibition };
+      const readings = readingsFor(display, within(entries, run), runs[index - 1]?.end);
+      return { ...display, ...(index < runs.length - 1 && OWN_END), id, startsWithExhibition, readings };
     });
   });
   const movedEntries = ledger.entries.filter(({ id }) => moves.has(id));

@@ -3,6 +3,7 @@ import { displaysOf } from '../records/display';
 import { pick } from '../records/field';
 import type { Ledger } from '../records/ledger';
 import { isOnDisplay } from '../records/light';
+import { inReadingOrder, isSameReading } from '../records/reading';
 import type { Display, Entry } from '../records/records';
 import type { Id } from '../records/values';
 
@@ -23,7 +24,14 @@ export function withTouchingJoined(ledger: Ledger, mayJoin: (earlier: Id, later:
       byEve.delete(key);
       into.set(display.id, id);
       records.delete(display.id);
-      records.set(id, { ...records.get(id)!, ...pick(display, ['ending', 'takenDown', 'review']) });
+      const first = records.get(id)!;
+      const later = display.readings.filter(reading => !first.readings.some(each => isSameReading(each, reading)));
+      records.set(id, {
+        ...first,
+        ...pick(display, ['ending', 'takenDown', 'review']),
+        caseName: display.caseName ?? first.caseName,
+        readings: inReadingOrder([...first.readings, ...later]),
+      });
     }
     if (!display.takenDown) byEve.set(keyOf(display, display.last, display.end), display.id);
   }

@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { type DateRange, NO_END, toIso } from '../day';
 import type { Loss } from '../dose/received';
-import { type Change, sameValue } from './changes';
+import { type Change, type ChangeTo, sameValue } from './changes';
 import type { Fields } from './field';
 import { RECORDS } from './records';
-import { STORED, type StoredCell, storedCell } from './stored';
+import { STORED, type StoredCell, storedCell, type StoredRow } from './stored';
 import { type Id, type Timestamp, VALID } from './values';
 
 export const HISTORY_COLUMNS = ['object_id', 'policy_id', 'at', 'undo', 'kind', 'subject', 'action', 'fields'];
+
+/** A stored reading's date, level, reader, meter and spot-check mark. */
+const READ_CELLS = 5;
 
 const cell = z.custom<StoredCell>();
 
@@ -17,7 +20,7 @@ export const historyEvent = z.tuple([
   VALID.id.nullable(),
   VALID.timestamp,
   z.literal([0, 1]),
-  z.enum(['periods', 'entries', 'policies', 'objects', 'received']),
+  z.enum(['periods', 'entries', 'policies', 'objects', 'readings', 'received']),
   z.string(),
   z.enum(['added', 'changed', 'deleted']),
   z.array(z.tuple([z.string(), cell, cell])),
@@ -61,11 +64,30 @@ export function lossEvent({ objectId, dose, days }: Loss, { at, undo }: Occasion
   return [objectId, null, at, undo ? 1 : 0, 'received', days ? datesText(days) : '', 'deleted', [['dose', dose, null]]];
 }
 
+/** Only the readings that went and those that came, since a display may have hundreds. */
+function readingsEvent(
+  { before, after }: ChangeTo<'displays'>,
+  { at, undo }: Omit<Occasion, 'policyName'>,
+): HistoryEvent | null {
+  if (before?.readings === after?.readings) return null;
+  const column = STORED.displays.columns.find(({ field }) => field === 'readings')!;
+  const [old, now] = [before, after].map(display => {
+    const rows = (display ? storedCell(display, column) : []) as StoredRow[];
+    return new Map(rows.map(row => row.slice(0, READ_CELLS)).map(row => [JSON.stringify(row), row]));
+  }) as [Map<string, StoredRow>, Map<string, StoredRow>];
+  const went = [...old].filter(([key]) => !now.has(key)).map(([, row]) => row);
+  const came = [...now].filter(([key]) => !old.has(key)).map(([, row]) => row);
+  if (!went.length && !came.length) return null;
+  const action = !went.length ? 'added' : came.length ? 'changed' : 'deleted';
+  return [(after ?? before)!.objectId, null, at, undo ? 1 : 0, 'readings', '', action, [['readings', went, came]]];
+}
+
 /**
- * What a change adds to the history: periods, logged entries, policies and their assignment. Planned entries are recorded
+ * What a change adds to the history: periods, logged entries, readings, policies and their assignment. Planned entries are recorded
  * where their object loses light that it had received.
  */
 export function historyOf(change: Change, { at, undo, policyName }: Occasion, losesLight = false): HistoryEvent | null {
+  if (change.table === 'displays') return readingsEvent(change, { at, undo });
   const subject = subjectOf(change, losesLight);
   if (subject === null) return null;
   const { table, before, after } = change;

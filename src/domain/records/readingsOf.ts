@@ -1,12 +1,19 @@
 import type { WholeDisplay } from './display';
-import type { LightReading } from './reading';
+import { inReadingOrder, type LightReading } from './reading';
 
 /** A display's readings in date order, with those that came as an entry's own "read on". */
 export function readingsOf({ readings, entries }: WholeDisplay): LightReading[] {
   const all = [...readings];
+  const dates = new Set(readings.flatMap(({ day, spotCheck }) => (spotCheck ? [] : day)));
   for (const { readOn: day, displayLux: lux, readBy, meter } of entries) {
-    if (day !== null && !all.some(other => other.day === day && !other.spotCheck))
-      all.push({ day, lux, readBy, meter, spotCheck: false });
+    if (day === null || dates.has(day)) continue;
+    dates.add(day);
+    all.push({ day, lux, readBy, meter, spotCheck: false });
   }
-  return all.sort((a, b) => a.day - b.day);
+  return inReadingOrder(all);
+}
+
+/** Some day has its level from this reading. None has once a later reading or an edit has taken them all. */
+export function setsLevel({ entries }: WholeDisplay, { day, lux, spotCheck }: LightReading): boolean {
+  return !spotCheck && entries.some(({ readOn, displayLux }) => readOn === day && displayLux === lux);
 }

@@ -1,9 +1,17 @@
 import { searchKey } from '../../domain/accession';
 import type { FieldKind, Fields } from '../../domain/records/field';
+import type { LightReading } from '../../domain/records/reading';
 import { RECORDS } from '../../domain/records/records';
 import { OTHER_HEADINGS } from './otherHeadings';
 
-export type Group = 'object' | 'period' | 'entry' | 'policy';
+export type Group = 'object' | 'period' | 'entry' | 'policy' | 'reading';
+
+/** What a row in a table of readings can say. */
+export interface ReadingRow extends Partial<LightReading> {
+  readonly caseName?: string;
+  /** It is listed, and leaves the levels as the ledger has them. */
+  readonly recordOnly?: boolean;
+}
 
 export interface LedgerColumn {
   readonly group: Group;
@@ -34,6 +42,29 @@ export const LEDGER_COLUMNS: readonly LedgerColumn[] = [
 ];
 export const POLICY_COLUMNS: readonly LedgerColumn[] = columnsOf('policy', RECORDS.policies);
 
+const readingColumn = (field: keyof ReadingRow, kind: FieldKind, heading: string, required = false): LedgerColumn => ({
+  group: 'reading',
+  field,
+  kind,
+  heading,
+  required,
+});
+
+export const ID_COLUMN = LEDGER_COLUMNS[0]!;
+export const READ_ON_COLUMN = readingColumn('day', 'day', 'Read on', true);
+export const LEVEL_COLUMN = readingColumn('lux', 'lux', 'Display lux', true);
+export const READING_COLUMNS: readonly LedgerColumn[] = [
+  ID_COLUMN,
+  readingColumn('caseName', 'text', 'Case or wall'),
+  READ_ON_COLUMN,
+  LEVEL_COLUMN,
+  readingColumn('readBy', 'text', 'Read by'),
+  readingColumn('meter', 'text', 'Meter'),
+  readingColumn('spotCheck', 'flag', 'Spot check'),
+  readingColumn('plannedLux', 'lux', 'Planned lux'),
+  readingColumn('recordOnly', 'flag', 'Record only'),
+];
+
 /** Without case, accents, punctuation or the many spellings of "number". */
 function headingKey(heading: string): string {
   return searchKey(heading)
@@ -43,7 +74,7 @@ function headingKey(heading: string): string {
 }
 
 const NAMES = new Map(
-  [...LEDGER_COLUMNS, ...POLICY_COLUMNS].map(column => [
+  [...LEDGER_COLUMNS, ...POLICY_COLUMNS, ...READING_COLUMNS].map(column => [
     column,
     [column.heading, ...((OTHER_HEADINGS[column.group] as Record<string, string>)[column.field]?.split('|') ?? [])].map(
       headingKey,
@@ -73,7 +104,6 @@ export function inFootCandles(heading: string): boolean {
   return /\bfc\b|foot.?candle/i.test(heading);
 }
 
-export const ID_COLUMN = LEDGER_COLUMNS[0]!;
 export const DETAIL_PREFIX = 'Detail: ';
 
 export function columnKey({ group, field }: LedgerColumn): string {

@@ -36,9 +36,11 @@ function guessHeader(table: Table): Mapping {
 function* guessIdentifier(mapping: Mapping): Work<Mapping> {
   const ranks = mapping.headings.map(heading => rankOf(ID_COLUMN, heading));
   const places = [...ranks.keys()].filter(place => ranks[place]! < Infinity).sort((a, b) => ranks[a]! - ranks[b]!);
-  if (mapping.holds !== 'ledger' || places.length < 2) return mapping;
-  // A ledger repeats an object for each period and entry.
-  const starts = [...mapping.sources].flatMap(([{ field }, source]) => (field === 'start' ? (source as number) : []));
+  if (mapping.holds === 'policies' || places.length < 2) return mapping;
+  // A table repeats an object for each period, entry or reading.
+  const starts = [...mapping.sources].flatMap(([{ field }, source]) =>
+    field === 'start' || field === 'day' ? (source as number) : [],
+  );
   const candidates = places.map(place => ({ place, filled: 0, seen: new Map<string, number>() }));
   let rows = 0;
   yield* dataRows(mapping, cells => {

@@ -115,7 +115,9 @@ export function matchHeld(ledger: Ledger, row: GivenEntry, whole: EntryFields, c
       ...givenFor(row, part, ledger, today),
       ...('measuredTotal' in row && pick(share(part), ['measuredTotal'])),
     };
-    const after = { ...part, ...inGroup('entry', () => checked(entryFields, { ...part, ...given })) };
+    const unread = row.displayLux !== part.displayLux &&
+      part.readOn !== null && { readOn: null, readBy: null, meter: null };
+    const after = { ...part, ...inGroup('entry', () => checked(entryFields, { ...part, ...unread, ...given })) };
     const room = roomOfDisplay(found(ledger.displays, part.displayId), context);
     return room ? { ...after, editedByHand: editedByHand(after, part, room) } : after;
   };

@@ -50,7 +50,7 @@ export async function importTables(
   { mappings, answers, ...choices }: ImportChoices,
   { policies, ledgersFor, context, run }: ImportHost,
 ): Promise<Imported> {
-  const used = (['policies', 'ledger'] as const).flatMap(holds =>
+  const used = (['policies', 'ledger', 'readings'] as const).flatMap(holds =>
     mappings.filter(each => each.used && each.holds === holds),
   );
   const stops: Problem[] = used.length ? used.flatMap(mappingProblems) : [{ message: 'No sheet is chosen.' }];
@@ -61,7 +61,11 @@ export async function importTables(
   const merge = await run(mergeTables(tables, { ledgers, policies }, choices, context), 'Checking the rows');
   const { imported, unchanged, problems } = merge.counts;
   if (!stops.length && !(imported + unchanged + problems))
-    stops.push({ message: 'This file has no rows under its header.' });
+    stops.push({
+      message: used.every(({ holds }) => holds === 'readings')
+        ? 'No row has a light level.'
+        : 'This file has no rows under its header.',
+    });
   return { ...merge, tables, problems: stops.length ? stops : merge.problems };
 }
 

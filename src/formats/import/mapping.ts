@@ -8,8 +8,11 @@ import {
   ID_COLUMN,
   LEDGER_COLUMNS,
   type LedgerColumn,
+  LEVEL_COLUMN,
   POLICY_COLUMNS,
   rankOf,
+  READ_ON_COLUMN,
+  READING_COLUMNS,
 } from './columns';
 
 /** A column of the file by its place, or one value for all rows. */
@@ -19,7 +22,7 @@ export type Source = number | string;
 export interface Mapping {
   readonly table: Table;
   readonly used: boolean;
-  readonly holds: 'ledger' | 'policies';
+  readonly holds: 'ledger' | 'policies' | 'readings';
   readonly headerRow: number;
   readonly headings: readonly string[];
   readonly sources: ReadonlyMap<LedgerColumn, Source>;
@@ -27,10 +30,14 @@ export interface Mapping {
   readonly details: readonly number[];
   /** Headings that stand twice, so that the user must say which is meant. */
   readonly doubled: readonly string[];
+  /** For readings whose date is blank. */
+  readonly blankDate?: string;
 }
 
+export const TABLE_KINDS = { ledger: 'Objects', readings: 'Readings', policies: 'Policies' };
+
 export function columnsFor({ holds }: Pick<Mapping, 'holds'>): readonly LedgerColumn[] {
-  return holds === 'ledger' ? LEDGER_COLUMNS : POLICY_COLUMNS;
+  return { ledger: LEDGER_COLUMNS, policies: POLICY_COLUMNS, readings: READING_COLUMNS }[holds];
 }
 
 function match(columns: readonly LedgerColumn[], headings: readonly string[]): Pick<Mapping, 'sources' | 'doubled'> {
@@ -59,12 +66,30 @@ function match(columns: readonly LedgerColumn[], headings: readonly string[]): P
   };
 }
 
+/** Levels with no more of an entry or a period, and either a reading's own columns or nothing else beside a title. */
+function suggestsReadings(
+  ledger: Mapping['sources'],
+  readings: Mapping['sources'],
+  headings: readonly string[],
+): boolean {
+  const hasMore = [...ledger.keys()].some(
+    ({ group, required, field }) => group !== 'object' && required && field !== 'displayLux',
+  );
+  const own = [...readings.keys()].filter(({ group }) => group === 'reading');
+  return !hasMore && readings.has(LEVEL_COLUMN) && (own.length > 1 || headings.filter(Boolean).length <= 3);
+}
+
 /** What the headings of this row suggest. */
 export function mappingAt(table: Table, headerRow: number, holds?: Mapping['holds']): Mapping {
   const headings = headingsAt(table, headerRow);
-  const matches = { ledger: match(LEDGER_COLUMNS, headings), policies: match(POLICY_COLUMNS, headings) };
+  const matches = {
+    ledger: match(LEDGER_COLUMNS, headings),
+    policies: match(POLICY_COLUMNS, headings),
+    readings: match(READING_COLUMNS, headings),
+  };
   const hasLimits = [...matches.policies.sources.keys()].some(({ kind }) => kind !== 'text');
-  holds ??= hasLimits && !matches.ledger.sources.has(ID_COLUMN) ? 'policies' : 'ledger';
+  if (hasLimits && !matches.ledger.sources.has(ID_COLUMN)) holds ??= 'policies';
+  holds ??= suggestsReadings(matches.ledger.sources, matches.readings.sources, headings) ? 'readings' : 'ledger';
   const details = headings.flatMap((heading, place) =>
     holds === 'ledger' && heading.startsWith(DETAIL_PREFIX) ? place : [],
   );
@@ -100,9 +125,22 @@ export function reassign(mapping: Mapping, column: LedgerColumn, source: Source 
   return { ...mapping, sources, doubled: mapping.doubled.filter(heading => heading !== column.heading) };
 }
 
+/** Gives this date to the readings that have none. */
+export function withBlankDate(mapping: Mapping, date: string): Mapping {
+  if (mapping.holds !== 'readings') return mapping;
+  return typeof mapping.sources.get(READ_ON_COLUMN) === 'number'
+    ? { ...mapping, blankDate: date }
+    : reassign(mapping, READ_ON_COLUMN, date);
+}
+
 /** Required columns that are lacking, in the groups that the table uses. */
 export function missingColumns(mapping: Mapping): LedgerColumn[] {
-  const used = new Set<Group>(['object', 'policy', ...[...mapping.sources.keys()].map(({ group }) => group)]);
+  const used = new Set<Group>([
+    'object',
+    'policy',
+    'reading',
+    ...[...mapping.sources.keys()].map(({ group }) => group),
+  ]);
   return columnsFor(mapping).filter(
     column => column.required && used.has(column.group) && (mapping.sources.get(column) ?? '') === '',
   );
@@ -123,11 +161,13 @@ export interface Layout extends Pick<Mapping, 'used' | 'holds' | 'details'> {
 }
 
 export function layoutOf({ used, holds, details, sources }: Mapping): Layout {
+  // The next round is read on another day.
+  const lasting = [...sources].filter(([column, source]) => column !== READ_ON_COLUMN || typeof source === 'number');
   return {
     used,
     holds,
     details,
-    sources: Object.fromEntries([...sources].map(([column, source]) => [columnKey(column), source])),
+    sources: Object.fromEntries(lasting.map(([column, source]) => [columnKey(column), source])),
   };
 }
 

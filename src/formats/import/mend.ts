@@ -4,7 +4,7 @@ import { type ExportCell, exportCell } from '../export/ledgerRows';
 import { LONGEST_CELL, type Sheet } from '../export/workbook';
 import { type Cell, textOf } from '../table/table';
 import { DETAIL_PREFIX, inFootCandles, type LedgerColumn } from './columns';
-import { columnsFor, detailName, type Mapping, unusedPlaces } from './mapping';
+import { columnsFor, detailName, type Mapping, TABLE_KINDS, unusedPlaces } from './mapping';
 import { cellAt, cellReader } from './rows';
 import type { Scalars } from './values';
 
@@ -61,7 +61,7 @@ export function sheetToMend(mapping: Mapping, scalars: Scalars, rows: readonly B
     ...unusedPlaces(mapping).map(place => copy(`Not used: ${headings[place]}`, place)),
   ];
   return {
-    name: `${mapping.holds === 'ledger' ? 'Objects' : 'Policies'}${number > 1 ? ` ${number}` : ''}`,
+    name: `${TABLE_KINDS[mapping.holds]}${number > 1 ? ` ${number}` : ''}`,
     header: columns.map(([heading]) => heading),
     rows: rows.map(row => columns.map(([, cell]) => cell(row))),
   };

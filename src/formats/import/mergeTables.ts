@@ -123,12 +123,14 @@ export function* mergeTables(
     const addRow = (values: RowValues): boolean => {
       if (values.policy) return addPolicy(values.policy as { name: string });
       const key = uniqueKey(values.object!.accessionNo as string);
+      if (values.reading && !drafts.has(key) && !heldLedgers.has(key))
+        throw new RowRefusal('There is no object with this number.', 'object', 'accessionNo');
       const mark = `${Boolean(values.object!.title)} ${key}`;
       if (listed?.has(mark)) throw new RowRefusal(REPEATED, 'object', 'accessionNo');
       listed?.add(mark);
       if (values.object!.policyId) translatePolicy(values.object!);
       const draft = drafts.get(key) ?? new ObjectDraft(heldLedgers.get(key) ?? null);
-      const isNews = draft.add(values, context);
+      const isNews = values.reading ? draft.read(values.reading, context) : draft.add(values, context);
       drafts.set(key, draft);
       return isNews;
     };

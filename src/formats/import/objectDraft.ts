@@ -24,8 +24,10 @@ import {
 } from '../../domain/records/records';
 import type { Detail, Id } from '../../domain/records/values';
 import { quoted } from '../table/table';
+import type { ReadingRow } from './columns';
 import { type GivenEntry, matchHeld } from './heldDays';
 import { checkAgrees, disagreement, inGroup, RowRefusal } from './mergeFields';
+import { withReadingRow } from './mergeReading';
 import type { RowValues } from './rows';
 
 const NO_TITLE = '(no title)';
@@ -78,6 +80,15 @@ export class ObjectDraft {
     this.named = { title: this.named?.title ?? named.title, policyId: this.named?.policyId ?? named.policyId };
     if (period) this.givenPeriods.push(period);
     return ledger !== before || this.added.length > entries;
+  }
+
+  /** Readings come after all other rows, so they find the displays whole. False if the row said nothing new. */
+  read(row: ReadingRow, context: MergeContext): boolean {
+    if (this.added.length) this.edited = this.finish(context);
+    this.added.length = 0;
+    const before = this.edited!;
+    this.edited = withReadingRow(before, row, context);
+    return this.edited !== before;
   }
 
   private withObject(given: GivenObject, named: NonNullable<ObjectDraft['named']>, context: MergeContext): Ledger {

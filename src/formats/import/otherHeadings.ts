@@ -1,4 +1,5 @@
-import type { Entry, MuseumObject, Period, Policy } from '../../domain/records/records';
+import type { LightReading } from '../../domain/records/reading';
+import type { Display, Entry, MuseumObject, Period, Policy } from '../../domain/records/records';
 
 type Others<T> = Partial<Record<keyof T, string>>;
 
@@ -8,6 +9,7 @@ export const OTHER_HEADINGS: {
   period: Others<Period>;
   entry: Others<Entry>;
   policy: Others<Policy>;
+  reading: Others<LightReading & Display>;
 } = {
   object: {
     accessionNo:
@@ -39,6 +41,13 @@ export const OTHER_HEADINGS: {
     backgroundLux: 'background|background light|background fc|ambient lux',
     measuredTotal: 'measured total',
     note: 'note',
+  },
+  reading: {
+    day: 'date read|reading date|date of reading|measured on|date|datum',
+    lux: 'lux|lux level|light level|display light|display level|display fc|illuminance|lux reading|measured lux|reading',
+    readBy: 'taken by|measured by|reader|initials',
+    meter: 'light meter|instrument',
+    caseName: 'case|wall|showcase|vitrine',
   },
   policy: {
     name: 'policy name|name',

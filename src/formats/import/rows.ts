@@ -5,7 +5,7 @@ import { chunks, type Work } from '../../domain/work';
 import { type DateReading, settleDates } from '../table/dates';
 import { looksLikeNumber, readNumber, settleDecimal } from '../table/numbers';
 import { type Answers, type Cell, isBlank, overrun, type Problem, textOf } from '../table/table';
-import { type Group, inFootCandles, type LedgerColumn } from './columns';
+import { type Group, inFootCandles, type LedgerColumn, LEVEL_COLUMN, READ_ON_COLUMN } from './columns';
 import { columnsFor, detailName, type Mapping, type Source } from './mapping';
 import { readValue, type Scalars } from './values';
 
@@ -36,17 +36,31 @@ function isTotals(cells: readonly Cell[]): boolean {
   );
 }
 
-/** The rows under the header, without repeats of it, rules and lines of totals. `onOther` hears of each one left out. */
+/**
+ * The rows under the header, without repeats of it, rules, lines of totals and readings that were not taken. `onOther`
+ * hears of each one left out.
+ */
 export function dataRows(
-  { table, headerRow, headings }: Mapping,
+  { table, headerRow, headings, sources, blankDate }: Mapping,
   onRow: (cells: readonly Cell[], row: number, fault: string | null) => void,
   onOther?: () => void,
 ): Work<void> {
   const repeatsHeader = (cells: readonly Cell[]): boolean =>
     headings.every((heading, index) => textOf(cells[index]) === heading) && isBlank(cells.slice(headings.length));
+  const [level, date] = [sources.get(LEVEL_COLUMN), sources.get(READ_ON_COLUMN)];
+  const isUnread = (cells: readonly Cell[]): boolean =>
+    typeof level === 'number' && /^[-–—]?$/.test(textOf(cells[level]));
+  const dated = (cells: readonly Cell[]): readonly Cell[] =>
+    blankDate && typeof date === 'number' && !textOf(cells[date])
+      ? Array.from({ length: Math.max(cells.length, date + 1) }, (_, place) =>
+          place === date ? blankDate : (cells[place] ?? ''),
+        )
+      : cells;
   return table.rows((cells, row, fault) => {
-    if (row > headerRow && (fault || !(isDecoration(cells) || isTotals(cells) || repeatsHeader(cells))))
-      onRow(cells, row, fault ?? (table.separator && overrun(cells, headings.length)));
+    const flaw = fault ?? (table.separator && overrun(cells, headings.length));
+    const isOther = (): boolean =>
+      isDecoration(cells) || isTotals(cells) || repeatsHeader(cells) || (!flaw && isUnread(cells));
+    if (row > headerRow && (fault || !isOther())) onRow(dated(cells), row, flaw);
     else if (!isBlank(cells)) onOther?.();
   });
 }

@@ -67,6 +67,13 @@ export function showMoment(at: Timestamp, show: Show): string {
   return `${show.date(localDay(moment))}, ${[moment.getHours(), moment.getMinutes()].map(part => String(part).padStart(2, '0')).join(':')}`;
 }
 
+function readingLine([day, lux, readBy, meter, spotCheck]: StoredRow, show: Show): string {
+  const read = `${showCell(lux!, 'lux', show)} on ${showCell(day!, 'day', show)}`;
+  return [read, spotCheck && 'spot check', readBy && `by ${readBy}`, meter && `with ${meter}`]
+    .filter(Boolean)
+    .join(', ');
+}
+
 const UNDONE = { added: 'restored', changed: 'changed back', deleted: 'removed' };
 
 export function historyText([, , at, undo, kind, subject, action, fields]: HistoryEvent, show: Show): HistoryText {
@@ -76,19 +83,27 @@ export function historyText([, , at, undo, kind, subject, action, fields]: Histo
       .split('/')
       .map(iso => showCell(iso || null, 'lastDay', show))
       .join(' – ');
+  const titleOf = (what: string): string => (undo ? `Undo: ${what} ${UNDONE[action]}` : `${what} ${action}`);
   if (kind === 'received') {
     const lost = `${showCell(fields[0]![1], 'dose', show)} fewer, ${subject ? dates() : 'as prior exposure'}`;
     return { when, title: `${undo ? 'Undo: ' : ''}Received light lowered`, lines: [lost] };
   }
+  if (kind === 'readings') {
+    const [went, came] = fields[0]!.slice(1) as [StoredRow[], StoredRow[]];
+    const what = Math.max(went.length, came.length) > 1 ? 'Readings' : 'Reading';
+    const lines = (rows: StoredRow[], label: string): string[] =>
+      rows.map(row => (action === 'changed' ? label : '') + readingLine(row, show));
+    return { when, title: titleOf(what), lines: [...lines(went, 'Was: '), ...lines(came, 'Now: ')] };
+  }
   const what = {
-    objects: 'Policy assignment',
-    entries: kind === 'entries' && `Entry ${dates()}`,
+    objects: fields.every(([name]) => name === 'policyId') ? 'Policy assignment' : 'Object',
+    entries: kind === 'entries' ? `Entry ${dates()}` : '',
     periods: `Period ${subject}`,
     policies: `Policy ${subject}`,
   }[kind];
   return {
     when,
-    title: undo ? `Undo: ${what} ${UNDONE[action]}` : `${what} ${action}`,
+    title: titleOf(what),
     lines: fields.map(([name, ...cells]) => {
       const recorded = (RECORDS[kind] as Fields)[name];
       const [before, after] = cells.map(cell => showCell(cell, recorded?.kind ?? 'text', show));

@@ -5,16 +5,17 @@ import { planDisplayStep, stepDefaults } from '../../domain/actions/displaySteps
 import { fitOf } from '../../domain/limits/fit';
 import { displayOf, type WholeDisplay } from '../../domain/records/display';
 import type { Ledger } from '../../domain/records/ledger';
+import { readingsOf } from '../../domain/records/readingsOf';
 import { lightSummary } from '../../formats/wording/entryText';
 import { Hint } from '../../ui/Text';
 import type { RouteProps, Routes } from '../routes';
 import { BulkPage } from '../shared/BulkPage';
-import { useAppForm } from '../shared/Form';
+import { useAppForm, useLiveValues } from '../shared/Form';
 import { FormCheckbox, FormDate, FormLastDay, FormLevel } from '../shared/formFields';
 import { WithDisplay } from '../shared/Page';
 import { useCollection } from '../shared/session';
 import { FitNotice } from './FitNotice';
-import { READING_TEXT, ReadingFields, readingSchema } from './readingForm';
+import { READING_TEXT, ReadingFields, ReadingFlags, readingSchema, SpotCheckField } from './readingForm';
 
 type Step = Routes['DisplayStep']['step'];
 
@@ -45,12 +46,21 @@ const StepForm = observer(function StepForm({
         z.object({
           day: (grows ? read.lastDay : read.date).required,
           lux: step === 'reading' ? read.level.required : read.level.orNull,
+          spotCheck: z.boolean(),
           leavesSpot: z.boolean(),
           allowance: read.dose.orNull,
         }),
       ),
-    text => ({ ...READING_TEXT, day: text.date(day), lux: text.level(null), leavesSpot, allowance: '' }),
+    text => ({
+      ...READING_TEXT,
+      day: text.date(day),
+      lux: text.level(null),
+      spotCheck: false,
+      leavesSpot,
+      allowance: '',
+    }),
   );
+  const typed = useLiveValues(form);
   return (
     <BulkPage
       single
@@ -74,6 +84,10 @@ const StepForm = observer(function StepForm({
       </Hint>
       {grows ? <FormLastDay name="day" label={WORDS[step].date} /> : <FormDate name="day" label={WORDS[step].date} />}
       {step === 'reading' && <FormLevel name="lux" label="Display lux" />}
+      {step === 'reading' && typed && typed.lux !== null && (
+        <ReadingFlags ledger={ledger} readings={readingsOf(display)} reading={{ ...typed, lux: typed.lux }} />
+      )}
+      {step === 'reading' && <SpotCheckField />}
       {step === 'reading' && <ReadingFields />}
       {grows && display.spot !== null && (
         <FormCheckbox

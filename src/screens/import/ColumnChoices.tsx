@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import type { LedgerColumn } from '../../formats/import/columns';
+import { namesOf } from '../../domain/records/field';
+import { type LedgerColumn, READ_ON_COLUMN } from '../../formats/import/columns';
 import {
   columnsFor,
   type Mapping,
@@ -8,8 +9,10 @@ import {
   meaningOf,
   missingColumns,
   reassign,
+  TABLE_KINDS,
   unusedHeadings,
   unusedPlaces,
+  withBlankDate,
   withMeaning,
 } from '../../formats/import/mapping';
 import { columnLetters } from '../../formats/table/pointing';
@@ -89,6 +92,13 @@ export function ColumnChoices({
         })}
       />
       {inView.map(choice)}
+      {typeof sources.get(READ_ON_COLUMN) === 'number' && (
+        <TextField
+          label="Date for rows that have none"
+          value={mapping.blankDate ?? ''}
+          onChangeText={text => onChange(withBlankDate(mapping, text), true)}
+        />
+      )}
       {unused.length > 0 && <Hint>Not used: {unusedHeadings(mapping).join(', ')}</Hint>}
       {holds === 'ledger' && unused.length + details.length > 0 && (
         <Checkbox
@@ -101,10 +111,7 @@ export function ColumnChoices({
       <Disclosure label="Fill in other columns">
         <Segmented
           label="This table holds"
-          options={[
-            { value: 'ledger' as const, label: 'Objects' },
-            { value: 'policies' as const, label: 'Policies' },
-          ]}
+          options={namesOf(TABLE_KINDS).map(value => ({ value, label: TABLE_KINDS[value] }))}
           value={holds}
           onChange={chosen => onChange(mappingAt(table, headerRow, chosen))}
         />

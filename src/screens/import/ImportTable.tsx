@@ -86,7 +86,7 @@ export function ImportTable(): ReactElement {
         <Empty
           icon="upload"
           title="Bring your own records"
-          text="An object list, a ledger or a table of policies, as CSV, TSV or an Excel workbook. You see a preview before anything is saved."
+          text="An object list, a ledger, or a table of readings or policies, as CSV, TSV or an Excel workbook. You see a preview before anything is saved."
         >
           <Button kind="primary" label="Choose a file" onPress={pick} />
           <Button label="Share a ledger template" onPress={() => sharing.rows('ledger-template', [LEDGER_TEMPLATE])} />
@@ -166,7 +166,7 @@ export function ImportTable(): ReactElement {
       {input && preview && (preview.replaceable > 0 || input.replace) && (
         <Checkbox
           label="Replace what is already recorded"
-          detail="Where the file gives other values. A blank never erases."
+          detail="Where the file gives other values, or a reading corrects logged days. A blank never erases."
           checked={Boolean(input.replace)}
           onChange={replace => reread({ replace })}
         />

@@ -2,7 +2,9 @@ import { type Day, hasOverlap } from '../../domain/day';
 import { type Loss, lossOf } from '../../domain/dose/received';
 import { unbudgetedDays } from '../../domain/limits/outlook';
 import type { Change } from '../../domain/records/changes';
+import { displaysOf } from '../../domain/records/display';
 import type { Ledger } from '../../domain/records/ledger';
+import { readingsOf } from '../../domain/records/readingsOf';
 import { mapped } from '../../domain/work';
 import { type ImportChoices, importTables, omissions } from '../../formats/import/importTables';
 import { changesOf, type Merge } from '../../formats/import/mergeTables';
@@ -69,12 +71,21 @@ export async function previewImport(choices: ImportChoices, collection: Collecti
     periods: held.reduce((count, ledger) => count + ledger.periods.length, 0),
     entries: held.reduce((count, ledger) => count + ledger.entries.length, 0),
   };
-  const tallies = Object.entries(LABELS).flatMap(([table, label]) => {
+  const tallies = Object.entries(LABELS).flatMap(([table, label]): (readonly [string, Tally])[] => {
     const own = changes.filter(change => change.table === table);
     const updated = own.filter(change => change.before).length;
     const unchanged = before[table as keyof typeof LABELS] - updated;
     return own.length || unchanged ? [[label, { added: own.length - updated, updated, unchanged }] as const] : [];
   });
+  const readingsIn = (side: 'before' | 'after'): number =>
+    merge.edits.reduce(
+      (count, edit) => count + (edit[side] ? displaysOf(edit[side]).flatMap(readingsOf).length : 0),
+      0,
+    );
+  const added = tables.some(({ mapping: { holds } }) => holds === 'readings')
+    ? readingsIn('after') - readingsIn('before')
+    : 0;
+  if (added > 0) tallies.push(['Readings', { added, updated: 0, unchanged: 0 }]);
   // Dates whose day could be a month are the ones worth a look.
   const dates = tables
     .flatMap(table => [...table.dates])

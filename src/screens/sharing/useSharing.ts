@@ -1,9 +1,11 @@
 import { toIso } from '../../domain/day';
+import type { Ledger } from '../../domain/records/ledger';
 import type { Id } from '../../domain/records/values';
 import { chunks } from '../../domain/work';
 import { BYTE_ORDER_MARK, CSV_TYPE, csvLines } from '../../formats/export/csv';
 import { fileName } from '../../formats/export/fileName';
 import { type ExportRow, ledgerTable, POLICY_HEADER, policyRows } from '../../formats/export/ledgerRows';
+import { READING_SHEET_HEADER, readingSheetRows } from '../../formats/export/readingRows';
 import { type Sheet, WORKBOOK_TYPE, WorkbookWriter } from '../../formats/export/workbook';
 import type { ReportContext } from '../../formats/report/page';
 import { HAS_SHARE_SHEET, prepareFile, prepareReport } from '../../platform/files';
@@ -71,19 +73,30 @@ export function useSharing(): Sharing {
   ): void =>
     run(task => prepareFile({ name: `${named(name)}.${extension}`, mimeType, write: put => write(put, task) }), way);
 
+  const eachLedgers = async (
+    { ids }: LedgerExport,
+    task: Task,
+    onPage: (ledgers: Ledger[]) => unknown,
+  ): Promise<void> => {
+    const pages = chunks(await ids(), PAGE);
+    for (const [index, page] of pages.entries()) {
+      await onPage(await collection.queries.ledgers(page));
+      await task.step(index / pages.length);
+    }
+  };
   const eachPage = async (
-    { ids, exhibitionId }: LedgerExport,
+    what: LedgerExport,
     task: Task,
     onHeader: (header: string[]) => unknown,
     onRows: (rows: ExportRow[]) => unknown,
   ): Promise<void> => {
-    const { header, rowsOf } = ledgerTable(await collection.queries.detailNames(), collection.context(), exhibitionId);
+    const { header, rowsOf } = ledgerTable(
+      await collection.queries.detailNames(),
+      collection.context(),
+      what.exhibitionId,
+    );
     await onHeader(header);
-    const pages = chunks(await ids(), PAGE);
-    for (const [index, page] of pages.entries()) {
-      await onRows((await collection.queries.ledgers(page)).flatMap(rowsOf));
-      await task.step(index / pages.length);
-    }
+    await eachLedgers(what, task, ledgers => onRows(ledgers.flatMap(rowsOf)));
   };
 
   return {
@@ -115,6 +128,14 @@ export function useSharing(): Sharing {
             header => putAll(put, book.startSheet('Ledger', header)),
             rows => putAll(put, book.addRows(rows)),
           );
+          let begun = false;
+          await eachLedgers(what, task.begin('Adding the readings'), async ledgers => {
+            const rows = ledgers.flatMap(ledger => readingSheetRows(ledger, what.exhibitionId));
+            if (!rows.length) return;
+            if (!begun) await putAll(put, book.startSheet('Readings', READING_SHEET_HEADER));
+            begun = true;
+            await putAll(put, book.addRows(rows));
+          });
           await putAll(put, [
             ...book.startSheet('Policies', POLICY_HEADER),
             ...book.addRows(policyRows(collection.library.policies)),
