@@ -43,7 +43,11 @@ fileCommand('forecast')
   .description('forecast each object in object lists, ledgers, policy tables or a backup')
   .argument('<file...>', 'CSV, TSV, workbook or backup files, read in order')
   .option('--id-column <name>', 'the column that identifies an object, by heading or letter')
-  .option('--replace', 'let a later file replace what an earlier one says of the same days')
+  .option(
+    '--replace',
+    'let a later file replace what an earlier one says of the same days, or a reading correct logged days',
+  )
+  .option('--read-on <date>', 'the date of readings that have none, as YYYY-MM-DD', isoDate)
   .option('--today <date>', 'the day to forecast from, as YYYY-MM-DD', isoDate)
   .action(async (files, options) => (await import('./forecast')).forecastCommand(files, { today, ...options }));
 

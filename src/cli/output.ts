@@ -9,6 +9,7 @@ export interface Options extends Answers {
   readonly today: Day;
   readonly json?: boolean;
   readonly replace?: boolean;
+  readonly readOn?: Day;
 }
 
 export interface FileProblem extends Problem {

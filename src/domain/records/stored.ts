@@ -67,14 +67,22 @@ const CODECS: Record<FieldKind, Codec> = {
   ],
   readings: [
     (readings: LightReading[]) =>
-      readings.map(({ day, lux, readBy, meter, spotCheck }) => [toIso(day), lux, readBy, meter, Number(spotCheck)]),
+      readings.map(({ day, lux, readBy, meter, spotCheck, plannedLux }) => [
+        toIso(day),
+        lux,
+        readBy,
+        meter,
+        Number(spotCheck),
+        ...(plannedLux === undefined ? [] : [plannedLux]),
+      ]),
     (cells: StoredRow[]) =>
-      cells.map(([day, lux, readBy, meter, spotCheck]) => ({
+      cells.map(([day, lux, readBy, meter, spotCheck, plannedLux]) => ({
         day: readDay(day),
         lux,
         readBy,
         meter,
         spotCheck: spotCheck === 1,
+        ...(plannedLux !== undefined && { plannedLux }),
       })),
     true,
   ],

@@ -54,20 +54,21 @@ export function useLiveValues<In extends FieldValues, Out>({ control, schema }: 
   return useMemo(() => schema.safeParse(typed).data ?? null, [schema, typed]);
 }
 
+export const DISCARD_QUESTION = {
+  title: 'Discard changes?',
+  text: 'What you entered has not been saved.',
+  confirm: 'Discard',
+  cancel: 'Keep editing',
+  destructive: true,
+};
+
 /** Asks before unsaved input is lost. The returned function leaves without asking. */
 export function useLeaveGuard(unsaved: boolean): (go?: () => void) => void {
   const navigator = useNavigator();
   const { confirm } = useDialogs();
   const leaving = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
-    const question = {
-      title: 'Discard changes?',
-      text: 'What you entered has not been saved.',
-      confirm: 'Discard',
-      cancel: 'Keep editing',
-      destructive: true,
-    };
-    if (leaving.current || (await confirm(question))) navigator.dispatch(data.action);
+    if (leaving.current || (await confirm(DISCARD_QUESTION))) navigator.dispatch(data.action);
   });
   useEffect(() => (unsaved ? warnBeforeClosing() : undefined), [unsaved]);
   return (go = navigator.goBack) => {

@@ -18,7 +18,7 @@ export function exportChoices(sharing: Sharing, what: LedgerExport): RowProps[] 
     },
     {
       label: 'Share workbook',
-      detail: 'For Excel, with the policies. Keeps 1985.10 as text.',
+      detail: 'For Excel, with the readings and policies. Keeps 1985.10 as text.',
       icon: 'table',
       onPress: () => sharing.workbook(what, 'share'),
     },
