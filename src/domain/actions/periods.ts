@@ -103,14 +103,19 @@ export function addPeriods(
   return settled(withDrafts(ledger, drafts, context), context);
 }
 
+export function lacksPolicyPeriod({ object, policy, periods }: Ledger): boolean {
+  return !periods.length && !object.needsNoAllowance && Boolean(policy?.periodAllowance);
+}
+
 /** Gives an object that has no period the one that its policy offers for today. */
 export function withPolicyPeriod(ledger: Ledger, context: ActionContext): Ledger {
-  return ledger.periods.length
-    ? ledger
-    : settled(withDrafts(ledger, nextPeriods(ledger, context.today), context), context);
+  return lacksPolicyPeriod(ledger)
+    ? settled(withDrafts(ledger, nextPeriods(ledger, context.today), context), context)
+    : ledger;
 }
 
 export function* renewPeriods(ledgers: readonly Ledger[], approval: Approval, context: ActionContext): Work<BulkPlan> {
   const renew = (ledger: Ledger): Ledger => addPeriods(ledger, nextPeriods(ledger, context.today), approval, context);
-  return bulkPlan('Next periods added', yield* mapped(ledgers, ledger => bulkRow(ledger, renew)), context);
+  const needing = ledgers.filter(({ object }) => !object.needsNoAllowance);
+  return bulkPlan('Next periods added', yield* mapped(needing, ledger => bulkRow(ledger, renew)), context);
 }

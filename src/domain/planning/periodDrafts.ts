@@ -12,12 +12,14 @@ import {
 import type { Dose } from '../quantities';
 import { Refusal } from '../records/changes';
 import type { Ledger } from '../records/ledger';
-import type { Period, PeriodFields } from '../records/records';
+import type { MuseumObject, Period, PeriodFields, Policy } from '../records/records';
 
-/** A period to offer for confirmation. Its allowance is null where neither a policy nor another period gives one. */
+/** A period to offer for confirmation. Its allowance is null where the object needs none, or no policy or period gives one. */
 export interface PeriodDraft extends Omit<PeriodFields, 'allowance'> {
   readonly allowance: Dose | null;
 }
+
+type Basis = Pick<Ledger, 'policy' | 'periods'> & { readonly object: Pick<MuseumObject, 'needsNoAllowance'> };
 
 /** A mistyped year must not make thousands of periods. */
 const MOST_DAYS = 200 * 366;
@@ -39,22 +41,23 @@ export function periodLabel(range: DateRange): string {
   return from === to ? `${from}` : `${from} to ${to}`;
 }
 
-function wholeMonths({ start, end }: DateRange): number | null {
+export function wholeMonths({ start, end }: DateRange): number | null {
   const months = Math.round(dayCount({ start, end }) / 30.44);
   return months > 0 && addMonths(start, months) === end + 1 ? months : null;
 }
 
 /** The policy's length and allowance; failing that the neighbour's. An allowance is never offered for another length. */
-function patternOf({ policy }: Ledger, neighbour: Period | undefined): Pattern {
+function patternOf({ object, policy }: Basis, neighbour: Period | undefined): Pattern {
   const ownMonths = neighbour ? wholeMonths(neighbour) : 12;
   const months = policy?.periodMonths ?? ownMonths;
   const fromPolicy = policy?.periodAllowance ?? null;
+  const allowance = fromPolicy ?? (neighbour && months === ownMonths ? neighbour.allowance : null);
   return {
     step: (anchor, count) =>
       months === null ? anchor + count * dayCount(neighbour!) : addMonths(anchor, count * months),
     months,
-    allowance: fromPolicy ?? (neighbour && months === ownMonths ? neighbour.allowance : null),
-    approvedBy: fromPolicy === null ? null : (policy?.approvedBy ?? null),
+    allowance: object.needsNoAllowance ? null : allowance,
+    approvedBy: fromPolicy === null || object.needsNoAllowance ? null : (policy?.approvedBy ?? null),
   };
 }
 
@@ -64,7 +67,7 @@ function firstAnchor(day: Day, { months }: Pattern): Day {
   return months && (months % 12 === 0 || 12 % months === 0) ? yearRange(year).start : day - dayOfMonth + 1;
 }
 
-function draftsForGap(ledger: Ledger, gap: DateRange): PeriodDraft[] {
+function draftsForGap(ledger: Basis, gap: DateRange): PeriodDraft[] {
   const before = ledger.periods.filter(period => period.end < gap.start).pop();
   const after = ledger.periods.find(period => period.start > gap.end);
   const pattern = patternOf(ledger, before ?? after);
@@ -107,4 +110,9 @@ export function nextPeriods(ledger: Ledger, today: Day): PeriodDraft[] {
   return draftsForGap(ledger, { start, end: Math.max(start, today) }).filter(
     draft => draft.end >= today || ledger.entries.some(entry => overlaps(entry, draft)),
   );
+}
+
+/** What a policy offers today to an object that has no period. */
+export function firstPeriodOf(policy: Policy, today: Day): PeriodDraft {
+  return draftsForGap({ policy, periods: [], object: { needsNoAllowance: false } }, { start: today, end: today })[0]!;
 }

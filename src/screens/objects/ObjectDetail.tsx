@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { goesWithoutPeriods } from '../../domain/limits/judge';
 import { hasDaysOutside } from '../../domain/limits/outlook';
 import { shownPeriod } from '../../domain/limits/standing';
+import { isUnlimited } from '../../domain/limits/unlimited';
 import type { Ledger } from '../../domain/records/ledger';
 import type { Period } from '../../domain/records/records';
 import { objectReport } from '../../formats/report/objectReport';
@@ -23,6 +24,7 @@ import { useCollection } from '../shared/session';
 import { exportChoices } from '../sharing/exportChoices';
 import { useSharing } from '../sharing/useSharing';
 import { AboutObject } from './AboutObject';
+import { FadeSection } from './FadeSection';
 
 const PAGES = { periods: PeriodsPage, entries: EntriesPage, forecast: ForecastPage };
 const TABS = [
@@ -42,7 +44,7 @@ const Detail = observer(function Detail({
   const navigator = useNavigator();
   const { menu, choose } = useDialogs();
   const sharing = useSharing();
-  const { id: objectId, accessionNo, title } = ledger.object;
+  const { id: objectId, accessionNo, title, needsNoAllowance } = ledger.object;
   const [firstPage] = useState<keyof typeof PAGES>(ledger.entries.length ? 'forecast' : 'entries');
   const page = params.page && params.page in PAGES ? params.page : firstPage;
   const hasOutside = hasDaysOutside(ledger, today);
@@ -51,7 +53,11 @@ const Detail = observer(function Detail({
       ? null
       : (ledger.periods.find(({ id }) => id === params.periodId) ?? shownPeriod(ledger, today));
   const isBare = !period && !ledger.entries.length;
-  const outside = { value: OUTSIDE, label: 'No period', detail: 'Days that no budget period covers' };
+  const outside = {
+    value: OUTSIDE,
+    label: 'No period',
+    detail: needsNoAllowance ? 'Needs no allowance' : 'Days that no budget period covers',
+  };
   const optionOf = (each: Period): typeof outside => ({ value: each.id, label: each.label, detail: show.range(each) });
   const chosen = period ? optionOf(period) : outside;
 
@@ -89,22 +95,32 @@ const Detail = observer(function Detail({
   );
   const addPeriod = (): void => navigator.navigate('PeriodEditor', { objectId });
   if (isBare) {
+    const addEntry = (): void => navigator.navigate('EntryEditor', { objectId });
     return (
       <Page title={title} overline={accessionNo} actions={actions}>
-        <Empty
-          icon="calendar"
-          title="No allowance yet"
-          text={
-            goesWithoutPeriods(ledger)
-              ? `Its policy, ${ledger.policy!.name}, limits its light, so it can go without one.`
-              : 'A budget period holds the lux-hours that a conservator has approved for this object.'
-          }
-        >
-          <Button kind="primary" label="Add a budget period" onPress={addPeriod} />
-          {goesWithoutPeriods(ledger) && (
-            <Button label="Add entry" onPress={() => navigator.navigate('EntryEditor', { objectId })} />
-          )}
-        </Empty>
+        {needsNoAllowance ? (
+          <Empty
+            icon="calendar"
+            title="Needs no allowance"
+            text="You can still record when it is on display, and in what light."
+          >
+            <Button kind="primary" label="Add entry" onPress={addEntry} />
+          </Empty>
+        ) : (
+          <Empty
+            icon="calendar"
+            title="No allowance yet"
+            text={
+              goesWithoutPeriods(ledger)
+                ? `Its policy, ${ledger.policy!.name}, limits its light, so it can go without one.`
+                : 'A budget period holds the lux-hours that a conservator has approved for this object.'
+            }
+          >
+            <Button kind="primary" label="Add a budget period" onPress={addPeriod} />
+            {goesWithoutPeriods(ledger) && <Button label="Add entry" onPress={addEntry} />}
+          </Empty>
+        )}
+        <FadeSection ledger={ledger} period={null} />
         <AboutObject object={ledger.object} />
       </Page>
     );
@@ -139,7 +155,7 @@ const Detail = observer(function Detail({
   );
   const target = { objectId, periodId: period?.id };
   const footer =
-    page === 'periods' ? (
+    page === 'periods' && !needsNoAllowance ? (
       <Button
         grow
         kind="primary"
@@ -148,11 +164,13 @@ const Detail = observer(function Detail({
       />
     ) : (
       <>
-        <Button
-          grow
-          label="What fits?"
-          onPress={() => navigator.navigate('EntryEditor', { ...target, ask: 'whatFits' })}
-        />
+        {!isUnlimited(ledger) && (
+          <Button
+            grow
+            label="What fits?"
+            onPress={() => navigator.navigate('EntryEditor', { ...target, ask: 'whatFits' })}
+          />
+        )}
         <Button grow kind="primary" label="Add entry" onPress={() => navigator.navigate('EntryEditor', target)} />
       </>
     );

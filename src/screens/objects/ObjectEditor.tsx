@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { ledgerChanges } from '../../domain/actions/ledgerEdit';
 import { checkAccessionFree, editObject, newLedger } from '../../domain/actions/objects';
+import { withPolicyPeriod } from '../../domain/actions/periods';
 import { objectFields } from '../../domain/records/checks';
 import type { Ledger } from '../../domain/records/ledger';
 import type { Detail } from '../../domain/records/values';
 import { Button } from '../../ui/Button';
-import { Columns } from '../../ui/layout';
+import { Columns, Disclosure } from '../../ui/layout';
+import { FormBlueWool, offeredPeriodText, policyOption } from '../policies/policyFields';
 import { type RouteProps, useNavigator } from '../routes';
 import { FormPage, useAppForm } from '../shared/Form';
-import { FormChoice, FormText } from '../shared/formFields';
+import { FormCheckbox, FormChoice, FormText } from '../shared/formFields';
 import { alsoCheck } from '../shared/formValues';
 import { WithLedger } from '../shared/Page';
 import { useCollection } from '../shared/session';
@@ -36,7 +38,7 @@ function DetailFields(): ReactElement {
 }
 
 function ObjectForm({ ledger }: { ledger: Ledger | null }): ReactElement {
-  const { library, show } = useCollection();
+  const { library, show, today } = useCollection();
   const navigator = useNavigator();
   const askedEdit = useAskedEdit();
   const object = ledger?.object ?? null;
@@ -49,6 +51,9 @@ function ObjectForm({ ledger }: { ledger: Ledger | null }): ReactElement {
           location: read.note,
           notes: read.note,
           policyId: z.string().nullable(),
+          withPeriod: z.boolean(),
+          needsNoAllowance: z.boolean(),
+          blueWool: z.number().nullable(),
           // Emptying a detail removes it.
           details: z.array(z.object({ name: read.text, value: read.text })).transform((all, context) => {
             all.forEach(
@@ -68,27 +73,35 @@ function ObjectForm({ ledger }: { ledger: Ledger | null }): ReactElement {
       location: object?.location ?? '',
       notes: object?.notes ?? '',
       policyId: object?.policyId ?? null,
+      withPeriod: true,
+      needsNoAllowance: object?.needsNoAllowance ?? false,
+      blueWool: object?.blueWool ?? null,
       details: [...(object?.details ?? [])],
     }),
   );
-  const policies = [
-    { value: null, label: 'No policy' },
-    ...library.policies.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const policies = [{ value: null, label: 'No policy' }, ...library.policies.map(each => policyOption(each, each.id))];
+  const [policyId, needsNoAllowance] = useWatch({ control: form.control, name: ['policyId', 'needsNoAllowance'] });
+  const policy = library.policies.find(({ id }) => id === policyId) ?? null;
+  const offer =
+    policy &&
+    policy.id !== object?.policyId &&
+    !needsNoAllowance &&
+    !ledger?.periods.length &&
+    offeredPeriodText(policy, today, show);
 
   return (
     <FormPage
       title={object ? 'Edit object' : 'New object'}
       form={form}
-      onSave={(fields, { finish }) => {
+      onSave={({ withPeriod, ...fields }, { finish }) => {
         let objectId = '';
         return finish(
           async (queries, context) => {
             const [holder] = await queries.ledgersByNumber([fields.accessionNo]);
             checkAccessionFree(holder?.object, object);
-            const policy = library.policies.find(({ id }) => id === fields.policyId) ?? null;
             const before = object && (await queries.ledger(object.id));
-            const after = before ? editObject(before, fields, policy, context) : newLedger(fields, policy, context);
+            const edited = before ? editObject(before, fields, policy, context) : newLedger(fields, policy, context);
+            const after = offer && withPeriod ? withPolicyPeriod(edited, context) : edited;
             objectId = after.object.id;
             return { summary: 'Object saved', changes: ledgerChanges(before, after) };
           },
@@ -103,7 +116,20 @@ function ObjectForm({ ledger }: { ledger: Ledger | null }): ReactElement {
           <FormText name="location" label="Location" hint="Optional" />
           <FormText multiline name="notes" label="Notes" hint="Optional. They appear in the report." />
           {library.policies.length > 0 && <FormChoice name="policyId" label="Policy" options={policies} />}
-          <DetailFields />
+          {offer && <FormCheckbox name="withPeriod" label="Give it the policy’s period" detail={offer} />}
+          <Disclosure
+            label="More about it"
+            initiallyOpen={Boolean(object && (object.details.length || object.needsNoAllowance || object.blueWool))}
+            open={Boolean(form.formState.errors.details)}
+          >
+            <FormCheckbox
+              name="needsNoAllowance"
+              label="Needs no allowance"
+              detail="Light does it no harm, as with porcelain or a facsimile. A policy or period that it has still applies."
+            />
+            <FormBlueWool none={policy?.blueWool ? `As its policy: ${policy.blueWool}` : undefined} />
+            <DetailFields />
+          </Disclosure>
           {ledger && (
             <Button
               kind="destructive"

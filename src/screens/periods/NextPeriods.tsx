@@ -35,7 +35,8 @@ export function NextPeriods(): ReactElement {
     >
       <Hint>
         Each object whose last period is ending, or has ended, gets the next one, up to today’s: from its policy, or
-        else with the same length and allowance. No display is started, continued or ended.
+        else with the same length and allowance. Objects that need no allowance get none. No display is started,
+        continued or ended.
       </Hint>
       <FormDate name="endingBy" label="Periods that end by" />
       <FormText name="approvedBy" label="Approved by" />

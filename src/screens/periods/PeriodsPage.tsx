@@ -4,13 +4,14 @@ import { forecast } from '../../domain/limits/forecast';
 import { lifetimeOf, yearlyExposure } from '../../domain/limits/lifetime';
 import type { Ledger } from '../../domain/records/ledger';
 import type { Period } from '../../domain/records/records';
-import { approvalText } from '../../formats/wording/verdict';
+import { periodApproval } from '../../formats/wording/approval';
 import { ColumnChart } from '../../ui/charts';
 import { Figure, Inline, Ruled, Section } from '../../ui/layout';
 import { Badge } from '../../ui/notices';
 import { Body } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
 import { AboutObject } from '../objects/AboutObject';
+import { FadeSection } from '../objects/FadeSection';
 import { useNavigator } from '../routes';
 import { useCollection } from '../shared/session';
 import { BudgetLine } from './BudgetLine';
@@ -41,7 +42,11 @@ export const PeriodsPage = observer(function PeriodsPage({
     <Body>
       <Unbudgeted ledger={ledger} />
       <Section title="Budget periods">
-        {!periods.length && <Hint>None yet.</Hint>}
+        {object.needsNoAllowance ? (
+          <Hint>This object needs no allowance.</Hint>
+        ) : (
+          !periods.length && <Hint>None yet.</Hint>
+        )}
         {[...periods].reverse().map(period => (
           <Ruled key={period.id} onPress={() => navigate('PeriodEditor', { objectId: object.id, periodId: period.id })}>
             <Inline>
@@ -49,7 +54,7 @@ export const PeriodsPage = observer(function PeriodsPage({
               {period.id === selected?.id && periods.length > 1 && <Badge label="Selected" />}
             </Inline>
             <Hint>
-              {show.range(period)} · {approvalText(period.approvedBy)}
+              {show.range(period)} · {periodApproval(period, ledger.policy)}
             </Hint>
             <BudgetLine
               forecast={forecast(ledger, period, today)}
@@ -73,6 +78,7 @@ export const PeriodsPage = observer(function PeriodsPage({
           show={show}
         />
       </Section>
+      <FadeSection ledger={ledger} period={selected} />
       <AboutObject object={object} />
     </Body>
   );

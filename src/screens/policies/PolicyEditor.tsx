@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { approvePeriods } from '../../domain/actions/assign';
 import { deletePolicy, savePolicy } from '../../domain/actions/library';
 import { policyFields } from '../../domain/records/checks';
-import { BLANK_POLICY } from '../../domain/records/records';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
 import { Section } from '../../ui/layout';
+import { Notice } from '../../ui/notices';
 import { Hint } from '../../ui/Text';
 import type { RouteProps } from '../routes';
 import { AllowanceHelp } from '../shared/AllowanceHelp';
 import { FormPage, useAppForm } from '../shared/Form';
-import { FormDose, FormLevel, FormNumber, FormText } from '../shared/formFields';
+import { FormCheckbox, FormDose, FormLevel, FormNumber, FormText } from '../shared/formFields';
 import { alsoCheck } from '../shared/formValues';
 import { useCollection } from '../shared/session';
 import { deleteQuestion } from '../shared/useAsking';
+import { FormBlueWool } from './policyFields';
 
 export function PolicyEditor({ route: { params } }: RouteProps<'PolicyEditor'>): ReactElement {
   const { policies } = useCollection().library;
@@ -33,6 +36,9 @@ export function PolicyEditor({ route: { params } }: RouteProps<'PolicyEditor'>):
           rollingDays: count,
           restDays: count,
           lifetimeDose: dose,
+          blueWool: z.number().nullable(),
+          source: note,
+          approvesPeriods: z.boolean(),
         }),
         policyFields,
       ),
@@ -47,22 +53,48 @@ export function PolicyEditor({ route: { params } }: RouteProps<'PolicyEditor'>):
       rollingDays: count(policy?.rollingDays),
       restDays: count(policy?.restDays),
       lifetimeDose: dose(policy?.lifetimeDose),
+      blueWool: policy?.blueWool ?? null,
+      source: policy?.source ?? '',
+      approvesPeriods: true,
     }),
   );
+  const [approver, source] = useWatch({ control: form.control, name: ['approvedBy', 'source'] }).map(text =>
+    text.trim(),
+  );
+  const isFirstApproval = Boolean(approver && policy?.periodAllowance && !policy.approvedBy);
   return (
     <FormPage
       title={policy ? 'Edit policy' : 'New policy'}
       form={form}
-      onSave={(fields, { finish }) =>
-        finish((_, context) =>
-          savePolicy(policies, policy?.id ?? null, { ...BLANK_POLICY, ...policy, ...fields }, context),
-        )
+      onSave={({ approvesPeriods, ...fields }, { finish }) =>
+        finish(async (queries, context, task) => {
+          const saved = savePolicy(policies, policy?.id ?? null, fields, context);
+          if (!policy || !isFirstApproval || !approvesPeriods) return saved;
+          const holders = await queries.ledgers(await queries.idsWithPolicy(policy.id));
+          return {
+            ...saved,
+            changes: [...saved.changes, ...(await task.run(approvePeriods(holders, fields, context)))],
+          };
+        })
       }
     >
       {({ finish }) => (
         <>
           <FormText name="name" label="Name" />
           <FormText name="approvedBy" label="Approved by" />
+          {source && !approver ? (
+            <Notice
+              text="Not approved"
+              details={[`It comes from ${source}. Check that it suits your collection, and name who approves it.`]}
+            />
+          ) : null}
+          {isFirstApproval && (
+            <FormCheckbox
+              name="approvesPeriods"
+              label="Approve its objects’ periods too"
+              detail="Those that have this allowance, have not ended and name nobody."
+            />
+          )}
           <Hint>Every limit is optional. Leave empty what this policy does not set.</Hint>
           <Section title="Offered for new periods" gap="m">
             <FormDose name="periodAllowance" label="Allowance" />
@@ -78,6 +110,10 @@ export function PolicyEditor({ route: { params } }: RouteProps<'PolicyEditor'>):
             <FormLevel name="maxLux" label="Highest lux" />
             <FormNumber name="restDays" label="Rest between displays" unit="days" />
             <FormDose name="lifetimeDose" label="Lifetime limit" />
+          </Section>
+          <Section title="For reference" gap="m">
+            <FormBlueWool />
+            <FormText name="source" label="Source" hint="The publication that its limits come from." />
           </Section>
           {policy && (
             <Button
