@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import type { Assignment } from '../../domain/actions/assign';
 import type { ActionContext, ChangeSet } from '../../domain/records/changes';
 import type { Id } from '../../domain/records/values';
 import type { Task } from '../../state/task';
 import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs';
 import { useLeaveGuard } from '../shared/Form';
 import { ObjectPicker, usePicking } from '../shared/ObjectPicker';
 import { Page } from '../shared/Page';
@@ -30,6 +31,9 @@ export function ChooseHolders({ holders, verb, aboveSave, agree, action, ...page
   const [first] = useState({ ticked: holders, pasted: '' });
   const picking = usePicking(first);
   const leave = useLeaveGuard(picking.picks !== first);
+  const { toast } = useDialogs();
+  // The last action's toast would cover what stands above the button.
+  useEffect(() => toast(null), [toast]);
   const save = async (): Promise<void> => {
     if (agree && !(await agree(picking.ids))) return;
     const saved = await run(async (queries, context, task) =>

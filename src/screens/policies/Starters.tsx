@@ -18,7 +18,9 @@ export function Starters({ policies }: { policies: readonly Policy[] }): ReactEl
     <Section title="No conservator to ask?" gap="s">
       <Hint>Start from the classes of CIE 157:2004. They show as not approved until you name who approves them.</Hint>
       {missing.map(starter => (
-        <Text key={starter.name}>{starterText(starter, show)}</Text>
+        <Text key={starter.name} kind="small">
+          {starterText(starter, show)}
+        </Text>
       ))}
       <Button
         label="Add the starter policies"
