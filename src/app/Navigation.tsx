@@ -28,6 +28,7 @@ import { WeekPatterns } from '../screens/patterns/WeekPatterns';
 import { NextPeriods } from '../screens/periods/NextPeriods';
 import { PeriodEditor } from '../screens/periods/PeriodEditor';
 import { AssignPolicy } from '../screens/policies/AssignPolicy';
+import { MarkObjects } from '../screens/policies/MarkObjects';
 import { Policies } from '../screens/policies/Policies';
 import { PolicyEditor } from '../screens/policies/PolicyEditor';
 import { Readings } from '../screens/readings/Readings';
@@ -79,6 +80,7 @@ const SCREENS: { [Name in keyof Routes]: ComponentType<RouteProps<Name>> } = {
   Policies,
   PolicyEditor,
   AssignPolicy,
+  MarkObjects,
   WeekPatterns,
   WeekPatternEditor,
   Backup,

@@ -62,6 +62,7 @@ export const ROUTES = {
   Policies: none,
   PolicyEditor: z.object({ policyId: maybe }).optional(),
   AssignPolicy: z.object({ policyId: id }),
+  MarkObjects: none,
   WeekPatterns: none,
   WeekPatternEditor: z.object({ patternId: maybe }).optional(),
   Backup: none,

@@ -71,6 +71,10 @@ export class Queries {
     return this.inOrder('SELECT id FROM objects WHERE policy_id = ?', policyId);
   }
 
+  idsNeedingNoAllowance(): Promise<Id[]> {
+    return this.inOrder('SELECT id FROM objects WHERE needs_no_allowance');
+  }
+
   /** Each name once, whatever its letter case. */
   async detailNames(): Promise<string[]> {
     const names = await this.database.read(sql =>

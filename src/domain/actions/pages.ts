@@ -108,5 +108,10 @@ export function planPages(
     if (waiting.length) leaveOut(`No stay for ${waiting.join(', ')}: ${why}`);
     return runsOn ? edited : endOn(edited, id, covered, context);
   });
-  return { ...bulkPlan('Page turns saved', [row], context), summary: 'Page turns saved', stays, closes: runsOn ? null : covered };
+  return {
+    ...bulkPlan('Page turns saved', [row], context),
+    summary: 'Page turns saved',
+    stays,
+    closes: runsOn ? null : covered,
+  };
 }

@@ -21,6 +21,7 @@ export interface Outlook {
   readonly others: readonly Obstacle[];
   readonly until: Fit['until'];
   readonly hasPlans: boolean;
+  readonly needsNoAllowance: boolean;
   /** The first planned day that is over an allowance or breaks a limit. */
   readonly firstUnsafeDay: Day | null;
   /** The earlier of the last safe date and the day before the first planned breach. Null if no planned day is safe. */
@@ -77,6 +78,7 @@ export function outlook(ledger: Ledger, period: Period | null, today: Day): Outl
     others: obstacles.filter(obstacle => !isTold(obstacle)),
     until,
     hasPlans: planned.length > 0,
+    needsNoAllowance: ledger.object.needsNoAllowance,
     firstUnsafeDay,
     takeDownBy: hasSafeDay ? earliest(over?.lastSafeDate ?? null, firstUnsafeDay - 1) : null,
     stillUp:

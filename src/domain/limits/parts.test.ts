@@ -13,12 +13,10 @@ import { breachesOf } from './limits';
 import { outlook } from './outlook';
 
 const anyPart = fc.constantFrom(null, 'f. 1r', 'F.1R', 'f. 2v', 'verso');
-const anyBook = fc
-  .tuple(anyLedger(), fc.array(anyPart, { minLength: 12, maxLength: 12 }))
-  .map(([ledger, parts]) => ({
-    ...ledger,
-    entries: ledger.entries.map((entry, index) => ({ ...entry, part: parts[index % 12] })),
-  }));
+const anyBook = fc.tuple(anyLedger(), fc.array(anyPart, { minLength: 12, maxLength: 12 })).map(([ledger, parts]) => ({
+  ...ledger,
+  entries: ledger.entries.map((entry, index) => ({ ...entry, part: parts[index % 12] })),
+}));
 const context = { ...aContext(), allowance: null };
 
 test('a book’s forecasts and breaches are those of counting each part’s days', () =>

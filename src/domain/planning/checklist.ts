@@ -5,6 +5,7 @@ import { FitCheck, fitOf } from '../limits/fit';
 import { forecast } from '../limits/forecast';
 import { type Fit, goesWithoutPeriods, lastPossibleEnd } from '../limits/judge';
 import { type BrighterSource, brighterSources } from '../limits/limits';
+import { isUnlimited } from '../limits/unlimited';
 import type { Dose, Hundredths, LightUnit } from '../quantities';
 import { datesOf, displaysIn, isAllLogged, type WholeDisplay } from '../records/display';
 import { type ExhibitionKind, kindOf } from '../records/exhibitionKind';
@@ -105,7 +106,7 @@ export function firstDayToPlan({ entries }: WholeDisplay, today: Day): Day {
   return isFixed ? today + 1 : today;
 }
 
-/** For the display that is up, or else the next. Null when none has planned days left. */
+/** For the display that is up, or else the next. Null when none has planned days left, or nothing limits it. */
 export function marginsOf(
   { ledger, displays }: Member,
   exhibition: Exhibition,
@@ -115,7 +116,7 @@ export function marginsOf(
   const display = displays.find(
     ({ end, last }) => end >= today && last.status === 'planned' && last.measuredTotal === null,
   );
-  if (!display) return null;
+  if (!display || isUnlimited(ledger)) return null;
   const check = new FitCheck(ledger, today, display.entries);
   const onwards = isOngoing(display) ? [] : [daysAfter(display.last, NO_END, exhibition)];
   return {

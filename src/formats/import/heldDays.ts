@@ -13,6 +13,7 @@ import {
   uncovered,
 } from '../../domain/day';
 import { EntryDoses } from '../../domain/dose/entryDoses';
+import { samePart } from '../../domain/dose/parts';
 import { partOf, shareOf } from '../../domain/dose/split';
 import { dosesOf } from '../../domain/dose/timeline';
 import { found, sameValue } from '../../domain/records/changes';
@@ -62,8 +63,13 @@ function difference(row: GivenEntry, entries: readonly Entry[], ledger: Ledger, 
   for (const part of parts) {
     const { extraLight, ...given } = givenFor(row, part, ledger, today);
     const held = { ...part, ...datedDetails(part, part) };
-    const field = disagreement(given, held);
+    const field = disagreement(
+      { ...given, part: samePart(given.part ?? null, part.part) ? undefined : given.part },
+      held,
+    );
     if (field) return field;
+    // Naming a part changes the figures, so it is no mere filling of a blank.
+    if (part.part === null && given.part) return 'part';
     if (extraLight && !sameValue(inOrder(extraLight), inOrder(held.extraLight))) return 'extraLight';
   }
   // A measured total that was not there before changes the figures, so it is no mere filling of a blank.

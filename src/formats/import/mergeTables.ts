@@ -1,6 +1,7 @@
 import { uniqueKey } from '../../domain/accession';
 import { ledgerChanges } from '../../domain/actions/ledgerEdit';
-import { withPolicyPeriod } from '../../domain/actions/periods';
+import { lacksPolicyPeriod, withPolicyPeriod } from '../../domain/actions/periods';
+import { newStarters } from '../../domain/actions/starters';
 import { type ActionContext, type Change, changedRows, sameValue } from '../../domain/records/changes';
 import { checked, RECORD_CHECKS } from '../../domain/records/checks';
 import type { Ledger } from '../../domain/records/ledger';
@@ -35,10 +36,15 @@ export interface Merge {
   readonly lackingPeriods: number;
 }
 
+export const NEEDS_NO_ALLOWANCE = true;
+/** A policy's name, the mark in place of a policy, or null for neither. */
+export type PolicyMeaning = string | typeof NEEDS_NO_ALLOWANCE | null;
+
 export interface MergeChoices {
   readonly replace?: boolean;
-  /** For a name in the file, by its `uniqueKey`: the name of the policy that it stands for, or null for none. */
-  readonly policyNames?: ReadonlyMap<string, string | null>;
+  /** For a name in the file, by its `uniqueKey`: what it stands for. */
+  readonly policyNames?: ReadonlyMap<string, PolicyMeaning>;
+  readonly starters?: boolean;
   readonly addPeriods?: boolean;
 }
 
@@ -58,7 +64,7 @@ function problemOf({ message, group, field }: RowRefusal, mapping: Mapping): Pro
 export function* mergeTables(
   tables: readonly Surveyed[],
   held: { ledgers: Iterable<Ledger>; policies: readonly Policy[] },
-  { replace = false, policyNames, addPeriods }: MergeChoices,
+  { replace = false, policyNames, starters, addPeriods }: MergeChoices,
   actionContext: ActionContext,
 ): Work<Merge> {
   const heldPolicies = new Map(held.policies.map(policy => [uniqueKey(policy.name), policy]));
@@ -82,7 +88,7 @@ export function* mergeTables(
       Object.fromEntries(
         Object.entries(heldPolicies.get(key)!).map(([field, value]) => [
           field,
-          value ?? (field === 'approvedBy' ? null : -1),
+          value ?? (['approvedBy', 'blueWool', 'source'].includes(field) ? null : -1),
         ]),
       );
     checkAgrees('policy', `the policy ${name}`, given, givenPolicies.get(key), replace ? undefined : before);
@@ -101,21 +107,26 @@ export function* mergeTables(
     givenPolicies.set(key, { ...givenPolicies.get(key), ...given });
     return !sameValue(old, context.policies.get(key));
   };
-  const translatePolicy = (object: { policyId?: string }): void => {
+  const translatePolicy = (object: { policyId?: string; needsNoAllowance?: boolean }): void => {
     const key = uniqueKey(object.policyId!);
     if (context.policies.has(key)) return;
     if (!strangePolicies.has(key)) strangePolicies.set(key, object.policyId!);
-    if (policyNames?.has(key)) object.policyId = policyNames.get(key) ?? undefined;
+    const meaning = policyNames?.get(key);
+    if (meaning !== undefined) object.policyId = typeof meaning === 'string' ? meaning : undefined;
+    if (meaning === NEEDS_NO_ALLOWANCE) object.needsNoAllowance ??= true;
   };
   const finish = (draft: ObjectDraft): Merge['edits'][number] => {
     const after = draft.finish(context);
-    const isLacking = !after.periods.length && Boolean(after.policy?.periodAllowance);
+    const isLacking = lacksPolicyPeriod(after);
     if (isLacking) lackingPeriods += 1;
     return { before: draft.held, after: isLacking && addPeriods ? withPolicyPeriod(after, context) : after };
   };
 
   for (const [index, table] of tables.entries()) {
     const { mapping, scalars } = table;
+    if (starters && mapping.holds === 'ledger')
+      for (const each of newStarters([...context.policies.values()], context))
+        context.policies.set(uniqueKey(each.name), each);
     const read = rowReader(mapping, scalars);
     const bad: BadRow[] = [];
     // A list has one row for each object, so a repeat would make two objects one. A row with no title may be a stub.

@@ -3,10 +3,12 @@ import { lifetimeOf } from '../../domain/limits/lifetime';
 import { limitUses } from '../../domain/limits/limitUse';
 import { outlook } from '../../domain/limits/outlook';
 import { partUses } from '../../domain/limits/volume';
+import { fadeOf } from '../../domain/planning/fade';
 import { overlapping } from '../../domain/records/display';
 import type { HistoryEvent } from '../../domain/records/history';
 import type { Ledger } from '../../domain/records/ledger';
 import type { Period } from '../../domain/records/records';
+import { periodApproval, policyApproval } from '../wording/approval';
 import {
   basisText,
   breachText,
@@ -18,10 +20,11 @@ import {
   readingText,
   STATUS_LABELS,
 } from '../wording/entryText';
+import { fadeText } from '../wording/fade';
 import { historyText } from '../wording/history';
 import { timeOpenSentence } from '../wording/parts';
 import type { Show } from '../wording/show';
-import { approvalText, describeLimit, forecastFigures, outsideFigures, verdictOf } from '../wording/verdict';
+import { describeLimit, forecastFigures, outsideFigures, verdictOf } from '../wording/verdict';
 import { whereaboutsLines } from '../wording/whereabouts';
 import { cumulativeChart } from './chart';
 import { type Content, lines, markup, table } from './html';
@@ -69,7 +72,14 @@ function limitsSection(ledger: Ledger, { show, today }: ReportContext): Content 
     { heading: 'Use', width: 40 },
     { heading: 'State', width: 27 },
   ];
-  return markup`<div class="together"><h2>Policy: ${policy.name}</h2>${lines([approvalText(policy.approvedBy)])}${rows.length > 0 && table(columns, rows)}</div>`;
+  return markup`<div class="together"><h2>Policy: ${policy.name}</h2>${lines([policyApproval(policy)])}${rows.length > 0 && table(columns, rows)}</div>`;
+}
+
+function fadeSection(ledger: Ledger, period: Period | null, { show, today }: ReportContext): Content {
+  const fade = fadeOf(ledger, period, today);
+  if (!fade) return null;
+  const { title, sentences, source } = fadeText(fade, show);
+  return markup`<div class="together"><h2>${title}</h2>${lines(sentences, '')}${lines([source])}</div>`;
 }
 
 function partsSection(ledger: Ledger, period: Period | null, { show, today }: ReportContext): Content[] {
@@ -121,7 +131,7 @@ export function objectReport(
   ];
   const body = [
     period
-      ? markup`<div><b>Budget period ${period.label}</b>, ${show.range(period)}. ${approvalText(period.approvedBy)}.</div>`
+      ? markup`<div><b>Budget period ${period.label}</b>, ${show.range(period)}. ${periodApproval(period, ledger.policy)}.</div>`
       : markup`<div><b>Days outside any budget period</b></div>`,
     verdictBox(verdictOf(ahead, ledger.policy, today, show)),
     ahead.forecast && cumulativeChart(curvesOf(ledger, ahead.forecast, today), ahead.forecast.period, show),
@@ -130,6 +140,7 @@ export function objectReport(
     markup`<h2>Entries</h2>`,
     entriesTable(ledger, period, context),
     limitsSection(ledger, context),
+    fadeSection(ledger, period, context),
     history && historySection(history, show),
   ];
   const facts = [

@@ -1,8 +1,10 @@
 import { type DateRange, type Day, intersection, isOngoing } from '../../domain/day';
+import { isUnlimited } from '../../domain/limits/unlimited';
 import { type Margins, type Member, memberFits } from '../../domain/planning/checklist';
 import type { SpotState } from '../../domain/planning/spots';
 import type { Answer, NoAnswer } from '../../domain/planning/whatFits';
 import type { Exhibition, Policy } from '../../domain/records/records';
+import { unapprovedSentences } from './approval';
 import type { Show } from './show';
 import { obstacleSentence, untilText, type Verdict } from './verdict';
 
@@ -43,6 +45,7 @@ export function memberVerdict(member: Member, today: Day, show: Show): string {
   const behind = leftBehind && `It could not follow the ${kind}’s dates, and still has ${show.range(leftBehind)}.`;
   if (obstacle || behind)
     return [behind, obstacle && obstacleSentence(obstacle, ledger.policy, today, show)].filter(Boolean).join(' ');
+  if (isUnlimited(ledger)) return allLogged ? 'Logged. Needs no allowance' : 'Needs no allowance';
   return allLogged ? 'Logged, within its limits' : `Fits${untilText(until, show)}`;
 }
 
@@ -62,7 +65,11 @@ export function checklistVerdict(members: readonly Member[], show: Show): Verdic
   const headline = failing
     ? `${show.number(failing)} of ${show.count(members.length, 'object')} ${failing === 1 ? 'does' : 'do'} not fit.`
     : `${all}${untilText(until, show)}.`;
-  return { state: failing ? 'red' : 'green', headline, details: [] };
+  return {
+    state: failing ? 'red' : 'green',
+    headline,
+    details: unapprovedSentences(members.map(({ ledger }) => ledger)),
+  };
 }
 
 export function spotSentences({ spot, empty, shared }: SpotState, show: Show): string[] {

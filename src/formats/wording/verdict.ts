@@ -161,7 +161,8 @@ function faultsOf(ahead: Outlook, policy: Policy | null, today: Day, show: Show)
   ].filter(Boolean);
 }
 
-function fitsSentence({ forecast, hasPlans, until }: Outlook, show: Show): string {
+function fitsSentence({ forecast, hasPlans, needsNoAllowance, until }: Outlook, show: Show): string {
+  if (!forecast && needsNoAllowance) return 'It needs no allowance. Its light is still recorded.';
   if (!forecast)
     return hasPlans ? `The plan fits its policy${untilText(until, show)}.` : 'Within the limits of its policy.';
   const left = forecast.remaining - forecast.planned;

@@ -7,6 +7,7 @@ import { deleteEntries } from '../../domain/actions/running';
 import { isOngoing, overlaps, uncovered } from '../../domain/day';
 import { runOf, wholeOf } from '../../domain/dose/split';
 import { goesWithoutPeriods } from '../../domain/limits/judge';
+import { isUnlimited } from '../../domain/limits/unlimited';
 import { attempt, Refusal } from '../../domain/records/changes';
 import { displayOf, displaysOf } from '../../domain/records/display';
 import { repeated } from '../../domain/records/entry';
@@ -76,7 +77,10 @@ const EntryForm = observer(function EntryForm({
   const sound = proposal instanceof Refusal ? null : proposal;
   const redated = values && (values.start !== source?.start || values.end !== source.end || !entry);
   const split = values && sound && redated ? periodsText(ledger, sound.check.ledger, values, show) : '';
-  const lacksPeriods = values !== null && uncovered(daysNeedingPeriods(values, today), ledger.periods).length > 0;
+  const lacksPeriods =
+    values !== null &&
+    !ledger.object.needsNoAllowance &&
+    uncovered(daysNeedingPeriods(values, today), ledger.periods).length > 0;
   const [relit, setRelit] = useState(false);
   if (!relit && holdsText([typedText.luxFromToday, typedText.hoursFromToday])) setRelit(true);
 
@@ -181,7 +185,7 @@ const EntryForm = observer(function EntryForm({
             />
           )}
           {proposal instanceof Refusal && <Notice tone="plum" text={proposal.message} />}
-          {sound && <WhatFits proposal={sound} open={Boolean(params.ask)} />}
+          {sound && !isUnlimited(ledger) && <WhatFits proposal={sound} open={Boolean(params.ask)} />}
           <Totals ledger={ledger} display={values} problem={values ? null : problemIn(typedText, form.schema)} />
           <FormText multiline name="note" label="Note" />
           {entry && (

@@ -119,7 +119,7 @@ const Detail = observer(function Detail(hung: Hung): ReactElement {
         {[exhibition.place, exhibitionDates(exhibition, show), show.week(exhibition)].filter(Boolean).join(' · ')}
       </Hint>
       {any ? (
-        <Notice verdict tone={verdict.state} text={verdict.headline}>
+        <Notice verdict tone={verdict.state} text={verdict.headline} details={verdict.details}>
           {members.filter(member => !memberFits(member)).length > 1 && (
             <Button kind="quiet" label="Make them fit" onPress={() => navigate('Remedy', target)} />
           )}

@@ -7,15 +7,9 @@ import { limitUses } from '../../domain/limits/limitUse';
 import { outlook } from '../../domain/limits/outlook';
 import type { Ledger } from '../../domain/records/ledger';
 import type { Period, Policy } from '../../domain/records/records';
+import { policyApproval } from '../../formats/wording/approval';
 import { breachText, limitUseText } from '../../formats/wording/entryText';
-import {
-  approvalText,
-  describeLimit,
-  forecastFigures,
-  LIMIT_LABELS,
-  outsideFigures,
-  verdictOf,
-} from '../../formats/wording/verdict';
+import { describeLimit, forecastFigures, LIMIT_LABELS, outsideFigures, verdictOf } from '../../formats/wording/verdict';
 import { Bar } from '../../ui/bars';
 import { CumulativeChart } from '../../ui/charts';
 import { Figure, Ruled, Section } from '../../ui/layout';
@@ -30,7 +24,7 @@ const Limits = observer(function Limits({ ledger, policy }: { ledger: Ledger; po
   const { show, today } = useCollection();
   return (
     <Section title={`Policy: ${policy.name}`}>
-      <Hint>{approvalText(policy.approvedBy)}</Hint>
+      <Hint>{policyApproval(policy)}</Hint>
       {limitUses(ledger, today).map(use => {
         const { name, limit, now, planned } = use;
         const broken = breachText(use, show);

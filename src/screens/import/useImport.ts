@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { guessAt } from '../../formats/import/guess';
 import { type ImportChoices, openImport } from '../../formats/import/importTables';
 import { type Layout, layoutOf, type Mapping, withLayout } from '../../formats/import/mapping';
+import type { PolicyMeaning } from '../../formats/import/mergeTables';
 import type { Run } from '../../formats/table/table';
 import type { Collection } from '../../state/collection';
 import { recall, remember } from '../../state/remembered';
@@ -18,14 +19,14 @@ interface Choices extends ImportChoices {
 }
 
 interface Remembered extends Layout {
-  readonly policyNames: [string, string | null][];
+  readonly policyNames: [string, PolicyMeaning][];
 }
 
 async function open(bytes: Uint8Array, run: Run, collection: Collection): Promise<Choices> {
   const guesses = await openImport(bytes, {}, run);
   const known = guesses.map(({ table }) => recall<Remembered>(collection, 'records', table));
   const exists = ([, name]: Remembered['policyNames'][number]): boolean =>
-    name === null || collection.library.policies.some(policy => policy.name === name);
+    typeof name !== 'string' || collection.library.policies.some(policy => policy.name === name);
   return {
     guesses,
     recalled: known.some(Boolean),

@@ -25,7 +25,11 @@ export function BudgetLine({
         <Text kind="strong" colour={remaining < 0 ? 'red' : 'ink'}>
           {show.remaining(remaining)}
         </Text>
-        <Hint>{[`${show.percent(budget.used, budget.allowance)} used`, caption].filter(Boolean).join(' · ')}</Hint>
+        <Hint>
+          {[`${show.percent(budget.used, budget.allowance)} used`, caption, caption && forecast.part]
+            .filter(Boolean)
+            .join(' · ')}
+        </Hint>
       </Inline>
       {notYetLogged > 0 && (
         <Hint colour={budget.receivedState === 'green' ? 'muted' : budget.receivedState}>
