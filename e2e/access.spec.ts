@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { tour } from './tour';
+import { houseTour, tour } from './tour';
 import { test } from './user';
 
 const LOOKS = {
@@ -36,22 +36,23 @@ function pointerOnly() {
 for (const [look, options] of Object.entries(LOOKS)) {
   test.describe(look, () => {
     test.use(options);
-    test('every screen holds together', async ({ page, user }) => {
-      if (look === 'large-text') await page.addStyleTag({ content: 'html { font-size: 200% }' });
-      await tour(user, async name => {
-        await page.screenshot({ path: `test-results/screens/${look}/${name}.png` });
-        expect.soft(await page.evaluate(sticksOut), name).toEqual([]);
-        expect.soft(await page.evaluate(pointerOnly), name).toEqual([]);
-        if (look !== 'light' && look !== 'dark') return;
-        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-        expect
-          .soft(
-            violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`),
-            name,
-          )
-          .toEqual([]);
+    for (const [which, walk] of Object.entries({ 'every screen': tour, 'every screen for a house': houseTour }))
+      test(`${which} holds together`, async ({ page, user }) => {
+        if (look === 'large-text') await page.addStyleTag({ content: 'html { font-size: 200% }' });
+        await walk(user, async name => {
+          await page.screenshot({ path: `test-results/screens/${look}/${name}.png` });
+          expect.soft(await page.evaluate(sticksOut), name).toEqual([]);
+          expect.soft(await page.evaluate(pointerOnly), name).toEqual([]);
+          if (look !== 'light' && look !== 'dark') return;
+          const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+          expect
+            .soft(
+              violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`),
+              name,
+            )
+            .toEqual([]);
+        });
       });
-    });
   });
 }
 

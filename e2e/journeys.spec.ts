@@ -3,6 +3,7 @@ import { lightIsCounted, saysWhatHappened, screensAgree } from '../test/journeys
 import { exhibitions } from '../test/journeys/exhibitions';
 import { files } from '../test/journeys/files';
 import { galleries } from '../test/journeys/galleries';
+import { house } from '../test/journeys/house';
 import { imports } from '../test/journeys/imports';
 import { loggers } from '../test/journeys/loggers';
 import { parts } from '../test/journeys/parts';
@@ -19,6 +20,7 @@ for (const [name, journey] of Object.entries({
   ...galleries,
   ...exhibitions,
   ...files,
+  ...house,
   ...imports,
   ...loggers,
   ...seasons,

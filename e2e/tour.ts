@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { loggerFile } from '../test/journeys/files';
+import { furnishHouse } from '../test/journeys/house';
 import { addPolicy, fillAll, fillEntry, LEDGER_HEADER, newExhibition, startAct } from '../test/journeys/steps';
 
 /** Walks through every screen, and calls `at` with the name of each once it has its content. */
@@ -172,4 +173,70 @@ export async function tour(user, at) {
   await stop('room', /^Wall holds both/);
   await startAct(user, 'Close the room', { 'Last open day': '1 Apr 2027' });
   await stop('room-closing', /^After this/);
+}
+
+/** The same for what historic houses and libraries use. */
+export async function houseTour(user, at) {
+  const stop = async (name, text) => {
+    await user.see(text);
+    await at(name);
+  };
+  await furnishHouse(user, 12, stop);
+  await user.tap('Actions');
+  await user.tap('Record a dosimeter');
+  await user.fill('Dosimeter total', '9000');
+  await stop('dosimeter', /objects change/);
+  await user.tap('Back');
+  await user.tap('Discard');
+  await user.tap('Make them fit');
+  await stop('remedy', /objects? changes?/);
+  await user.tap('Back');
+  await user.tap('Actions');
+  await user.tap('Reading round');
+  await user.tap('Cases and walls');
+  await user.tap('Choose all that match');
+  await user.fill('Case or wall', 'Window wall');
+  await stop('cases', /^Put \d+ objects in it/);
+  await user.tap(/^Put \d+ objects in it/);
+  await user.see(/now in Window wall/);
+  await user.tap('Back');
+  await user.fill('Reading for Window wall', '60');
+  await stop('round-by-case', /^Above the limit/);
+  await user.tap('Save readings');
+  await user.see(/readings saved/);
+  await user.tap(/Piece 1\b/);
+  await user.tap('Entries', 'tab');
+  await user.tap(/^Actions for/);
+  await user.tap('Readings');
+  await stop('readings', /^60 lux/);
+  await user.tap('Back');
+  await user.tap(/60 lux/);
+  await user.fill('Part', 'f. 12v–13r');
+  await user.tap('Save');
+  await user.see('Entry saved');
+  await user.tap(/^Actions for/);
+  await user.tap('Turn the page');
+  await stop('turn-page', 'From date');
+  await user.tap('Back');
+  await user.tap(/^Actions for/);
+  await user.tap('Plan page turns');
+  await stop('page-plan', 'Turning day');
+  await user.tap('Back');
+  await user.tap('Edit object');
+  await user.tap(/More about it/);
+  await user.tap(/^Blue Wool/);
+  await user.tap(/^Blue Wool 3|^3/);
+  await stop('object-more', 'Add a detail');
+  await user.tap('Save');
+  await user.tap('Forecast', 'tab');
+  await stop('parts', 'Parts');
+  await user.tap('Periods', 'tab');
+  await stop('fade', /just-noticeable/);
+  await user.tap('Back');
+  await user.tap('Back');
+  await user.tap('Settings', 'tab');
+  await user.tap(/Policies/);
+  await stop('starter-policies', 'High sensitivity');
+  await user.tap(/Objects that need no allowance/);
+  await stop('mark-objects', 'Piece 4');
 }

@@ -8,7 +8,7 @@ export const LEDGER_HEADER =
 /** The same user, with a count of taps and field entries. */
 export function counting(user) {
   const counted = { ...user, steps: 0 };
-  for (const name of ['tap', 'fill', 'print']) {
+  for (const name of ['tap', 'fill', 'pick', 'print']) {
     counted[name] = (...args) => {
       counted.steps += 1;
       return user[name](...args);
