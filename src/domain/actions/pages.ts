@@ -99,7 +99,11 @@ export function planPages(
   };
   let covered = start - 1;
   while (covered < last && stayFrom(covered + 1)) covered = stays[stays.length - 1]!.end;
-  if (!stays.length) throw new Refusal('None of these parts fits from that day', 'parts');
+  if (!stays.length)
+    throw new Refusal(
+      'None of these parts fits from that day. Add one that has light left, or lower the level',
+      'parts',
+    );
 
   // What is ongoing may stay open as far as its periods go: the next period gives each part a new allowance.
   const runsOn = covered === last || (isOngoing(display) && covered === ledger.periods[ledger.periods.length - 1]?.end);

@@ -54,7 +54,10 @@ export function relit(ledger: Ledger, { before, after, onlyFromToday }: Revision
 function postponed(ledger: Ledger, { after, postponedBy }: Revision, context: ActionContext): Ledger {
   const entries = displaysIn(ledger, after).flatMap(display => display.entries);
   const fixed = entries.find(
-    entry => entry.status === 'logged' || entry.measuredTotal !== null || entry.loggerImportIds.length > 0,
+    entry =>
+      entry.status === 'logged' ||
+      entry.measuredTotal !== null ||
+      entry.loggerImportIds.length + entry.importedLoggerDays.length > 0,
   );
   if (fixed) throw new Refusal(`It has ${nameEntry(fixed, context)}, which cannot move`);
   const move = (entry: Entry): Entry => {

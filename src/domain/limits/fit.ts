@@ -30,7 +30,11 @@ export function fitOf(ledger: Ledger, displays: readonly WholeDisplay[], today: 
         ledger.entries,
       )
     : [];
-  return new Judge(ledger, others, today).fit(stretches.filter(isOwn), clashes);
+  const own = stretches.filter(isOwn);
+  // Earlier days that are not yet logged were no rest.
+  const last = own[own.length - 1]?.end ?? today;
+  const around = finished ? stretches.filter(days => !isOwn(days) && (isLogged(days) || days.end < last)) : others;
+  return new Judge(ledger, others, today, around).fit(own, clashes);
 }
 
 /** Tests proposed displays against one object's record. */

@@ -18,7 +18,9 @@ import { applyReading, logUpTo } from '../actions/running';
 import { timelineOf } from '../dose/timeline';
 import { periodsNeeded } from '../planning/periodDrafts';
 import { toDose } from '../quantities';
+import { displaysOf } from '../records/display';
 import { budgetState } from './budget';
+import { fitOf } from './fit';
 import { forecast } from './forecast';
 import { breachesOf } from './limits';
 import { standing } from './standing';
@@ -141,4 +143,16 @@ test('an entry may last 3,660 days and no more', () => {
   const ledger = aLedger({ periods: [aPeriod(2028, range('2028-01-01', '2038-12-31'))] });
   expect(withDisplay(ledger, aDisplay('2028-01-01', '2038-01-07')).entries).toHaveLength(1);
   expect(() => withDisplay(ledger, aDisplay('2028-01-01', '2038-01-08'))).toThrow('at most 3,660 days');
+});
+
+test('days that are not yet logged are no rest before a logged display', () => {
+  const ledger = aLedger({
+    policy: aPolicy({ restDays: 90 }),
+    displays: [
+      aDisplay('2027-03-01', '2027-03-01', { status: 'logged' }),
+      aDisplay('2027-03-02', '2027-03-09'),
+      aDisplay('2027-03-10', '2027-03-10', { status: 'logged' }),
+    ],
+  });
+  expect(fitOf(ledger, displaysOf(ledger).slice(-1), TODAY).obstacles).toEqual([]);
 });

@@ -76,11 +76,12 @@ export class Judge {
   private readonly today: Day;
   private readonly recorded = new Map<Part, Recorded>();
 
-  constructor(ledger: Ledger, others: readonly Stretch[], today: Day) {
+  /** `around` are the days that rest is counted from, where those are more than the others. */
+  constructor(ledger: Ledger, others: readonly Stretch[], today: Day, around = others) {
     this.ledger = ledger;
     this.others = others;
     this.today = today;
-    this.timesUp = ledger.policy?.restDays ? timesUp(others) : [];
+    this.timesUp = ledger.policy?.restDays ? timesUp(around) : [];
   }
 
   /** `own` are in date order, and share no day with the others. */
