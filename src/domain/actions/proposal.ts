@@ -1,12 +1,15 @@
-import { byStart, contains, type Day, joined, overlaps } from '../day';
+import { byStart, contains, type DateRange, type Day, joined, overlaps, uncovered } from '../day';
 import { runOf, wholeOf } from '../dose/split';
 import { FitCheck } from '../limits/fit';
+import type { Obstacle } from '../limits/judge';
+import { nextPeriods } from '../planning/periodDrafts';
 import { type Answer, earliestStart, highestLux, latestEnd, mostHours } from '../planning/whatFits';
 import type { LightUnit } from '../quantities';
 import { found } from '../records/changes';
+import { moved } from '../records/entry';
 import type { Ledger } from '../records/ledger';
 import type { EntryFields } from '../records/records';
-import type { PlanContext } from './days';
+import { daysNeedingPeriods, type PlanContext } from './days';
 import { type EntryRequest, lastEndFor, partsOfRequest, readiedFor } from './entries';
 import { ongoingDuring } from './running';
 
@@ -20,6 +23,8 @@ export interface Proposal {
   /** The last end date that the form takes. */
   readonly lastEnd: Day;
   readonly endedOngoing: boolean;
+  /** Other dates would get periods of their own on saving, which no answer has been checked against. */
+  readonly addsPeriods: boolean;
 }
 
 export function proposalOf(ledger: Ledger, request: EntryRequest, context: PlanContext): Proposal {
@@ -39,12 +44,15 @@ export function proposalOf(ledger: Ledger, request: EntryRequest, context: PlanC
     parts: [...own, ...partsOfRequest(request, today)].sort(byStart),
     lastEnd: lastEndFor(fields.start, entry && wholeOf(run), today),
     endedOngoing: request.endsOngoing && ongoingDuring(ledger, fields, entry?.displayId) !== null,
+    addsPeriods:
+      request.addsPeriods &&
+      (context.allowance !== null || nextPeriods(ready, today).some(({ allowance }) => allowance !== null)),
   };
 }
 
 /** The form changes only its own days, so an entry that others follow has no answers. */
 export function answersFor(
-  { check, fields, parts, lastEnd }: Proposal,
+  { check, fields, parts, lastEnd, addsPeriods }: Proposal,
   unit: LightUnit,
 ): Record<'latestEnd' | 'highestLux' | 'mostHours' | 'earliestStart', Answer> {
   if (parts[parts.length - 1]!.end > fields.end) {
@@ -52,10 +60,22 @@ export function answersFor(
     return { latestEnd: none, highestLux: none, mostHours: none, earliestStart: none };
   }
   const from = Math.max(check.today, fields.start);
+  const lacking = (days: DateRange): Obstacle | undefined =>
+    (addsPeriods ? uncovered(days, check.ledger.periods) : []).map(range => ({
+      kind: 'noPeriod' as const,
+      range,
+      day: range.start,
+    }))[0];
+  const end = latestEnd(check, parts, lastEnd, from);
+  const start: Answer =
+    parts[0]!.start < fields.start ? { value: null, reason: 'begun' } : earliestStart(check, fields);
+  const stop = end.value !== null && lacking({ start: from, end: end.value });
+  const gap =
+    start.value !== null && lacking(daysNeedingPeriods(moved(fields, start.value - fields.start), check.today));
   return {
-    latestEnd: latestEnd(check, parts, lastEnd, from),
+    latestEnd: stop ? { value: stop.day > from ? stop.day - 1 : null, reason: stop } : end,
     highestLux: highestLux(check, parts, unit, from),
     mostHours: mostHours(check, parts, from),
-    earliestStart: parts[0]!.start < fields.start ? { value: null, reason: 'begun' } : earliestStart(check, fields),
+    earliestStart: gap ? { value: null, reason: gap } : start,
   };
 }
