@@ -8,7 +8,7 @@ import { pick, schemaOf } from '../../domain/records/field';
 import type { Ledger } from '../../domain/records/ledger';
 import { isOnDisplay } from '../../domain/records/light';
 import { countingOn, isSameFigure, isSameReading, type LightReading } from '../../domain/records/reading';
-import { readingsOf } from '../../domain/records/readingsOf';
+import { readingsOf, setsLevel } from '../../domain/records/readingsOf';
 import { RECORDS } from '../../domain/records/records';
 import type { ReadingRow } from './columns';
 import { inGroup, RowRefusal } from './mergeFields';
@@ -26,6 +26,7 @@ function displayFor(ledger: Ledger, reading: LightReading): WholeDisplay | undef
   return (
     having(isSameReading) ??
     having(isSameFigure) ??
+    displays.find(display => setsLevel(display, reading)) ??
     displays.find(({ id }) => id === owner?.displayId) ??
     displays.find(({ start }) => start > reading.day) ??
     displays[displays.length - 1]
@@ -45,7 +46,7 @@ export function withReadingRow(
   const after = inGroup('reading', () => {
     if (recordOnly && reading.day > display.end && !countingOn(readingsOf(display), reading.day))
       checkReadingDate(display, reading.day, context);
-    return (recordOnly ? keepReading : addReading)(ledger, display.id, reading, context);
+    return (recordOnly || setsLevel(display, reading) ? keepReading : addReading)(ledger, display.id, reading, context);
   });
   const corrected =
     context.replace || after === ledger ? null : correctedDays({ before: ledger, after }, context.today);
