@@ -20,9 +20,7 @@ export default defineConfig(({ mode }) => ({
   define: { global: 'globalThis', __DEV__: String(mode !== 'production') },
   resolve: {
     extensions,
-    alias: [
-      { find: /^react-native$/, replacement: 'react-native-web' },
-    ],
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
   },
   optimizeDeps: {
     exclude: ['@sqlite.org/sqlite-wasm'],
