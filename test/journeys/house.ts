@@ -20,7 +20,9 @@ export async function furnishHouse(user, count, stop = (_, text) => user.see(tex
   await user.tap('Import a list');
   await user.pick('Choose a file', 'house.csv', houseList(count, inSaloon));
   await means(user, 'Sensitivity', 'Policy');
+  await user.figure('With a problem', count.toLocaleString('en'));
   await user.tap(/^Add the starter policies/, 'checkbox');
+  await user.figure('With a problem', String(count / 4));
   await user.tap(/^Policy for “None”/);
   await user.tap(/^Needs no allowance/);
   await stop('import-policies', 'Ready to import.');
