@@ -87,7 +87,7 @@ export async function tour(user, at) {
   await stop('exhibition-editor', 'Until further notice');
   await user.tap('Back');
   await user.tap('Back');
-  await stop('exhibitions', 'Upcoming');
+  await stop('exhibitions', /Upcoming/);
 
   await addPolicy(user, { Name: 'Textiles', Years: '5', 'Most days on display': '92', 'Highest lux': '50' });
   await user.tap(/sampler/, 'checkbox');
