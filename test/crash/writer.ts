@@ -3,6 +3,7 @@
 import { storage } from '../phone/sqlite';
 import { writeSync } from 'node:fs';
 import { editLedgers } from '../../src/domain/actions/ledgerEdit';
+import { lossesOf } from '../../src/domain/dose/received';
 import { aDisplay, aLedger, aPeriod } from '../builders';
 import { adding, aTask, backupText, device, openSession, readBackup } from '../collection';
 
@@ -35,7 +36,12 @@ for (; ; step++) {
     await attempt('restore', backupIds, () => session.restore(backup, null, aTask()));
   } else if (ids.length > 150) {
     const doomed = await collection.queries.ledgers(ids.slice(20));
-    await attempt('delete', ids.slice(0, 20), () => collection.run(() => editLedgers('Deleted', doomed, () => null)));
+    const stated = lossesOf(
+      doomed.map(before => ({ before, after: null })),
+      collection.today,
+    );
+    const deletion = { ...editLedgers('Deleted', doomed, () => null), stated };
+    await attempt('delete', ids.slice(0, 20), () => collection.run(() => deletion));
   } else {
     const ledgers = Array.from({ length: step % 2 ? 1 : 140 }, newLedger);
     await attempt('save', [...ids, ...ledgers.map(({ object }) => object.id)], () => collection.run(adding(ledgers)));
