@@ -14,6 +14,27 @@ const houseList = (count, inSaloon) =>
     ),
   ].join('\n');
 
+/** `describe` may add to the room's form before it is saved. */
+export async function hangSaloon(user, count, background = '0', describe = () => {}) {
+  await user.tap('Exhibitions', 'tab');
+  await user.tap('New room');
+  await fillAll(user, {
+    Name: 'Saloon',
+    'Start date': '1 Jan 2027',
+    'Display hours per open day': '8',
+    'Background lux': background,
+  });
+  await describe();
+  await user.tap('Save');
+  await user.tap('Add objects');
+  await user.tap(`The ${count} objects located in Saloon`);
+  await user.fill('Display lux', '50');
+  await user.tap('Since 1 Jan 2027', 'radio');
+  await user.see(/^After this/);
+  await user.tap('Add to room');
+  await user.see('Objects added');
+}
+
 /** From an empty app to a room that is shuttered from November to March, with its objects up since New Year. */
 export async function furnishHouse(user, count, stop = (_, text) => user.see(text)) {
   const inSaloon = Math.min(count, 237);
@@ -28,24 +49,11 @@ export async function furnishHouse(user, count, stop = (_, text) => user.see(tex
   await stop('import-policies', 'Ready to import.');
   await user.tap('Import');
   await user.see('File imported');
-  await user.tap('Exhibitions', 'tab');
-  await user.tap('New room');
-  await fillAll(user, {
-    Name: 'Saloon',
-    'Start date': '1 Jan 2027',
-    'Display hours per open day': '8',
-    'Background lux': '5',
+  await hangSaloon(user, inSaloon, '5', async () => {
+    await user.tap('Add a season');
+    await fillAll(user, { 'Season from': 'Nov', 'Season to': 'Mar' });
+    await stop('season', '1 Nov – 31 Mar, every year');
   });
-  await user.tap('Add a season');
-  await fillAll(user, { 'Season from': 'Nov', 'Season to': 'Mar' });
-  await stop('season', '1 Nov – 31 Mar, every year');
-  await user.tap('Save');
-  await user.tap('Add objects');
-  await user.tap(`The ${inSaloon} objects located in Saloon`);
-  await user.fill('Display lux', '50');
-  await user.tap('Since 1 Jan 2027', 'radio');
-  await user.see(/^After this/);
-  await user.tap('Add to room');
   await stop('room-remedies', 'Make them fit');
 }
 

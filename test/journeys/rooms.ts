@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { addAllObjects, addChosen, counting, fillAll, importTable, newExhibition, printList, startAct } from './steps';
+import { addAllObjects, addChosen, counting, importTable, newExhibition, printList, startAct } from './steps';
+import { hangSaloon } from './house';
 
 /** Objects in the Saloon, and two in places whose names only contain that word. */
 function houseList(count) {
@@ -10,25 +11,6 @@ function houseList(count) {
     row(count + 1, 'Saloon store'),
     row(count + 2, 'Little Saloon'),
   ].join('\n');
-}
-
-async function hangSaloon(user, count) {
-  await user.tap('Exhibitions', 'tab');
-  await user.tap('New room');
-  await fillAll(user, {
-    Name: 'Saloon',
-    'Start date': '1 Jan 2027',
-    'Display hours per open day': '8',
-    'Background lux': '0',
-  });
-  await user.tap('Save');
-  await user.tap('Add objects');
-  await user.tap(`The ${count} objects located in Saloon`);
-  await user.fill('Display lux', '50');
-  await user.tap('Since 1 Jan 2027', 'radio');
-  await user.see(/^After this/);
-  await user.tap('Add to room');
-  await user.see('Objects added');
 }
 
 /** Each receives 400 lux-hours a day, 24,400 in all and 12,400 up to today. */

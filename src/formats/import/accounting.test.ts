@@ -150,3 +150,13 @@ test('logger days after today are a problem', async () => {
     { column: 'Logger days' },
   ]);
 });
+
+test('a part is given to held days only with Replace, and its spelling makes no difference', async () => {
+  const row = 'A1,Book,2027-01-01,2027-12-31,15000,planned,2027-06-14,2027-06-20,50,8,Mon-Sun,0';
+  const file = part => `${LEDGER_HEADER},Part\n${row},${part}`;
+  const { ledgers } = await importFile(file(''));
+  expect(await importFile(file('f. 1r'), { ledgers })).toMatchObject({ changes: [], replaceable: 1 });
+  const named = await importFile(file('f. 1r'), { ledgers, replace: true });
+  expect(named.ledgers[0].entries).toMatchObject([{ part: 'f. 1r' }]);
+  expect(await importFile(file('F.1R'), { ledgers: named.ledgers })).toMatchObject({ changes: [], problems: [] });
+});

@@ -63,7 +63,7 @@ const METHOD =
   'Exposure is light level multiplied by time, in lux-hours. An open day counts the display level for the hours with the lights on, ' +
   'and the background level for the rest of the 24 hours; a closed day counts background alone. Service light takes the place of ' +
   'background for its hours, and daylight and extra light are added. These are estimates from staff readings, unless marked as measured. ' +
-  'A day that two entries cover is counted once. Allowances and limits are set by a conservator; Museum Light only calculates.';
+  'A day that two entries cover is counted once. A dark season counts extra light only, and each part of a book has the allowance to itself. Allowances and limits are set by a conservator; Museum Light only calculates.';
 
 export function verdictBox({ state, headline, details }: Verdict): Markup {
   return markup`<div class="verdict ${state}"><p>${headline}</p>${lines(details, '')}</div>`;
